@@ -1,0 +1,31 @@
+import {StyleSheet, Text} from 'react-native';
+import {useColors} from '../../hooks/common/useThemedStyles';
+import {MAX_FONT_SCALE, typography} from '../../theme/tokens';
+
+/** variant names a typography token, and color a color token. */
+const AppText = ({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  style,
+  ...props
+}) => (
+  <Text
+    maxFontSizeMultiplier={MAX_FONT_SCALE}
+    {...props}
+    style={[
+      styles[variant],
+      isCentered ? styles.centered : styles.leading,
+      {color: useColors()[color]},
+      style,
+    ]}
+  />
+);
+
+const styles = StyleSheet.create({
+  ...typography,
+  centered: {textAlign: 'center'},
+  leading: {textAlign: 'left'},
+});
+
+export default AppText;

@@ -1,0 +1,58 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useThemedStyles} from '../../hooks/common/useThemedStyles';
+import {MIN_TOUCH_SIZE, radii, spacing} from '../../theme/tokens';
+import AppText from './AppText';
+import SpringPressable from './SpringPressable';
+
+/** A scrolling single choice among options, each `{value, label}`. */
+const ChipBar = ({label, options, value, onChange, isInset = true}) => {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={[styles.row, isInset && styles.inset]}>
+        {options.map(option => {
+          const isSelected = option.value === value;
+          return (
+            <SpringPressable
+              key={option.label}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.target}>
+              <View style={[styles.chip, isSelected && styles.selectedChip]}>
+                <AppText variant="label" color={isSelected ? 'onFill' : 'text'}>
+                  {option.label}
+                </AppText>
+              </View>
+            </SpringPressable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+};
+
+const createStyles = colors =>
+  StyleSheet.create({
+    row: {gap: spacing.sm},
+    inset: {paddingHorizontal: spacing.lg},
+    target: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
+    chip: {
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.sm,
+      borderRadius: radii.full,
+      borderWidth: 1,
+      borderColor: colors.outline,
+      backgroundColor: colors.surface,
+    },
+    selectedChip: {
+      backgroundColor: colors.primary,
+      borderColor: colors.primary,
+    },
+  });
+
+export default ChipBar;

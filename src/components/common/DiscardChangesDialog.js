@@ -1,0 +1,27 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useState} from 'react';
+import ConfirmDialog from './ConfirmDialog';
+
+/**
+ * Asks before the screen is left while hasChanges. A form passes
+ * `isDirty && !isSaving`, so that it can navigate away when it has saved.
+ */
+const DiscardChangesDialog = ({hasChanges}) => {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+  usePreventRemove(hasChanges, ({data}) => setBlockedAction(data.action));
+
+  return (
+    <ConfirmDialog
+      isVisible={blockedAction !== null}
+      title="Discard changes?"
+      message="What you entered here hasn’t been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+};
+
+export default DiscardChangesDialog;

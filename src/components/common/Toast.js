@@ -1,0 +1,46 @@
+import {StyleSheet} from 'react-native';
+import {Notifier} from 'react-native-notifier';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useThemedStyles} from '../../hooks/common/useThemedStyles';
+import {spacing} from '../../theme/tokens';
+import Banner from './Banner';
+
+/**
+ * A touch anywhere on the toast reaches the notifier's own touchable, which runs
+ * the action. The button's handler serves screen readers.
+ */
+const Toast = ({message, tone, actionLabel, onAction}) => {
+  const styles = useThemedStyles(createStyles);
+  const {top} = useSafeAreaInsets();
+
+  const handleAction = () => {
+    Notifier.hideNotification();
+    onAction();
+  };
+
+  return (
+    <Banner
+      role="alert"
+      tone={tone}
+      message={message}
+      actionLabel={actionLabel}
+      onAction={onAction && handleAction}
+      style={[styles.toast, {marginTop: top + spacing.xs}]}
+    />
+  );
+};
+
+const createStyles = colors =>
+  StyleSheet.create({
+    toast: {
+      minHeight: 52,
+      pointerEvents: 'box-only',
+      marginHorizontal: spacing.md,
+      borderWidth: 1,
+      borderColor: colors.outline,
+      backgroundColor: colors.surface,
+      boxShadow: `0 6px 20px ${colors.shadow}`,
+    },
+  });
+
+export default Toast;

@@ -1,0 +1,20 @@
+import {useUserId, useUserListener} from '../hooks/auth/useUser';
+import CreateProfileScreen from '../screens/auth/CreateProfileScreen';
+import LaunchScreen from '../screens/auth/LaunchScreen';
+import SignInScreen from '../screens/auth/SignInScreen';
+import SignedInNavigator from './SignedInNavigator';
+
+const RootNavigator = () => {
+  const userId = useUserId();
+  const {data: user, error, retry} = useUserListener(userId);
+
+  if (!userId) {
+    return <SignInScreen />;
+  }
+  if (user === undefined) {
+    return <LaunchScreen error={error} onRetry={retry} />;
+  }
+  return user ? <SignedInNavigator /> : <CreateProfileScreen />;
+};
+
+export default RootNavigator;

@@ -1,0 +1,142 @@
+import {applyTimeout, createSerialQueue} from '../utils/promises';
+import {configureSender} from './senders';
+
+const CANDIDATE_BATCH_DELAY_MS = 10;
+// Negotiation on a disposed native connection never settles.
+const STEP_TIMEOUT_MS = 10000;
+
+/**
+ * One RTCPeerConnection, negotiated once. Any failure calls onFailure, and
+ * createPeer replaces the connection. Nothing is called after closeConnection.
+ */
+export const createConnection = ({
+  webrtc,
+  configuration,
+  directions,
+  getOutgoingMedia,
+  transformRemoteSdp = sdp => sdp,
+  ...callbacks
+}) => {
+  const connection = webrtc.createConnection(configuration);
+  const dataChannel = connection.createDataChannel('control', {
+    negotiated: true,
+    id: 0,
+  });
+  const runInOrder = createSerialQueue();
+  const sendersByKind = {};
+  const localCandidates = [];
+  let localDescription = null;
+  let remoteCandidateCount = 0;
+  let hasRemoteDescription = false;
+  let publishTimer = null;
+  let isClosed = false;
+
+  const notify = (callbackName, value) =>
+    !isClosed && callbacks[callbackName](value);
+
+  const runStep = step =>
+    runInOrder(
+      async () => !isClosed && applyTimeout(step(), STEP_TIMEOUT_MS),
+    ).catch(error => notify('onFailure', error));
+
+  const schedulePublish = () => {
+    clearTimeout(publishTimer);
+    publishTimer = setTimeout(() => {
+      if (localDescription && dataChannel.readyState !== 'open') {
+        const {type, sdp} = localDescription;
+        notify('onDescription', {type, sdp, candidates: localCandidates});
+      }
+    }, CANDIDATE_BATCH_DELAY_MS);
+  };
+
+  const applyOutgoingMedia = async kind =>
+    sendersByKind[kind] &&
+    configureSender(sendersByKind[kind], getOutgoingMedia(kind));
+
+  // An answerer's encodings exist only once its local description is set.
+  const applyLocalDescription = async description => {
+    await connection.setLocalDescription(description);
+    for (const {sender, receiver} of connection.getTransceivers()) {
+      const {kind} = receiver.track;
+      if (directions[kind]?.startsWith('send')) {
+        sendersByKind[kind] = sender;
+        await applyOutgoingMedia(kind);
+      }
+    }
+    localDescription = description;
+    schedulePublish();
+  };
+
+  const applyRemoteDescription = async ({type, sdp}) => {
+    await connection.setRemoteDescription({type, sdp: transformRemoteSdp(sdp)});
+    if (type === 'offer') {
+      for (const transceiver of connection.getTransceivers()) {
+        transceiver.direction =
+          directions[transceiver.receiver.track.kind] ?? 'inactive';
+      }
+      await applyLocalDescription(await connection.createAnswer());
+    }
+  };
+
+  connection.addEventListener('icecandidate', ({candidate}) => {
+    if (candidate?.candidate) {
+      localCandidates.push(candidate.toJSON());
+      schedulePublish();
+    }
+  });
+  connection.addEventListener('track', ({track}) => notify('onTrack', track));
+  connection.addEventListener('connectionstatechange', () => {
+    const {connectionState} = connection;
+    if (['disconnected', 'failed'].includes(connectionState)) {
+      notify('onFailure', new Error(`connectionState is ${connectionState}`));
+    }
+  });
+  dataChannel.addEventListener('open', () => notify('onOpen'));
+  dataChannel.addEventListener('message', ({data}) => notify('onText', data));
+  dataChannel.addEventListener('close', () =>
+    notify('onFailure', new Error('The data channel closed')),
+  );
+
+  return {
+    sendOffer: () =>
+      runStep(async () => {
+        for (const [kind, direction] of Object.entries(directions)) {
+          connection.addTransceiver(kind, {direction});
+        }
+        await applyLocalDescription(await connection.createOffer());
+      }),
+
+    /** Applies a description once, and the candidates that are new. */
+    receiveDescription: signal =>
+      runStep(async () => {
+        if (!hasRemoteDescription) {
+          hasRemoteDescription = true;
+          await applyRemoteDescription(signal);
+        }
+        for (const candidate of signal.candidates.slice(remoteCandidateCount)) {
+          remoteCandidateCount += 1;
+          await connection.addIceCandidate(candidate);
+        }
+      }),
+
+    updateSender: kind => runStep(() => applyOutgoingMedia(kind)),
+
+    sendText: text => {
+      const isOpen = dataChannel.readyState === 'open';
+      if (isOpen) {
+        dataChannel.send(text);
+      }
+      return isOpen;
+    },
+
+    getStats: () => connection.getStats(),
+
+    closeConnection: () => {
+      if (!isClosed) {
+        isClosed = true;
+        clearTimeout(publishTimer);
+        connection.close();
+      }
+    },
+  };
+};

@@ -1,0 +1,87 @@
+import {StyleSheet, View} from 'react-native';
+import {createProfileSchema} from '../../../functions/shared/users';
+import AppText from '../../components/common/AppText';
+import Avatar from '../../components/common/Avatar';
+import Button from '../../components/common/Button';
+import FormField from '../../components/common/FormField';
+import Screen from '../../components/common/Screen';
+import ScrollContent from '../../components/common/ScrollContent';
+import {useSignOut} from '../../hooks/auth/useAuthActions';
+import {useUserId} from '../../hooks/auth/useUser';
+import {useOperation} from '../../hooks/common/useAction';
+import {useSchemaForm} from '../../hooks/common/useSchemaForm';
+import {spacing} from '../../theme/tokens';
+import {getErrorMessage} from '../../utils/errorMessages';
+
+const CreateProfileScreen = () => {
+  const userId = useUserId();
+  const [signOut] = useSignOut();
+  const form = useSchemaForm(createProfileSchema, {
+    displayName: '',
+    handle: '',
+  });
+  const [createProfile, isSaving] = useOperation('createProfile', {
+    onError: error => {
+      const isHandleTaken = error.code === 'handle-taken';
+      if (isHandleTaken) {
+        form.setError('handle', {message: getErrorMessage(error)});
+      }
+      return isHandleTaken;
+    },
+  });
+  const handleSubmit = form.handleSubmit(createProfile);
+
+  return (
+    <Screen
+      footer={
+        <Button label="Continue" isLoading={isSaving} onPress={handleSubmit} />
+      }>
+      <ScrollContent>
+        <View style={styles.introduction}>
+          <Avatar
+            colorKey={userId}
+            name={form.watch('displayName').trim()}
+            size={88}
+          />
+          <AppText role="heading" variant="title" isCentered>
+            Set up your profile
+          </AppText>
+          <AppText color="secondaryText" isCentered>
+            This is how people see you in channels and chats.
+          </AppText>
+        </View>
+        <FormField
+          control={form.control}
+          name="displayName"
+          label="Name"
+          autoComplete="name"
+          autoCapitalize="words"
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('handle')}
+        />
+        <FormField
+          control={form.control}
+          name="handle"
+          label="Handle"
+          icon="at"
+          hint="People find you by this. 3 to 20 letters, digits or underscores."
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="done"
+          onSubmitEditing={handleSubmit}
+        />
+        <Button label="Use another account" variant="text" onPress={signOut} />
+      </ScrollContent>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  introduction: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.lg,
+  },
+});
+
+export default CreateProfileScreen;

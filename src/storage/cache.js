@@ -1,0 +1,58 @@
+import {ignoreError} from '../utils/promises';
+
+export const MAX_CACHE_ENTRY_COUNT = 400;
+// Android's AsyncStorage holds 6 MB in total, and the outbox needs its share.
+export const MAX_CACHE_LENGTH = 2000000;
+const MAX_ENTRY_LENGTH = 250000;
+const INDEX_KEY = 'cacheIndex';
+
+/**
+ * Returns a bounded cache of server data that evicts the least recently written
+ * entry. A failed read or write is a cache miss.
+ */
+export const createCache = async storage => {
+  const index = await storage.readValue(INDEX_KEY);
+  const lengthsByKey = new Map(
+    Array.isArray(index) ? index.filter(Array.isArray) : [],
+  );
+
+  const removeEntry = key => {
+    lengthsByKey.delete(key);
+    return storage.removeValue(`cache/${key}`).catch(ignoreError);
+  };
+
+  const isOverLimit = () =>
+    lengthsByKey.size > MAX_CACHE_ENTRY_COUNT ||
+    [...lengthsByKey.values()].reduce((sum, length) => sum + length, 0) >
+      MAX_CACHE_LENGTH;
+
+  const writeEntry = async (key, value) => {
+    const {length} = JSON.stringify(value);
+    if (length > MAX_ENTRY_LENGTH) {
+      await removeEntry(key);
+      return;
+    }
+    lengthsByKey.delete(key);
+    lengthsByKey.set(key, length);
+    while (isOverLimit()) {
+      removeEntry(lengthsByKey.keys().next().value);
+    }
+    await Promise.all([
+      storage.writeValue(INDEX_KEY, [...lengthsByKey]),
+      storage.writeValue(`cache/${key}`, value),
+    ]).catch(ignoreError);
+  };
+
+  /** Returns null unless the entry has the length that the index recorded. */
+  const readEntry = async key => {
+    if (!lengthsByKey.has(key)) {
+      return null;
+    }
+    const value = await storage.readValue(`cache/${key}`).catch(() => null);
+    return JSON.stringify(value).length === lengthsByKey.get(key)
+      ? value
+      : null;
+  };
+
+  return {readEntry, writeEntry, removeEntry};
+};

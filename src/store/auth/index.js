@@ -1,0 +1,16 @@
+import {createAuthRepository} from '../../repositories/auth';
+import {createBlockRepository} from '../../repositories/blocks';
+import {createUserRepository} from '../../repositories/users';
+import {observeListener} from '../common/observers';
+import {getBlocks} from './userEndpoints';
+
+const observeBlocks = store => observeListener(store, getBlocks);
+
+export default {
+  repositories: {
+    auth: createAuthRepository,
+    blocks: createBlockRepository,
+    users: createUserRepository,
+  },
+  tasks: [observeBlocks],
+};

@@ -1,0 +1,42 @@
+import {createMediaStore} from '../../repositories/mediaStore';
+import {createNetworkRepository} from '../../repositories/network';
+import {createServerClock} from '../../repositories/serverClock';
+import {ignoreError} from '../../utils/promises';
+import audioFocusSlice from './audioFocusSlice';
+import {observeState} from './observers';
+import outboxSlice from './outboxSlice';
+import permissionsSlice from './permissionsSlice';
+import settingsSlice, {settingsSchema} from './settingsSlice';
+import shellSlice, {selectIsForeground, selectIsOnline} from './shellSlice';
+
+const startClockSynchronization = (store, {repositories}) =>
+  observeState(
+    store,
+    state => selectIsOnline(state) && selectIsForeground(state),
+    canSynchronize =>
+      canSynchronize &&
+      repositories.serverClock.synchronizeClock().catch(ignoreError),
+  );
+
+export default {
+  slices: [
+    shellSlice,
+    settingsSlice,
+    outboxSlice,
+    permissionsSlice,
+    audioFocusSlice,
+  ],
+  persistedSlices: [
+    {
+      slice: settingsSlice,
+      schema: settingsSchema,
+      storageName: 'deviceStorage',
+    },
+  ],
+  repositories: {
+    mediaStore: createMediaStore,
+    network: createNetworkRepository,
+    serverClock: createServerClock,
+  },
+  tasks: [startClockSynchronization],
+};

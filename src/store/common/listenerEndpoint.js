@@ -1,0 +1,121 @@
+import {getBackoffDelayMs} from '../../utils/backoff';
+import {serializeError} from '../../utils/errors';
+import {REQUEST_TIMEOUT_MS} from '../../utils/promises';
+import {listenerFailureChanged} from './shellSlice';
+
+const TIMEOUT_ERROR = serializeError({
+  code: 'timeout',
+  message: `No snapshot in ${REQUEST_TIMEOUT_MS} ms`,
+});
+
+const startListener = ({subscribe, cacheKey, lifecycle}) => {
+  const {dispatch, extra, requestId, updateCachedData} = lifecycle;
+  let unsubscribe = null;
+  let timer = null;
+  let failureCount = 0;
+  let hasFailed = false;
+
+  const setFailed = nextHasFailed => {
+    if (hasFailed !== nextHasFailed) {
+      hasFailed = nextHasFailed;
+      dispatch(listenerFailureChanged({key: requestId, hasFailed}));
+    }
+  };
+
+  const handleValue = value => {
+    clearTimeout(timer);
+    failureCount = 0;
+    setFailed(false);
+    updateCachedData(() => ({value, error: null}));
+    if (cacheKey) {
+      extra.cache.writeEntry(cacheKey, value);
+    }
+  };
+
+  const storeError = error => {
+    // Data that the user may no longer read leaves the screen and the cache.
+    const isDenied = error.code === 'not-allowed';
+    setFailed(!isDenied);
+    updateCachedData(entry => {
+      entry.error = error;
+      if (isDenied) {
+        entry.value = undefined;
+      }
+    });
+    if (isDenied && cacheKey) {
+      extra.cache.removeEntry(cacheKey);
+    }
+  };
+
+  const handleError = error => {
+    clearTimeout(timer);
+    failureCount += 1;
+    timer = setTimeout(resubscribe, getBackoffDelayMs(failureCount));
+    storeError(serializeError(error));
+  };
+
+  const resubscribe = () => {
+    unsubscribe?.();
+    clearTimeout(timer);
+    timer = setTimeout(() => storeError(TIMEOUT_ERROR), REQUEST_TIMEOUT_MS);
+    unsubscribe = subscribe({onValue: handleValue, onError: handleError});
+  };
+
+  const restoreCachedValue = async () => {
+    const value = await extra.cache.readEntry(cacheKey);
+    updateCachedData(entry => {
+      const isDenied = entry.error?.code === 'not-allowed';
+      if (value !== null && entry.value === undefined && !isDenied) {
+        entry.value = value;
+      }
+    });
+  };
+
+  if (cacheKey) {
+    restoreCachedValue();
+  }
+  resubscribe();
+  const unsubscribeFromRetries = extra.listenerRetries.subscribe(() => {
+    if (failureCount > 0) {
+      resubscribe();
+    }
+  });
+
+  return () => {
+    unsubscribeFromRetries();
+    unsubscribe();
+    clearTimeout(timer);
+    setFailed(false);
+  };
+};
+
+/**
+ * Returns a query definition whose data, `{value, error}`, follows a listener.
+ * value is undefined until it is known. The listener is shared by all users of
+ * the same argument, and resubscribes after an error. With getCacheKey, the last
+ * value is kept on the phone and shown until the server answers.
+ */
+export const createListenerEndpoint = ({
+  subscribe,
+  getCacheKey,
+  ...options
+}) => ({
+  ...options,
+  queryFn: () => ({data: {value: undefined, error: null}}),
+
+  onCacheEntryAdded: async (argument, lifecycle) => {
+    await lifecycle.cacheDataLoaded;
+    const stopListener = startListener({
+      subscribe: observer => subscribe(argument, lifecycle.extra, observer),
+      cacheKey: getCacheKey?.(argument),
+      lifecycle,
+    });
+    await lifecycle.cacheEntryRemoved;
+    stopListener();
+  },
+});
+
+export const retryListeners =
+  () =>
+  (dispatch, getState, {listenerRetries}) =>
+    listenerRetries.emit();
