@@ -1,0 +1,79 @@
+import {DEV_CONFIG} from '../environment.js';
+import {createFakeBilling} from './billing.js';
+import {createFakeLocation} from './location.js';
+import {createTestSignIn} from './testLogins.js';
+
+// 555-01xx numbers are reserved for fiction.
+const CONTACTS = [
+  ['Lena Kim', 'mobile', '(206) 555-0142'],
+  ['Daniel Okafor', 'mobile', '+1 415 555 0178'],
+  ['Grandma Rosa', 'home', '206.555.0119'],
+].map(([name, label, number]) => ({
+  id: name,
+  name,
+  phoneNumbers: [{label, number}],
+}));
+
+/** Returns the stand-ins that the preview and the Jest tests have in common. */
+export const createDeviceServices = device => {
+  const createEventRecorder =
+    (type, getFields = fields => fields) =>
+    async argument =>
+      device.emitEvent(type, getFields(argument));
+
+  const getPermissionStatus = async name =>
+    device.getState().deniedPermissions.includes(name) ? 'denied' : 'granted';
+
+  return {
+    config: DEV_CONFIG,
+    signIn: createTestSignIn(() => device.getState().login),
+    linkedSignIn: null,
+    billing: createFakeBilling(device),
+    location: createFakeLocation(device),
+    contacts: {getContacts: async () => CONTACTS},
+    connectivity: {subscribe: device.observeState},
+    locale: {
+      getRegionCode: () => device.getState().regionCode,
+      getTimeZone: () => device.getState().timeZone,
+    },
+    permissions: {
+      checkPermission: getPermissionStatus,
+      requestPermission: getPermissionStatus,
+      openSettings: createEventRecorder('settingsOpened'),
+    },
+    haptics: {triggerFeedback: createEventRecorder('haptic', kind => ({kind}))},
+    sharing: {
+      copyText: createEventRecorder('textCopied', text => ({text})),
+      shareText: createEventRecorder('textShared', text => ({text})),
+      shareFile: createEventRecorder('fileShared'),
+      openUrl: createEventRecorder('urlOpened', url => ({url})),
+      composeSms: createEventRecorder('smsComposed'),
+    },
+    notifications: {
+      displayNotification: createEventRecorder('notificationDisplayed'),
+      cancelNotification: createEventRecorder('notificationCancelled', id => ({
+        id,
+      })),
+      cancelAllNotifications: createEventRecorder('allNotificationsCancelled'),
+      subscribeToPresses: onPress =>
+        device.subscribeToEvents('notificationPressed', ({link}) =>
+          onPress(link),
+        ),
+    },
+    foregroundService: {
+      showNotification: createEventRecorder('foregroundServiceShown'),
+      stopService: createEventRecorder('foregroundServiceStopped'),
+      subscribeToActions: onAction =>
+        device.subscribeToEvents('foregroundActionPressed', ({actionId}) =>
+          onAction(actionId),
+        ),
+    },
+    audioSession: {
+      setMode: createEventRecorder('audioModeSet'),
+      subscribe: onChange =>
+        device.observeState(({availableRoutes, isAudioInterrupted}) =>
+          onChange({availableRoutes, isInterrupted: isAudioInterrupted}),
+        ),
+    },
+  };
+};

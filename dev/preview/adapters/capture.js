@@ -1,0 +1,44 @@
+import {DomainError} from '../../../functions/shared/errors.js';
+import {assertPermission} from '../../fakes/device.js';
+
+/** Opens the `microphone` or `camera`, and records when the track opens and closes. */
+export const openTrack = async (device, source, constraints) => {
+  assertPermission(device, source);
+  const stream = await navigator.mediaDevices
+    .getUserMedia({[source === 'camera' ? 'video' : 'audio']: constraints})
+    .catch(error => {
+      throw new DomainError('capture-failed', error.message);
+    });
+  device.emitEvent(`${source}Opened`);
+  return stream.getTracks()[0];
+};
+
+// Voice processing would remove Chromium's synthetic test signal.
+export const openMicrophone = device =>
+  openTrack(device, 'microphone', device.getState().audioConstraints ?? true);
+
+export const closeTrack = (device, track) => {
+  if (track.readyState === 'live') {
+    track.stop();
+    device.emitEvent(
+      track.kind === 'video' ? 'cameraClosed' : 'microphoneClosed',
+    );
+  }
+};
+
+/** Calls onFrame with the RMS amplitude of each 10 ms of track. Returns its stop function. */
+export const observeAmplitude = (track, onFrame) => {
+  const clone = track.clone();
+  const write = frame => {
+    const samples = new Float32Array(frame.numberOfFrames);
+    frame.copyTo(samples, {planeIndex: 0, format: 'f32-planar'});
+    frame.close();
+    const energy = samples.reduce((sum, sample) => sum + sample * sample, 0);
+    onFrame(Math.sqrt(energy / samples.length), samples);
+  };
+  new window.MediaStreamTrackProcessor({
+    track: clone,
+    maxBufferSize: 200,
+  }).readable.pipeTo(new WritableStream({write}));
+  return () => clone.stop();
+};

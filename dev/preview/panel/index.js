@@ -1,0 +1,4 @@
+import {createRoot} from 'react-dom/client';
+import Panel from './Panel.js';
+
+createRoot(document.getElementById('root')).render(<Panel />);

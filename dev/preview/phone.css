@@ -1,0 +1,20 @@
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('../../node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  display: flex;
+  flex-direction: column;
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  background: #000;
+}
+
+* {
+  scrollbar-width: none;
+  user-select: none;
+}

@@ -1,0 +1,1 @@
+export const seedLive = async () => {};

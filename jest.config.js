@@ -1,0 +1,34 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  'standard-navigation',
+  'expo[^/]*',
+  '@noble',
+  '@scure',
+  '@panva',
+  'hpke',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  '@hookform',
+  '@?firebase',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/__tests__'],
+  testMatch: ['<rootDir>/__tests__/{unit,screens}/**/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupJest.js'],
+  transform: {
+    '\\.(m?js|tsx?)$': 'babel-jest',
+    '\\.(ttf|wav)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+  ],
+  // The first render of a file loads React Native's components.
+  testTimeout: 120000,
+  maxWorkers: 2,
+};

@@ -1,0 +1,8 @@
+module.exports = {
+  testEnvironment: 'node',
+  roots: ['<rootDir>/__tests__'],
+  testMatch: ['<rootDir>/__tests__/{rules,functions}/**/*.test.js'],
+  transform: {},
+  testTimeout: 120000,
+  maxWorkers: 2,
+};

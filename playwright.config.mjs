@@ -1,0 +1,27 @@
+import {defineConfig} from '@playwright/test';
+import {CHROMIUM_ARGUMENTS} from './__tests__/support/chromium.js';
+import {getPorts, HOST} from './dev/environment.js';
+import {requireChromium} from './dev/scripts/lib/prerequisites.js';
+
+export default defineConfig({
+  workers: 1,
+  timeout: 120000,
+  expect: {timeout: 20000},
+  forbidOnly: true,
+  reporter: 'list',
+  globalSetup: './__tests__/support/chromium.js',
+  use: {
+    baseURL: `http://${HOST}:${getPorts(process.env.EARSHOT_PORT_OFFSET).preview}`,
+    actionTimeout: 20000,
+    launchOptions: {
+      executablePath: requireChromium(),
+      args: CHROMIUM_ARGUMENTS,
+    },
+  },
+  projects: [
+    {name: 'e2e', testDir: '__tests__/e2e'},
+    {name: 'relay', testDir: '__tests__/relay'},
+    {name: 'screenshots', testDir: '__tests__/screenshots', timeout: 300000},
+    {name: 'bench', testDir: 'bench', testMatch: '*.bench.js', timeout: 900000},
+  ],
+});
