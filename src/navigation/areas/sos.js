@@ -1,1 +1,3 @@
-export default {};
+import SosButton from '../../components/sos/SosButton';
+
+export default {dockItems: [SosButton]};
