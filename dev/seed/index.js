@@ -7,12 +7,14 @@ import {DEMO_USERS} from './demoUsers.js';
 import {seedFeed} from './feed.js';
 import {seedLive} from './live.js';
 import {seedNeighborhood} from './neighborhood.js';
+import {seedPeople} from './people.js';
 import {seedSos} from './sos.js';
 
 const AREA_SEEDERS = [
   seedChannels,
   seedSos,
   seedChats,
+  seedPeople,
   seedFeed,
   seedCommunities,
   seedNeighborhood,

@@ -9,6 +9,7 @@ import live from './live';
 import moderation from './moderation';
 import neighborhood from './neighborhood';
 import notifications from './notifications';
+import people from './people';
 import profile from './profile';
 import radio from './radio';
 import rtc from './rtc';
@@ -37,6 +38,7 @@ const areas = [
   sos,
   chats,
   calls,
+  people,
   feed,
   communities,
   neighborhood,

@@ -8,6 +8,7 @@ import live from './live.js';
 import media from './media.js';
 import moderation from './moderation.js';
 import neighborhood from './neighborhood.js';
+import people from './people.js';
 import profile from './profile.js';
 import radio from './radio.js';
 import rtc from './rtc.js';
@@ -28,6 +29,7 @@ export const controllers = [
   sos,
   chats,
   calls,
+  people,
   feed,
   communities,
   neighborhood,

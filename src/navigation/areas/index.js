@@ -6,6 +6,7 @@ import feed from './feed';
 import live from './live';
 import moderation from './moderation';
 import neighborhood from './neighborhood';
+import people from './people';
 import profile from './profile';
 import radio from './radio';
 import sos from './sos';
@@ -23,6 +24,7 @@ const areas = [
   radio,
   chats,
   calls,
+  people,
   feed,
   communities,
   live,

@@ -1,1 +1,6 @@
-export default {};
+import areaSlice, {areaSchema} from './areaSlice';
+
+export default {
+  slices: [areaSlice],
+  persistedSlices: [{slice: areaSlice, schema: areaSchema}],
+};

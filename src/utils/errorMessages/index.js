@@ -7,6 +7,7 @@ import feed from './feed';
 import live from './live';
 import moderation from './moderation';
 import neighborhood from './neighborhood';
+import people from './people';
 import profile from './profile';
 import radio from './radio';
 import sos from './sos';
@@ -18,6 +19,7 @@ const MESSAGES_BY_CODE = {
   ...sos,
   ...chats,
   ...calls,
+  ...people,
   ...feed,
   ...communities,
   ...neighborhood,

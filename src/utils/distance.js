@@ -1,0 +1,10 @@
+/** Stored coordinates are rounded to 100 m, so no finer distance is shown. */
+export const formatDistance = distanceKm => {
+  if (distanceKm < 0.15) {
+    return 'Nearby';
+  }
+  if (distanceKm < 0.95) {
+    return `${Math.round(distanceKm * 10) * 100} m away`;
+  }
+  return `${Number(distanceKm.toFixed(distanceKm < 10 ? 1 : 0))} km away`;
+};
