@@ -1,1 +1,3 @@
-export default {};
+import {createCommunityRepository} from '../../repositories/communities';
+
+export default {repositories: {communities: createCommunityRepository}};

@@ -1,1 +1,3 @@
-export default {};
+import {createFollowRepository} from '../../repositories/follows';
+
+export default {repositories: {follows: createFollowRepository}};

@@ -1,0 +1,60 @@
+import * as v from 'valibot';
+import {createIntegerSchema, createTextSchema, idSchema} from './schemas.js';
+
+export const FLAGGING_REPORT_COUNT = 3;
+export const MAX_HIDDEN_TARGET_COUNT = 1000;
+
+const MAX_TIMESTAMP_MS = Date.UTC(9999, 0);
+
+export const REPORT_TARGET_TYPES = [
+  'post',
+  'comment',
+  'story',
+  'channel',
+  'community',
+  'stream',
+  'user',
+];
+
+export const REPORT_REASONS = [
+  'spam',
+  'harassment',
+  'hate',
+  'sexual',
+  'violence',
+  'childSafety',
+  'misinformation',
+  'other',
+];
+
+export const reportTargetSchema = v.object({
+  targetType: v.picklist(REPORT_TARGET_TYPES),
+  targetId: idSchema,
+  parentId: v.nullish(idSchema, null),
+});
+
+export const reportDetailsSchema = v.object({
+  reason: v.picklist(REPORT_REASONS, 'Choose a reason.'),
+  note: v.optional(createTextSchema({maxLength: 500, isMultiline: true}), ''),
+  shouldBlockAuthor: v.optional(v.boolean(), false),
+});
+
+export const reportSchema = v.object({
+  ...reportTargetSchema.entries,
+  ...reportDetailsSchema.entries,
+});
+
+export const listCasesSchema = v.object({
+  cursor: v.nullish(
+    v.object({
+      timeMs: createIntegerSchema(0, MAX_TIMESTAMP_MS),
+      target: reportTargetSchema,
+    }),
+  ),
+});
+
+/** Returns the id that all reports of one target share. */
+export const getCaseId = ({targetType, targetId, parentId}) =>
+  targetType === 'comment'
+    ? `${targetType}:${parentId}:${targetId}`
+    : `${targetType}:${targetId}`;

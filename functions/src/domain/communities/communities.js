@@ -1,0 +1,39 @@
+import {getSearchKeys} from '../../../shared/search.js';
+import {tryCommitBatch} from '../common/batches.js';
+import {assertCanPublish} from '../moderation/publishing.js';
+import {assertCommunityOwner} from './access.js';
+import {addMemberWrites, verifyMembership} from './members.js';
+import {getCommunityReference} from './references.js';
+
+const getDetailFields = ({name, description}) => ({
+  name,
+  description,
+  searchKeys: getSearchKeys([name]),
+});
+
+export const createCommunity = async (context, userId, input) => {
+  const {communityId} = input;
+  await assertCanPublish(context, userId);
+  const batch = context.db.batch();
+  batch.create(getCommunityReference(context, communityId), {
+    ...getDetailFields(input),
+    ownerId: userId,
+    memberCount: 1,
+    createdAt: new Date(context.clock.now()),
+  });
+  addMemberWrites(context, batch, {communityId, userId, role: 'owner'});
+  if (await tryCommitBatch(batch)) {
+    await verifyMembership(context, communityId, userId);
+  } else {
+    // The id is in use, which is acceptable only for a repeated request.
+    await assertCommunityOwner(context, communityId, userId);
+  }
+};
+
+export const updateCommunity = async (context, userId, input) => {
+  await assertCommunityOwner(context, input.communityId, userId);
+  await assertCanPublish(context, userId);
+  await getCommunityReference(context, input.communityId).update(
+    getDetailFields(input),
+  );
+};
