@@ -1,0 +1,26 @@
+import {usePermission} from '../../hooks/common/usePermission';
+import {useNotificationSettings} from '../../hooks/notifications/useNotificationSettings';
+import Banner from '../common/Banner';
+
+/** Explains the permission before the system asks, which it does only once. */
+const NotificationPrompt = () => {
+  const {status, requestPermission} = usePermission('notifications');
+  const {isPromptDismissed, dismissPrompt} = useNotificationSettings();
+
+  const handleAllow = () => {
+    dismissPrompt();
+    requestPermission();
+  };
+
+  return status === 'undetermined' && !isPromptDismissed ? (
+    <Banner
+      icon="bell-ring-outline"
+      message="Get alerts for invitations, calls and SOS."
+      actionLabel="Allow"
+      onAction={handleAllow}
+      onDismiss={dismissPrompt}
+    />
+  ) : null;
+};
+
+export default NotificationPrompt;
