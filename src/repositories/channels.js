@@ -4,42 +4,43 @@ import {searchDocuments} from './common/reads';
 
 /** Follows the user's channel list and each channel that it names. */
 const subscribeToJoinedChannels = (db, userId, {onValue, onError}) => {
-  const entriesById = new Map();
+  const listenersById = new Map();
   let channelIds = [];
 
   const emitIfComplete = () => {
-    const channels = channelIds.map(id => entriesById.get(id).channel);
+    const channels = channelIds.map(id => listenersById.get(id).channel);
     if (!channels.includes(undefined)) {
       onValue(channels.filter(Boolean));
     }
   };
 
-  const createEntry = channelId => {
-    const entry = {channel: undefined};
+  const startListener = ({channelId, joinedAt}) => {
+    const listener = {channel: undefined, joinedAt};
     const setChannel = channel => {
-      entry.channel = channel;
+      listener.channel = channel && {...channel, joinedAt};
       emitIfComplete();
     };
-    entry.unsubscribe = subscribeToDocument(doc(db, 'channels', channelId), {
+    listener.stop = subscribeToDocument(doc(db, 'channels', channelId), {
       onValue: setChannel,
       // After a removal, the denial can arrive before the updated list.
       onError: error =>
         error.code === 'not-allowed' ? setChannel(null) : onError(error),
     });
-    return entry;
+    listenersById.set(channelId, listener);
   };
 
   const handleList = list => {
-    channelIds = list?.channelIds ?? [];
-    for (const [id, entry] of entriesById) {
-      if (!channelIds.includes(id) || entry.channel === null) {
-        entry.unsubscribe();
-        entriesById.delete(id);
+    const entries = list?.entries ?? [];
+    channelIds = entries.map(({channelId}) => channelId);
+    for (const [id, listener] of listenersById) {
+      if (entries[channelIds.indexOf(id)]?.joinedAt !== listener.joinedAt) {
+        listener.stop();
+        listenersById.delete(id);
       }
     }
-    channelIds
-      .filter(id => !entriesById.has(id))
-      .forEach(id => entriesById.set(id, createEntry(id)));
+    entries
+      .filter(({channelId}) => !listenersById.has(channelId))
+      .forEach(startListener);
     emitIfComplete();
   };
 
@@ -49,7 +50,7 @@ const subscribeToJoinedChannels = (db, userId, {onValue, onError}) => {
   );
   return () => {
     unsubscribeFromList();
-    entriesById.forEach(entry => entry.unsubscribe());
+    listenersById.forEach(listener => listener.stop());
   };
 };
 

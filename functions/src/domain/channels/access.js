@@ -32,9 +32,10 @@ export const requireMember = async (
   return member;
 };
 
-export const readJoinedChannelIds = async (context, userId) =>
-  (await readDocument(getChannelListReference(context, userId)))?.channelIds ??
-  [];
+export const readJoinedChannelIds = async (context, userId) => {
+  const list = await readDocument(getChannelListReference(context, userId));
+  return list?.entries.map(({channelId}) => channelId) ?? [];
+};
 
 /** Throws errorCode if userId is banned from channelId. */
 export const assertNotBanned = async (

@@ -1,4 +1,5 @@
 import {deleteMatches, forEachSnapshot} from '../common/documents.js';
+import {deleteChannelRadioData} from '../radio/cleanup.js';
 import {readMember, requireMember} from './access.js';
 import {readWithPrecondition, retryOnConflict} from './compareAndSet.js';
 import {createRemovalBatch} from './membership.js';
@@ -23,6 +24,7 @@ const deleteChannelContents = async (context, channelId) => {
       db.collection(name).where('channelId', '==', channelId),
     );
   }
+  await deleteChannelRadioData(context, channelId);
   await db.recursiveDelete(reference);
   await db.doc(`channelDeletions/${channelId}`).delete();
 };

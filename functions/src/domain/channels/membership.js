@@ -22,7 +22,7 @@ export const requireChannelCapacity = async (context, userId) => {
     readWithPrecondition(getChannelListReference(context, userId)),
   ]);
   const {maxChannelCount} = PLAN_LIMITS[plan];
-  if (list?.channelIds.length >= maxChannelCount) {
+  if (list?.entries.length >= maxChannelCount) {
     throw new DomainError(
       'channel-limit-reached',
       `userId "${userId}" is at maxChannelCount ${maxChannelCount} for plan "${plan}"`,
@@ -39,13 +39,14 @@ export const requireChannelCapacity = async (context, userId) => {
 export const createAdditionBatch = async (context, channelId, userId, role) => {
   const list = await requireChannelCapacity(context, userId);
   const listReference = getChannelListReference(context, userId);
-  const listFields = {channelIds: FieldValue.arrayUnion(channelId)};
+  const joinedAt = new Date(context.clock.now());
+  const listFields = {entries: FieldValue.arrayUnion({channelId, joinedAt})};
   const batch = context.db
     .batch()
     .create(getMemberReference(context, channelId, userId), {
       userId,
       ...getRoleFields(role),
-      joinedAt: new Date(context.clock.now()),
+      joinedAt,
     });
   return list
     ? batch.update(listReference, listFields, list.precondition)
@@ -61,7 +62,10 @@ export const createRemovalBatch = (context, channelId, member) =>
       member.precondition,
     )
     .update(getChannelListReference(context, member.userId), {
-      channelIds: FieldValue.arrayRemove(channelId),
+      entries: FieldValue.arrayRemove({
+        channelId,
+        joinedAt: new Date(member.joinedAt),
+      }),
     });
 
 /** Adds userId to the channel. Does nothing for an existing member. */

@@ -3,6 +3,7 @@ import {canManageRole} from '../../../shared/channels.js';
 import {DomainError} from '../../../shared/errors.js';
 import {readQuery} from '../common/documents.js';
 import {requireUser} from '../common/users.js';
+import {removeMemberRadioData} from '../radio/cleanup.js';
 import {readMember, requireMember} from './access.js';
 import {readWithPrecondition, retryOnConflict} from './compareAndSet.js';
 import {destroyChannel} from './deletion.js';
@@ -69,6 +70,7 @@ export const leaveChannel = async (context, userId, {channelId}) => {
     }
     await batch.commit();
   });
+  await removeMemberRadioData(context, channelId, userId);
 };
 
 /** Removes memberId, if present, in one batch with appendWrites(batch). */
@@ -99,6 +101,7 @@ const expelMember = async (
       .delete(getRequestReference(context, channelId, memberId))
       .commit();
   });
+  await removeMemberRadioData(context, channelId, memberId);
 };
 
 export const removeChannelMember = (context, userId, input) =>
