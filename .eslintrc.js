@@ -1,3 +1,5 @@
+const hermesRules = require('./.eslintrc.hermes.js');
+
 const restrict = (group, message) => ({group, message});
 
 const DEV = restrict(['**/dev/**'], 'Production code must not import dev/.');
@@ -26,7 +28,6 @@ const NATIVE = restrict(
     '@react-native-google-signin/*',
     'react-native-contacts',
     'react-native-image-picker',
-    'react-native-incall-manager',
     'react-native-keychain',
     'react-native-maps',
     'react-native-permissions',
@@ -60,7 +61,7 @@ const APP = [DEV, SERVER, PLATFORM, NATIVE];
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['android/', 'ios/', 'screenshots/', 'test-results/'],
+  ignorePatterns: ['/android/', '/ios/', '/screenshots/', '/test-results/'],
   env: {es2022: true},
   globals: {AbortSignal: 'readonly'},
   rules: {
@@ -69,6 +70,10 @@ module.exports = {
     'prefer-const': 'error',
   },
   overrides: [
+    {
+      files: ['./index.js', 'src/**', 'functions/shared/**'],
+      rules: hermesRules,
+    },
     {files: ['src/**', 'functions/**'], rules: {'no-console': 'error'}},
     restrictImports(['./index.js', 'functions/**'], [DEV]),
     restrictImports(['src/**'], [...APP, FIREBASE]),

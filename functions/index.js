@@ -5,6 +5,7 @@ import {setGlobalOptions} from 'firebase-functions/options';
 import {createFunctions} from './src/createFunctions.js';
 import {createObjectStorage} from './src/gateways/objectStorage.js';
 import {createPushGateway} from './src/gateways/push.js';
+import {rejectingReceiptVerifier} from './src/gateways/receiptVerifier.js';
 import {createSmsGateway} from './src/gateways/sms.js';
 import {createTurnGateway} from './src/gateways/turn.js';
 import {readConfig, secrets} from './src/config.js';
@@ -22,6 +23,7 @@ export const earshot = createFunctions(() => {
     auth: getAuth(app),
     objectStorage: createObjectStorage(config.objectStorage),
     push: createPushGateway({db, clock}),
+    receiptVerifier: rejectingReceiptVerifier,
     sms: createSmsGateway(config.sms),
     turn: createTurnGateway(config.turn),
     sosConfig: config.sos,

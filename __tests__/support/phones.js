@@ -29,6 +29,8 @@ const createPhone = page => {
         .and(page.locator(':not([aria-hidden="true"] *)')),
     getToast: () => page.getByRole('alert'),
     pressToast: hasText => page.getByRole('alert').filter({hasText}).click(),
+    confirmDialog: name =>
+      page.getByRole('dialog').getByRole('button', {name, exact: true}).click(),
     openTab: name => page.getByRole('tab', {name}).click(),
     /** Changes fields of DEFAULT_DEVICE_STATE. */
     setDevice: changes =>

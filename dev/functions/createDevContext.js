@@ -12,6 +12,7 @@ import {
   MEDIA_CREDENTIALS,
   PROJECT_ID,
 } from '../environment.js';
+import {fakeReceiptVerifier} from '../fakes/receiptVerifier.js';
 
 const getAdminApp = projectId =>
   getApps().find(app => app.name === projectId) ??
@@ -45,6 +46,7 @@ export const createDevContext = (projectId = PROJECT_ID) => {
       publicUrl: bucketUrl,
     }),
     push: createPushGateway({db, clock}),
+    receiptVerifier: fakeReceiptVerifier,
     sms: createSmsGateway({
       smtpUrl: `smtp://${HOST}:${ports.smtp}`,
       gatewayDomain: 'sms.test',

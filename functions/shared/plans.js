@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import {DomainError} from './errors.js';
 import {MINUTE_MS} from './time.js';
 
@@ -17,6 +18,10 @@ export const PLAN_LIMITS = {
     canScheduleStreams: true,
   },
 };
+
+export const redeemReceiptSchema = v.object({
+  receipt: v.pipe(v.string(), v.nonEmpty(), v.maxLength(100000)),
+});
 
 /** Throws `file-too-large` if sizeBytes exceeds the limit of plan. */
 export const assertFileSize = (sizeBytes, plan) => {

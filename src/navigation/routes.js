@@ -83,5 +83,4 @@ export const ROUTES = {
   NOTIFICATION_SETTINGS: 'NotificationSettings',
   ACCOUNT: 'Account',
   ABOUT: 'About',
-  DELETE_ACCOUNT: 'DeleteAccount',
 };

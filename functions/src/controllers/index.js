@@ -1,3 +1,4 @@
+import {createAccountDeletionController} from './accountDeletion.js';
 import auth from './auth.js';
 import calls from './calls.js';
 import channels from './channels.js';
@@ -19,8 +20,9 @@ import sos from './sos.js';
  * - operations: `{name: {schema, handler(context, userId, input), rateLimit}}`
  * - schedules: `{name: {schedule, handler(context), options}}`
  * - createFunctions(getContext): triggers, pages and dedicated callables
+ * - deleteUserData(context, userId): the area's idempotent part of account deletion
  */
-export const controllers = [
+const areaControllers = [
   auth,
   media,
   rtc,
@@ -36,6 +38,13 @@ export const controllers = [
   moderation,
   live,
   profile,
+];
+
+export const controllers = [
+  ...areaControllers,
+  createAccountDeletionController(
+    areaControllers.flatMap(controller => controller.deleteUserData ?? []),
+  ),
 ];
 
 const mergeDeclarations = key =>

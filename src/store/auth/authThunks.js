@@ -1,13 +1,17 @@
 import {DomainError} from '../../../functions/shared/errors';
 import {assertOnline} from '../common/requestEndpoints';
 
+/** Returns the credential of a SignIn service, or null if the user cancels. */
+export const requestCredential = signInService =>
+  signInService.getCredential().catch(error => {
+    throw new DomainError('sign-in-failed', error.message);
+  });
+
 export const signIn =
   () =>
   async (dispatch, getState, {services, repositories}) => {
     assertOnline(getState());
-    const credential = await services.signIn.getCredential().catch(error => {
-      throw new DomainError('sign-in-failed', error.message);
-    });
+    const credential = await requestCredential(services.signIn);
     if (credential) {
       await repositories.auth.signIn(credential);
     }

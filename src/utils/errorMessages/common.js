@@ -13,7 +13,8 @@ export default {
   'rate-limited': ({retryAfterMs}) =>
     `Too many attempts. Try again in ${formatDistanceStrict(0, retryAfterMs, {roundingMethod: 'ceil'})}.`,
   'sign-in-failed': 'Sign-in didn’t finish. Please try again.',
-  'account-disabled': 'This account has been disabled. Contact support.',
+  'account-disabled': 'This account is suspended or being deleted.',
+  'account-deleted': 'This account was deleted. Sign in again to start anew.',
   'handle-taken': 'That handle is taken. Try another one.',
   'user-not-found': 'We couldn’t find that person. Check the handle.',
   'user-unreachable': 'You can’t contact this person.',

@@ -10,6 +10,9 @@ export const createProfile = async (
   userId,
   {displayName, handle},
 ) => {
+  if (await readDocument(db.doc(`accountDeletions/${userId}`))) {
+    throw new DomainError('account-deleted', `userId "${userId}" is deleted`);
+  }
   const userReference = db.doc(`users/${userId}`);
   try {
     await db

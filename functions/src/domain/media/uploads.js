@@ -108,3 +108,13 @@ export const deleteUnattachedMedia = context =>
       ),
     snapshot => deleteByKey(context, snapshot.id),
   );
+
+/** Chat attachments remain, because sent messages stay with their recipients. */
+export const deleteUserMedia = (context, userId) =>
+  forEachSnapshot(
+    context.db.collection('media').where('ownerId', '==', userId),
+    snapshot =>
+      snapshot.get('attachedTo')?.startsWith('chats/')
+        ? snapshot.ref.update({ownerId: null})
+        : deleteByKey(context, snapshot.id),
+  );

@@ -1,0 +1,4 @@
+export const createRedeemReceiptHandler = ({repositories}) => ({
+  maxAttemptCount: Infinity,
+  runJob: payload => repositories.callOperation('redeemReceipt', payload),
+});

@@ -1,0 +1,34 @@
+import {requestCredential, signOut} from '../auth/authThunks';
+import {assertOnline, callOperation} from '../common/requestEndpoints';
+
+export const getProviderIds =
+  () =>
+  (dispatch, getState, {repositories}) =>
+    repositories.account.getProviderIds();
+
+export const linkProvider =
+  () =>
+  async (dispatch, getState, {services, repositories}) => {
+    assertOnline(getState());
+    const credential = await requestCredential(services.linkedSignIn);
+    if (credential) {
+      await repositories.account
+        .linkCredential(credential)
+        .finally(() => services.linkedSignIn.signOut());
+    }
+  };
+
+export const deleteAccount =
+  () =>
+  async (dispatch, getState, {services, repositories}) => {
+    assertOnline(getState());
+    if (services.signIn.providerName === 'Apple') {
+      const credential = await requestCredential(services.signIn);
+      if (!credential) {
+        return;
+      }
+      await repositories.account.revokeAppleCredential(credential);
+    }
+    await dispatch(callOperation('deleteAccount'));
+    await dispatch(signOut());
+  };
