@@ -1,22 +1,55 @@
+import {randomUUID} from 'node:crypto';
+
 const SMTP_TIMEOUT_MS = 8000;
 
-/** Sends an SMS as mail to `<E.164 number>@<gatewayDomain>`. */
-export const createSmsGateway = ({smtpUrl, gatewayDomain, fromAddress}) => ({
+/**
+ * nodemailer's composer encodes a line of over 76 characters as
+ * quoted-printable, which breaks links on gateways that forward the raw body.
+ */
+const createRawMessage = ({from, to, text}) =>
+  [
+    `From: ${from}`,
+    `To: ${to}`,
+    `Date: ${new Date().toUTCString()}`,
+    `Message-ID: <${randomUUID()}@earshot>`,
+    'MIME-Version: 1.0',
+    'Content-Type: text/plain; charset=utf-8',
+    'Content-Transfer-Encoding: 8bit',
+    '',
+    ...text.split('\n'),
+  ].join('\r\n');
+
+/**
+ * Sends an SMS as mail to `<E.164 number>@<gatewayDomain>`. timeoutMs bounds the
+ * connection with its greeting, and then each reply. No error names the number.
+ */
+export const createSmsGateway = ({
+  smtpUrl,
+  gatewayDomain,
+  fromAddress: from,
+  timeoutMs = SMTP_TIMEOUT_MS,
+}) => ({
   send: async (phoneNumber, text) => {
-    if (!/^\+[1-9]\d{6,14}$/.test(phoneNumber)) {
+    if (!/^\+[1-9]\d{5,14}$/.test(phoneNumber)) {
       throw new Error('phoneNumber is not in E.164 format');
     }
     // Loaded on first use to keep it out of every other cold start.
     const {createTransport} = await import('nodemailer');
-    await createTransport({
-      url: smtpUrl,
-      connectionTimeout: SMTP_TIMEOUT_MS,
-      greetingTimeout: SMTP_TIMEOUT_MS,
-      socketTimeout: SMTP_TIMEOUT_MS,
-    }).sendMail({
-      from: fromAddress,
-      to: `${phoneNumber}@${gatewayDomain}`,
-      text,
-    });
+    const to = `${phoneNumber}@${gatewayDomain}`;
+    try {
+      await createTransport({
+        url: smtpUrl,
+        connectionTimeout: timeoutMs,
+        socketTimeout: timeoutMs,
+      }).sendMail({
+        envelope: {from, to, use8BitMime: true},
+        raw: createRawMessage({from, to, text}),
+      });
+    } catch ({code, responseCode}) {
+      // The original error is dropped: its message and fields quote `to`.
+      throw new Error(
+        `SMTP delivery failed with code ${code}, responseCode ${responseCode}`,
+      );
+    }
   },
 });

@@ -1,0 +1,98 @@
+import * as v from 'valibot';
+import {normalizePhoneNumber} from './phoneNumber.js';
+import {coordinatesSchema, createTextSchema, idSchema} from './schemas.js';
+
+export const MAX_SOS_CONTACT_COUNT = 5;
+
+/** What a contact can be told about an event. See getStage on the server. */
+export const SOS_STAGES = ['alert', 'located', 'ended', 'test'];
+
+export const getSosNotificationId = (eventId, stage) =>
+  `sos-${eventId}-${stage}`;
+
+export const isSosRecipient = contact =>
+  contact.state === 'verified' && contact.isIncluded;
+
+/** Returns the position that an event document holds, or null. */
+export const getEventPosition = ({lastLat, lastLng, accuracyM, locatedAt}) =>
+  lastLat === null
+    ? null
+    : {lat: lastLat, lng: lastLng, accuracyM, measuredAt: locatedAt};
+
+export const phoneContactSchema = v.pipe(
+  v.object({
+    name: createTextSchema({
+      maxLength: 40,
+      requiredMessage: 'Enter their name.',
+    }),
+    phoneNumber: v.string(),
+    regionCode: v.pipe(v.string(), v.length(2)),
+    smsConsent: v.pipe(
+      v.boolean(),
+      v.value(true, 'Tick the box to confirm that they agreed.'),
+    ),
+  }),
+  v.forward(
+    v.check(
+      ({phoneNumber, regionCode}) =>
+        normalizePhoneNumber(phoneNumber, regionCode) !== null,
+      'This isn’t a valid number. Check the digits and the country.',
+    ),
+    ['phoneNumber'],
+  ),
+);
+
+export const userContactSchema = v.object({userId: idSchema});
+
+export const contactReferenceSchema = v.object({contactId: idSchema});
+
+export const contactInclusionSchema = v.object({
+  contactId: idSchema,
+  isIncluded: v.boolean(),
+});
+
+const eventIdSchema = v.pipe(v.string(), v.regex(/^[\da-z-]{1,64}$/i));
+
+const deviceTimeSchema = v.pipe(
+  v.number(),
+  v.minValue(-1e13),
+  v.maxValue(1e13),
+);
+
+const positionSchema = v.object({
+  ...coordinatesSchema.entries,
+  accuracyM: v.fallback(
+    v.nullable(v.pipe(v.number(), v.minValue(0), v.finite())),
+    null,
+  ),
+  measuredAt: deviceTimeSchema,
+});
+
+const isKnownTimeZone = timeZone => {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en-US', {timeZone}));
+  } catch {
+    return false;
+  }
+};
+
+export const eventReferenceSchema = v.object({eventId: eventIdSchema});
+
+/**
+ * Times are by the phone's clock, which read sentAt when it sent the request. An
+ * invalid position or timeZone is replaced, because neither may stop an alert.
+ */
+export const startSosSchema = v.object({
+  eventId: eventIdSchema,
+  isTest: v.optional(v.boolean(), false),
+  startedAt: deviceTimeSchema,
+  sentAt: deviceTimeSchema,
+  timeZone: v.fallback(v.pipe(v.string(), v.check(isKnownTimeZone)), 'UTC'),
+  position: v.fallback(v.nullable(positionSchema), null),
+});
+
+export const sosPositionSchema = v.object({
+  eventId: eventIdSchema,
+  sentAt: deviceTimeSchema,
+  position: positionSchema,
+});

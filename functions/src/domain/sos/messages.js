@@ -1,0 +1,92 @@
+import {getEventPosition, getSosNotificationId} from '../../../shared/sos.js';
+import {
+  createMapUrl,
+  formatAlertText,
+  formatSenderName,
+  formatSosTime,
+  isPositionFresh,
+} from '../../../shared/sosMessage.js';
+import {requireDocument} from '../common/documents.js';
+import {requireUser} from '../common/users.js';
+import {createPageLink} from './links.js';
+import {retractNotifications} from './removal.js';
+
+/**
+ * Returns what every contact must have been told about event. `alert` has no
+ * position from the time of the SOS yet, and `located` has one.
+ */
+export const getStage = event => {
+  if (event.isTest) {
+    return 'test';
+  }
+  if (event.state !== 'active') {
+    return 'ended';
+  }
+  const position = getEventPosition(event);
+  return position && isPositionFresh(position, event.startedAt)
+    ? 'located'
+    : 'alert';
+};
+
+const composeMessage = ({event, delivery, displayName, nowMs}) => {
+  const {startedAt: startedAtMs, timeZone} = event;
+  const name = formatSenderName(displayName);
+  const time = formatSosTime(startedAtMs, timeZone);
+  const position = getEventPosition(event);
+  const stage = getStage(event);
+  if (stage === 'test') {
+    return {
+      title: `Test alert from ${name}`,
+      body: `TEST, no emergency: ${name} tested their SOS alerts at ${time}.`,
+      linkLabel: 'Confirm that you got this',
+    };
+  }
+  if (stage === 'ended') {
+    return {
+      title: `${name} is safe`,
+      body: `${name} is safe and ended the SOS sent at ${time}.`,
+    };
+  }
+  return {
+    title: `SOS from ${name}`,
+    body: delivery.sentStage
+      ? `New location for ${name}, who sent an SOS at ${time}: ${createMapUrl(position)}`
+      : formatAlertText({displayName, startedAtMs, timeZone, position, nowMs}),
+    linkLabel: 'Live updates',
+  };
+};
+
+const sendPush = async (context, event, delivery, {title, body}) => {
+  if (delivery.sentStage) {
+    await retractNotifications(context, delivery);
+  }
+  await context.push.send(delivery.contactUserId, {
+    id: getSosNotificationId(event.id, getStage(event)),
+    category: 'sos',
+    senderId: event.ownerId,
+    title,
+    body,
+    link: `sos/alerts/${event.id}`,
+  });
+};
+
+const sendSms = async (context, event, {contactId}, {body, linkLabel}) => {
+  const {id: eventId, expiresAt} = event;
+  const [{phone}, pageUrl] = await Promise.all([
+    requireDocument(context.db.doc(`sosPhones/${contactId}`)),
+    linkLabel && createPageLink(context, {contactId, eventId, expiresAt}),
+  ]);
+  await context.sms.send(
+    phone,
+    pageUrl ? `${body}\n${linkLabel}: ${pageUrl}` : body,
+  );
+};
+
+/** Tells the contact of delivery the current stage of event. */
+export const sendStageMessage = async (context, event, delivery) => {
+  const {displayName} = await requireUser(context, event.ownerId);
+  const nowMs = context.clock.now();
+  const message = composeMessage({event, delivery, displayName, nowMs});
+  const sendMessage = delivery.channel === 'push' ? sendPush : sendSms;
+  await sendMessage(context, event, delivery, message);
+};
