@@ -1,0 +1,94 @@
+import {DomainError} from '../../functions/shared/errors.js';
+import {createChatKey, unwrapChatKey} from './chatKeys.js';
+import {createCiphertextError} from './encoding.js';
+import {deriveIdentity} from './identity.js';
+import {getRecoveryCodeSecretName} from './recoveryCode.js';
+
+const SYNCED = {isSynced: true};
+
+/**
+ * Holds the identity of userId and the chat keys that it has unwrapped.
+ * repository has fetchKeyRecord and publishKeyRecord.
+ */
+export const createKeyring = ({userId, keychain, cache, repository}) => {
+  const secretName = getRecoveryCodeSecretName(userId);
+  const chatKeysByPath = new Map();
+  let identityPromise = null;
+
+  const readStoredIdentity = async () => {
+    const recoveryCode =
+      (await keychain.getSecret(secretName)) ??
+      (await keychain.getSecret(secretName, SYNCED));
+    return recoveryCode ? deriveIdentity(recoveryCode) : null;
+  };
+
+  /** Returns the identity that this phone holds, or null. */
+  const loadIdentity = () => {
+    identityPromise ??= readStoredIdentity().catch(error => {
+      identityPromise = null;
+      throw error;
+    });
+    return identityPromise;
+  };
+
+  /** Reads the record from the cache or the server, or else from createRecord. */
+  const resolveChatKey = async (chatId, keyVersion, createRecord) => {
+    const path = `chats/${chatId}/keys/${keyVersion}`;
+    if (!chatKeysByPath.has(path)) {
+      const record =
+        (await cache.readEntry(path)) ??
+        (await repository.fetchKeyRecord(chatId, keyVersion)) ??
+        (await createRecord());
+      cache.writeEntry(path, record);
+      const chatKey = await unwrapChatKey(
+        {...record, chatId, keyVersion},
+        userId,
+        await loadIdentity(),
+      );
+      chatKeysByPath.set(path, chatKey);
+    }
+    return chatKeysByPath.get(path);
+  };
+
+  const publishChatKey = async ({id: chatId, keyVersion, identityKeys}) => {
+    const header = {chatId, keyVersion, creatorId: userId, identityKeys};
+    const fields = await createChatKey(header, await loadIdentity());
+    return repository.publishKeyRecord({chatId, keyVersion, ...fields});
+  };
+
+  return {
+    loadIdentity,
+
+    saveIdentity: async identity => {
+      await keychain.setSecret(secretName, identity.recoveryCode);
+      await keychain.setSecret(secretName, identity.recoveryCode, SYNCED);
+      identityPromise = Promise.resolve(identity);
+    },
+
+    /** The copy in iCloud Keychain stays: it is the backup of every phone. */
+    removeIdentity: () => keychain.removeSecret(secretName),
+
+    loadChatKey: (chatId, keyVersion) =>
+      resolveChatKey(chatId, keyVersion, () => {
+        throw createCiphertextError(`keyVersion ${keyVersion} has no record`);
+      }),
+
+    /** Returns the key to send with, and publishes it if no member has. */
+    ensureChatKey: async chat => {
+      const chatKey = await resolveChatKey(chat.id, chat.keyVersion, () =>
+        publishChatKey(chat),
+      );
+      // Safety codes show chat.identityKeys, so no other identity may hold the key.
+      const hasUnknownHolder = Object.entries(chatKey.identityKeys).some(
+        ([memberId, identityKey]) =>
+          chat.identityKeys[memberId] !== identityKey,
+      );
+      if (hasUnknownHolder) {
+        throw createCiphertextError(
+          `keyVersion ${chat.keyVersion} names an identity outside the chat`,
+        );
+      }
+      return chatKey;
+    },
+  };
+};
