@@ -1,7 +1,7 @@
 import {hasRole} from '../../../shared/channels.js';
 import {DomainError} from '../../../shared/errors.js';
+import {readWithPrecondition} from '../common/compareAndSet.js';
 import {readDocument, requireDocument} from '../common/documents.js';
-import {readWithPrecondition} from './compareAndSet.js';
 import {
   getBanReference,
   getChannelListReference,

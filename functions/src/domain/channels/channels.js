@@ -4,9 +4,9 @@ import {
   INVITE_CODE_LENGTH,
 } from '../../../shared/channels.js';
 import {getSearchKeys} from '../../../shared/search.js';
+import {retryOnConflict} from '../common/compareAndSet.js';
 import {readDocument} from '../common/documents.js';
 import {requireChannel, requireMember} from './access.js';
-import {retryOnConflict} from './compareAndSet.js';
 import {createAdditionBatch} from './membership.js';
 import {getChannelReference, getCodeReference} from './references.js';
 

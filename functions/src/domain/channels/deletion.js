@@ -1,7 +1,7 @@
+import {readWithPrecondition, retryOnConflict} from '../common/compareAndSet.js';
 import {deleteMatches, forEachSnapshot} from '../common/documents.js';
 import {deleteChannelRadioData} from '../radio/cleanup.js';
 import {readMember, requireMember} from './access.js';
-import {readWithPrecondition, retryOnConflict} from './compareAndSet.js';
 import {createRemovalBatch} from './membership.js';
 import {getChannelReference, getCodeReference} from './references.js';
 

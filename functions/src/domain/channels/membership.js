@@ -2,9 +2,9 @@ import {FieldValue} from 'firebase-admin/firestore';
 import {ROLE_RANKS} from '../../../shared/channels.js';
 import {DomainError} from '../../../shared/errors.js';
 import {PLAN_LIMITS} from '../../../shared/plans.js';
+import {readWithPrecondition, retryOnConflict} from '../common/compareAndSet.js';
 import {requireUser} from '../common/users.js';
 import {assertNotBanned, readMember} from './access.js';
-import {readWithPrecondition, retryOnConflict} from './compareAndSet.js';
 import {
   getChannelListReference,
   getChannelReference,

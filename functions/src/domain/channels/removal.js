@@ -1,11 +1,11 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {canManageRole} from '../../../shared/channels.js';
 import {DomainError} from '../../../shared/errors.js';
+import {readWithPrecondition, retryOnConflict} from '../common/compareAndSet.js';
 import {readQuery} from '../common/documents.js';
 import {requireUser} from '../common/users.js';
 import {removeMemberRadioData} from '../radio/cleanup.js';
 import {readMember, requireMember} from './access.js';
-import {readWithPrecondition, retryOnConflict} from './compareAndSet.js';
 import {destroyChannel} from './deletion.js';
 import {createRemovalBatch} from './membership.js';
 import {

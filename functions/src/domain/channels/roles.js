@@ -1,6 +1,6 @@
 import {DomainError} from '../../../shared/errors.js';
+import {retryOnConflict} from '../common/compareAndSet.js';
 import {readMember, requireMember} from './access.js';
-import {retryOnConflict} from './compareAndSet.js';
 import {getRoleFields} from './membership.js';
 import {getChannelReference, getMemberReference} from './references.js';
 

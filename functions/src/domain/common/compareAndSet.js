@@ -1,7 +1,7 @@
-import {convertSnapshot, GRPC_STATUS} from '../common/documents.js';
+import {convertSnapshot, GRPC_STATUS} from './documents.js';
 
 const MAX_ATTEMPT_COUNT = 20;
-const CONFLICT_STATUSES = [
+export const CONFLICT_STATUSES = [
   GRPC_STATUS.NOT_FOUND,
   GRPC_STATUS.ALREADY_EXISTS,
   GRPC_STATUS.FAILED_PRECONDITION,
