@@ -3,6 +3,7 @@ import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
 import {setGlobalOptions} from 'firebase-functions/options';
 import {createFunctions} from './src/createFunctions.js';
+import {createImageClassifier} from './src/gateways/imageClassifier.js';
 import {createObjectStorage} from './src/gateways/objectStorage.js';
 import {createPushGateway} from './src/gateways/push.js';
 import {rejectingReceiptVerifier} from './src/gateways/receiptVerifier.js';
@@ -21,6 +22,7 @@ export const earshot = createFunctions(() => {
     db,
     clock,
     auth: getAuth(app),
+    imageClassifier: createImageClassifier(),
     objectStorage: createObjectStorage(config.objectStorage),
     push: createPushGateway({db, clock}),
     receiptVerifier: rejectingReceiptVerifier,

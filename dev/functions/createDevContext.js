@@ -1,6 +1,7 @@
 import {getApps, initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
+import {createImageClassifier} from '../../functions/src/gateways/imageClassifier.js';
 import {createObjectStorage} from '../../functions/src/gateways/objectStorage.js';
 import {createPushGateway} from '../../functions/src/gateways/push.js';
 import {createSmsGateway} from '../../functions/src/gateways/sms.js';
@@ -40,6 +41,7 @@ export const createDevContext = (projectId = PROJECT_ID) => {
     db,
     clock,
     auth: getAuth(app),
+    imageClassifier: createImageClassifier(),
     objectStorage: createObjectStorage({
       ...MEDIA_CREDENTIALS,
       bucketUrl,

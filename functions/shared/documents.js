@@ -1,3 +1,6 @@
+/** Firestore's limit for the values of `in` and `array-contains-any` filters. */
+export const MAX_DISJUNCTION_COUNT = 30;
+
 /** Returns a copy of Firestore data with every Timestamp in milliseconds. */
 export const convertTimestamps = value => {
   if (value === null || typeof value !== 'object') {

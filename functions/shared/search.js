@@ -1,9 +1,9 @@
+import {MAX_DISJUNCTION_COUNT} from './documents.js';
+
 const PREFIX_LENGTH = 3;
 const STEM_LENGTH = 6;
 const MAX_PAIRED_WORD_COUNT = 6;
 const MAX_INDEXED_WORD_COUNT = 60;
-// Firestore's limit for the values of one array-contains-any filter.
-const MAX_FILTER_VALUE_COUNT = 30;
 
 export const MAX_SEARCH_TEXT_LENGTH = 80;
 
@@ -74,6 +74,6 @@ export const getSearchKeyGroups = searchText => {
     words.flatMap(getTypoKeys),
     words.map(word => getPrefix(word)),
   ]
-    .map(keys => removeDuplicates(keys).slice(0, MAX_FILTER_VALUE_COUNT))
+    .map(keys => removeDuplicates(keys).slice(0, MAX_DISJUNCTION_COUNT))
     .filter(keys => keys.length > 0);
 };

@@ -8,9 +8,9 @@ const INDEX_KEY = 'cacheIndex';
 
 /**
  * Returns a bounded cache of server data that evicts the least recently written
- * entry. A failed read or write is a cache miss.
+ * entry other than pinnedKey. A failed read or write is a cache miss.
  */
-export const createCache = async storage => {
+export const createCache = async (storage, {pinnedKey} = {}) => {
   const index = await storage.readValue(INDEX_KEY);
   const lengthsByKey = new Map(
     Array.isArray(index) ? index.filter(Array.isArray) : [],
@@ -35,7 +35,7 @@ export const createCache = async storage => {
     lengthsByKey.delete(key);
     lengthsByKey.set(key, length);
     while (isOverLimit()) {
-      removeEntry(lengthsByKey.keys().next().value);
+      removeEntry([...lengthsByKey.keys()].find(other => other !== pinnedKey));
     }
     await Promise.all([
       storage.writeValue(INDEX_KEY, [...lengthsByKey]),

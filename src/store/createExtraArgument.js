@@ -5,6 +5,7 @@ import {createCache} from '../storage/cache';
 import {createJsonStorage} from '../storage/jsonStorage';
 import {createEmitter} from '../utils/emitter';
 import {collectDeclarations, createDeclaredObjects} from './areas';
+import {getUserCacheKey} from './auth/userEndpoints';
 
 export const createRepositories = ({firebase, files}, userId) => {
   const callables = createCallables(firebase);
@@ -22,7 +23,8 @@ export const createRepositories = ({firebase, files}, userId) => {
 const createStorages = async ({keyValueStorage, keychain}, ownerId) => {
   const storage = createJsonStorage(keyValueStorage, `${ownerId}/plain`);
   const [cache, deviceCodec] = await Promise.all([
-    createCache(storage),
+    // Without the user's own profile, the app cannot start offline.
+    createCache(storage, {pinnedKey: getUserCacheKey(ownerId)}),
     createDeviceCodec(keychain, ownerId),
   ]);
   return {

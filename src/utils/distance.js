@@ -1,3 +1,14 @@
+import {getDistanceKm} from '../../functions/shared/geo';
+
+/** Returns items nearest to center first, and those with a null lat last. */
+export const sortByDistance = (items, center) => {
+  const getSortKey = item =>
+    center && item.lat !== null
+      ? getDistanceKm(center, item)
+      : Number.MAX_VALUE;
+  return [...items].sort((a, b) => getSortKey(a) - getSortKey(b));
+};
+
 /** Stored coordinates are rounded to 100 m, so no finer distance is shown. */
 export const formatDistance = distanceKm => {
   if (distanceKm < 0.15) {

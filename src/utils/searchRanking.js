@@ -5,11 +5,17 @@ import {
 } from '../../functions/shared/search';
 
 const MAX_RESULT_COUNT = 30;
-const FUSE_OPTIONS = {includeScore: true, ignoreLocation: true, threshold: 0.5};
+const FUSE_OPTIONS = {
+  includeScore: true,
+  ignoreFieldNorm: true,
+  ignoreLocation: true,
+  threshold: 0.5,
+};
 
 /**
  * Returns the candidates that match searchText, best first. getTexts returns a
- * candidate's searchable texts. Words match in any order.
+ * candidate's searchable texts. Words match in any order, and equal matches
+ * keep their order.
  */
 export const rankCandidates = (candidates, searchText, getTexts) => {
   const normalizedText = normalizeSearchText(searchText);
@@ -29,7 +35,7 @@ export const rankCandidates = (candidates, searchText, getTexts) => {
   }
   return entries
     .filter(({score}) => score > 0)
-    .sort((a, b) => b.score - a.score || a.text.length - b.text.length)
+    .sort((a, b) => b.score - a.score)
     .slice(0, MAX_RESULT_COUNT)
     .map(({candidate}) => candidate);
 };

@@ -4,8 +4,18 @@ import {MIN_TOUCH_SIZE, radii, spacing} from '../../theme/tokens';
 import AppText from './AppText';
 import SpringPressable from './SpringPressable';
 
-/** A scrolling single choice among options, each `{value, label}`. */
-const ChipBar = ({label, options, value, onChange, isInset = true}) => {
+/**
+ * A scrolling single choice among options, each `{value, label}`.
+ * isTonal suits a filter below a tab's segments.
+ */
+const ChipBar = ({
+  label,
+  options,
+  value,
+  onChange,
+  isInset = true,
+  isTonal = false,
+}) => {
   const styles = useThemedStyles(createStyles);
   return (
     <View role="radiogroup" aria-label={label}>
@@ -23,8 +33,15 @@ const ChipBar = ({label, options, value, onChange, isInset = true}) => {
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
               style={styles.target}>
-              <View style={[styles.chip, isSelected && styles.selectedChip]}>
-                <AppText variant="label" color={isSelected ? 'onFill' : 'text'}>
+              <View
+                style={[
+                  styles.chip,
+                  isSelected &&
+                    (isTonal ? styles.tonalChip : styles.selectedChip),
+                ]}>
+                <AppText
+                  variant="label"
+                  color={isSelected && !isTonal ? 'onFill' : 'text'}>
                   {option.label}
                 </AppText>
               </View>
@@ -48,6 +65,10 @@ const createStyles = colors =>
       borderWidth: 1,
       borderColor: colors.outline,
       backgroundColor: colors.surface,
+    },
+    tonalChip: {
+      backgroundColor: colors.primaryContainer,
+      borderColor: colors.selection,
     },
     selectedChip: {
       backgroundColor: colors.primary,

@@ -57,8 +57,8 @@ export const fetchPage = async (
   };
 };
 
-/** Fetches a bounded set of candidates by `searchKeys` and ranks it. */
-export const searchDocuments = async (baseQuery, searchText, getTexts) => {
+/** Fetches a bounded set of documents whose `searchKeys` match searchText. */
+export const fetchSearchCandidates = async (baseQuery, searchText) => {
   const candidateGroups = await Promise.all(
     getSearchKeyGroups(searchText).map(keys =>
       fetchQuery(
@@ -70,6 +70,13 @@ export const searchDocuments = async (baseQuery, searchText, getTexts) => {
       ),
     ),
   );
-  const candidates = removeDuplicateIds(candidateGroups.flat());
+  return removeDuplicateIds(candidateGroups.flat());
+};
+
+/** Returns the best matches. Among equal matches, the shortest text is first. */
+export const searchDocuments = async (baseQuery, searchText, getTexts) => {
+  const candidates = await fetchSearchCandidates(baseQuery, searchText);
+  const getLength = candidate => getTexts(candidate).join('').length;
+  candidates.sort((a, b) => getLength(a) - getLength(b));
   return rankCandidates(candidates, searchText, getTexts);
 };

@@ -4,13 +4,15 @@ import {selectListenerValue} from '../common/observers';
 import {createRequestEndpoint} from '../common/requestEndpoints';
 import {selectUserId} from '../common/shellSlice';
 
+export const getUserCacheKey = userId => `users/${userId}`;
+
 export const {getUser, searchUsers, getBlocks} = api.injectEndpoints({
   endpoints: build => ({
     getUser: build.query(
       createListenerEndpoint({
         subscribe: (userId, {repositories}, observer) =>
           repositories.users.subscribeToUser(userId, observer),
-        getCacheKey: userId => `users/${userId}`,
+        getCacheKey: getUserCacheKey,
       }),
     ),
     searchUsers: build.query(

@@ -3,6 +3,7 @@ import {getSearchKeys} from '../../../shared/search.js';
 import {GRPC_STATUS, readDocument} from '../common/documents.js';
 import {requireUser} from '../common/users.js';
 import {attachMedia, deleteMedia} from '../media/uploads.js';
+import {renameProProfile} from '../neighborhood/proProfiles.js';
 
 /** Creates the profile and claims its handle in one atomic batch. */
 export const createProfile = async (
@@ -59,6 +60,7 @@ export const updateProfile = async (context, userId, changes) => {
     avatarUrl,
     searchKeys: getSearchKeys([displayName, user.handle]),
   });
+  await renameProProfile(context, userId, displayName);
   if (user.avatarUrl && user.avatarUrl !== avatarUrl) {
     await deleteMedia(context, user.avatarUrl);
   }

@@ -1,0 +1,97 @@
+import {
+  createFakeStorage,
+  createMemoryStorage,
+} from '../../../dev/fakes/storage';
+import {createDeviceCodec} from '../../../src/crypto/deviceKey';
+import {createCache, MAX_CACHE_ENTRY_COUNT} from '../../../src/storage/cache';
+import {createJsonStorage} from '../../../src/storage/jsonStorage';
+
+const createPhoneStorage = () =>
+  createFakeStorage(createMemoryStorage(), 'phone');
+
+test('stores no plaintext under the device key', async () => {
+  const {keyValueStorage, keychain} = createPhoneStorage();
+  const codec = await createDeviceCodec(keychain, 'user');
+
+  await createJsonStorage(keyValueStorage, 'user', codec).writeValue(
+    'draft',
+    'marker',
+  );
+
+  const text = await keyValueStorage.getItem('earshot/v1/user/draft');
+  expect(Buffer.from(text, 'base64').includes('marker')).toBe(false);
+});
+
+test('opens a value stored in format version 1', async () => {
+  const {keyValueStorage, keychain} = createPhoneStorage();
+  await keychain.setSecret(
+    'device-key.user',
+    Buffer.alloc(32, 7).toString('base64'),
+  );
+  await keyValueStorage.setItem(
+    'earshot/v1/user/draft',
+    'vCTVNprJpr22+GCP49BAn9jNITXrLzAVsZS7PuZYASlP8imqW5HstyIUm0AaBkgje4dIBdiU/gdm',
+  );
+  const codec = await createDeviceCodec(keychain, 'user');
+
+  const value = await createJsonStorage(
+    keyValueStorage,
+    'user',
+    codec,
+  ).readValue('draft');
+
+  expect(value).toEqual({text: 'Gate 4'});
+});
+
+test.each([
+  ['truncated JSON', '[{"id":'],
+  ['a value of another shape', '42'],
+])('treats %s in the cache as a miss', async (_, text) => {
+  const {keyValueStorage} = createPhoneStorage();
+  const cache = await createCache(createJsonStorage(keyValueStorage, 'user'));
+  await cache.writeEntry('posts', [{id: 'first'}]);
+
+  await keyValueStorage.setItem('earshot/v1/user/cache/posts', text);
+
+  expect(await cache.readEntry('posts')).toBeNull();
+});
+
+test('bounds the number of cache entries', async () => {
+  const storage = createJsonStorage(
+    createPhoneStorage().keyValueStorage,
+    'user',
+  );
+  const cache = await createCache(storage);
+
+  for (let index = 0; index <= MAX_CACHE_ENTRY_COUNT; index += 1) {
+    await cache.writeEntry(`entry${index}`, index);
+  }
+
+  expect(await storage.getKeys('cache/')).toHaveLength(MAX_CACHE_ENTRY_COUNT);
+});
+
+test('never evicts the pinned entry', async () => {
+  const storage = createJsonStorage(
+    createPhoneStorage().keyValueStorage,
+    'user',
+  );
+  const cache = await createCache(storage, {pinnedKey: 'entry0'});
+
+  for (let index = 0; index <= MAX_CACHE_ENTRY_COUNT; index += 1) {
+    await cache.writeEntry(`entry${index}`, index);
+  }
+
+  expect(await cache.readEntry('entry0')).toBe(0);
+});
+
+test('ignores a write after the storage is destroyed', async () => {
+  const storage = createJsonStorage(
+    createPhoneStorage().keyValueStorage,
+    'user',
+  );
+  await storage.destroyStorage();
+
+  await storage.writeValue('late', 1);
+
+  expect(await storage.getKeys()).toEqual([]);
+});

@@ -1,0 +1,4 @@
+match /proProfiles/{userId} {
+  allow get: if isUser(userId) || (isSignedIn() && resource.data.visible == true);
+  allow list: if isSignedIn() && resource.data.visible == true && isBoundedQuery(50);
+}

@@ -1,0 +1,53 @@
+import {StyleSheet, View} from 'react-native';
+import {useUser} from '../../hooks/auth/useUser';
+import {useCoarseLocation} from '../../hooks/neighborhood/useCoarseLocation';
+import {spacing} from '../../theme/tokens';
+import {formatProProfileSummary} from '../../utils/proProfiles';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import Footnote from '../common/Footnote';
+import ScrollContent from '../common/ScrollContent';
+import UserAvatar from '../common/UserAvatar';
+import SkillList from './SkillList';
+
+const ProProfileDetails = ({profile}) => {
+  const {displayName} = useUser(profile.userId);
+  const {coordinates} = useCoarseLocation();
+  return (
+    <ScrollContent>
+      <View style={styles.introduction}>
+        <UserAvatar userId={profile.userId} size={96} />
+        <AppText variant="heading" isCentered style={styles.name}>
+          {displayName}
+        </AppText>
+        <AppText isCentered>{profile.headline}</AppText>
+        <Footnote icon="briefcase-outline">
+          {formatProProfileSummary(profile, coordinates)}
+        </Footnote>
+      </View>
+      {profile.skills.length > 0 && (
+        <Card>
+          <AppText role="heading" variant="bodyStrong">
+            Skills
+          </AppText>
+          <SkillList skills={profile.skills} />
+        </Card>
+      )}
+      {profile.description ? (
+        <Card>
+          <AppText role="heading" variant="bodyStrong">
+            About
+          </AppText>
+          <AppText selectable>{profile.description}</AppText>
+        </Card>
+      ) : null}
+    </ScrollContent>
+  );
+};
+
+const styles = StyleSheet.create({
+  introduction: {alignItems: 'center', gap: spacing.xs, padding: spacing.sm},
+  name: {marginTop: spacing.sm, fontSize: 22, lineHeight: 28},
+});
+
+export default ProProfileDetails;

@@ -1,0 +1,68 @@
+import Button from '../../components/common/Button';
+import EmptyState from '../../components/common/EmptyState';
+import ErrorState from '../../components/common/ErrorState';
+import IconButton from '../../components/common/IconButton';
+import Screen from '../../components/common/Screen';
+import ScreenHeader from '../../components/common/ScreenHeader';
+import Skeleton from '../../components/common/Skeleton';
+import ProProfileDetails from '../../components/neighborhood/ProProfileDetails';
+import {useUserId} from '../../hooks/auth/useUser';
+import {useProProfile} from '../../hooks/neighborhood/useProProfiles';
+import {ROUTES} from '../../navigation/routes';
+import {isTransientError} from '../../utils/errors';
+
+const ProProfileScreen = ({navigation, route}) => {
+  const {userId} = route.params;
+  const isOwnProfile = useUserId() === userId;
+  const {data: profile, isLoading, error, retry} = useProProfile(userId);
+
+  const renderContent = () => {
+    if (profile) {
+      return <ProProfileDetails profile={profile} />;
+    }
+    if (isLoading) {
+      return <Skeleton />;
+    }
+    return error && isTransientError(error) ? (
+      <ErrorState error={error} onRetry={retry} />
+    ) : (
+      <EmptyState
+        icon="briefcase-off-outline"
+        message="This profile is no longer listed."
+      />
+    );
+  };
+
+  const action = isOwnProfile ? (
+    <Button
+      label="Edit"
+      icon="pencil-outline"
+      variant="secondary"
+      onPress={() => navigation.navigate(ROUTES.PRO_PROFILE_EDITOR)}
+    />
+  ) : (
+    <Button
+      label="Message"
+      icon="message-text-outline"
+      onPress={() => navigation.navigate(ROUTES.CHAT, {userId})}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title="Professional">
+          <IconButton
+            icon="account-circle-outline"
+            label="Personal page, report or block"
+            onPress={() => navigation.navigate(ROUTES.USER_PROFILE, {userId})}
+          />
+        </ScreenHeader>
+      }
+      footer={profile && action}>
+      {renderContent()}
+    </Screen>
+  );
+};
+
+export default ProProfileScreen;
