@@ -153,19 +153,25 @@ export const createPeer = (
   };
 
   const handleAnswer = answer => {
-    if (answer.offerId === lastOfferId && attempt?.connection) {
-      if (state !== 'connected') {
-        startTimeout(attempt);
-      }
-      attempt.isAnswered = true;
-      attempt.connection.receiveDescription(answer);
+    if (answer.offerId !== lastOfferId || !attempt?.connection) {
+      return;
     }
+    // A different answer means that the answerer restarted during negotiation.
+    if (attempt.answer && attempt.answer.sdp !== answer.sdp) {
+      startNegotiation();
+      return;
+    }
+    if (state !== 'connected') {
+      startTimeout(attempt);
+    }
+    attempt.answer = answer;
+    attempt.connection.receiveDescription(answer);
   };
 
   const handleRequest = request => {
     const hasCrossedOffer =
       attempt !== null &&
-      !attempt.isAnswered &&
+      !attempt.answer &&
       request.offerId !== lastOfferId &&
       Date.now() - attempt.startedAt < NEGOTIATION_TIMEOUT_MS;
     if (!hasCrossedOffer) {

@@ -1,0 +1,23 @@
+// A speaker uploads one copy per listener, so a large channel trades some delay
+// and fidelity for less than half of the default bitrate.
+const MIN_COMPACT_LISTENER_COUNT = 10;
+// Packet time is negotiated once, so changing it costs a new connection. The
+// lower threshold stops one member who comes and goes from causing that.
+const MIN_RETAINED_LISTENER_COUNT = 6;
+const COMPACT_BITRATE_BPS = 15000;
+const COMPACT_PACKET_TIME_MS = 40;
+
+export const isCompactProfile = (listenerCount, wasCompact = false) =>
+  listenerCount >=
+  (wasCompact ? MIN_RETAINED_LISTENER_COUNT : MIN_COMPACT_LISTENER_COUNT);
+
+export const getAudioEncoding = listenerCount => ({
+  maxBitrate: isCompactProfile(listenerCount) ? COMPACT_BITRATE_BPS : undefined,
+});
+
+/** Halves the packet rate of the side that receives sdp. */
+export const applyCompactPacketTime = sdp =>
+  sdp.replace(
+    /^a=rtpmap:\d+ opus\/.*\r\n/m,
+    `$&a=ptime:${COMPACT_PACKET_TIME_MS}\r\n`,
+  );

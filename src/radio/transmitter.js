@@ -1,0 +1,136 @@
+import {DomainError} from '../../functions/shared/errors';
+import {MAX_TRANSMISSION_MS} from '../../functions/shared/radio';
+import {createLocalCapture} from '../rtc/localCapture';
+import {createBroadcast} from './broadcast';
+import {createClipRecording} from './clipRecording';
+
+// People release the button during their last syllable.
+export const TAIL_MS = 250;
+export const WARNING_LEAD_MS = 5000;
+
+/**
+ * Runs one transmission at a time. onChange receives null, or `{channelId,
+ * status, startedAt}` with the status `requesting` or `live`. onClip receives
+ * `{channelId, transmissionId, file}` and can return a promise.
+ */
+export const createTransmitter = ({
+  services: {webrtc, recorder, player, haptics},
+  pool,
+  requestLease,
+  onChange,
+  onVideoTrack,
+  onClip,
+  onError,
+}) => {
+  let current = null;
+  let cameraSettings = {isCameraOn: false};
+
+  const camera = createLocalCapture(webrtc, ({videoTrack}) => {
+    const liveTrack = current?.transmissionId ? videoTrack : null;
+    onVideoTrack(liveTrack);
+    return current?.broadcast.setVideoTrack(liveTrack);
+  });
+
+  const updateCamera = () => {
+    const isSuspended = !current?.transmissionId;
+    camera.updateCapture({...cameraSettings, isSuspended}).catch(onError);
+  };
+
+  const signalBusy = () => {
+    player.playTone('busy');
+    haptics.triggerFeedback('error');
+  };
+
+  const saveClip = async ({channelId, transmissionId, recording}) => {
+    try {
+      const file = await recording.finishRecording();
+      await (file && onClip({channelId, transmissionId, file}));
+    } catch (error) {
+      onError(new DomainError('clip-not-recorded', error.message));
+    }
+  };
+
+  /** Ends the transmission at once. error is the reason, if it failed. */
+  const endTransmission = error => {
+    const transmission = current;
+    if (!transmission) {
+      return;
+    }
+    current = null;
+    Object.values(transmission.timers).forEach(timer => clearTimeout(timer));
+    transmission.broadcast.closeBroadcast().catch(onError);
+    transmission.lease.releaseLease();
+    saveClip(transmission);
+    updateCamera();
+    if (error) {
+      signalBusy();
+      onError(error);
+    } else if (transmission.transmissionId) {
+      player.playTone('ended');
+    }
+    onChange(null);
+  };
+
+  const handleLeaseLost = () =>
+    endTransmission(
+      new DomainError('transmission-interrupted', 'The floor lease lapsed'),
+    );
+
+  const handleGrant = transmissionId => {
+    const {channelId, broadcast, recording, timers} = current;
+    current.transmissionId = transmissionId;
+    broadcast.startBroadcast(transmissionId);
+    recording.startRecording();
+    player.playTone('granted');
+    haptics.triggerFeedback('heavy');
+    timers.limit = setTimeout(() => endTransmission(), MAX_TRANSMISSION_MS);
+    timers.warning = setTimeout(
+      () => player.playTone('warning'),
+      MAX_TRANSMISSION_MS - WARNING_LEAD_MS,
+    );
+    updateCamera();
+    onChange({channelId, status: 'live', startedAt: Date.now()});
+  };
+
+  /** A press during the tail continues the same transmission. */
+  const startTransmission = channelId => {
+    if (current?.channelId === channelId) {
+      clearTimeout(current.timers.tail);
+      delete current.timers.tail;
+      return;
+    }
+    endTransmission();
+    const lease = requestLease(channelId, handleLeaseLost);
+    const broadcast = createBroadcast({webrtc, pool, channelId});
+    const recording = createClipRecording(recorder);
+    const transmission = {channelId, lease, broadcast, recording, timers: {}};
+    current = transmission;
+    onChange({channelId, status: 'requesting', startedAt: null});
+    Promise.all([lease.granted, broadcast.prepared, recording.prepared]).then(
+      ([id]) => transmission === current && handleGrant(id),
+      error => transmission === current && endTransmission(error),
+    );
+  };
+
+  const releaseTransmission = () => {
+    if (current?.transmissionId) {
+      current.timers.tail ??= setTimeout(() => endTransmission(), TAIL_MS);
+    } else {
+      endTransmission();
+    }
+  };
+
+  return {
+    signalBusy,
+    startTransmission,
+    releaseTransmission,
+    cancelTransmission: () => endTransmission(),
+    isPressed: () => current !== null && !current.timers.tail,
+
+    /** settings is `{isCameraOn, facingMode}`. The camera opens only on air. */
+    setCamera: settings => {
+      cameraSettings = settings;
+      updateCamera();
+    },
+  };
+};

@@ -1,0 +1,129 @@
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import {getBlocks} from '../auth/userEndpoints';
+import {
+  selectChannel,
+  selectJoinedChannels,
+} from '../channels/channelEndpoints';
+import {selectAudioFocusHolders} from '../common/audioFocusSlice';
+import {selectPermission} from '../common/permissionsSlice';
+import {selectIsOnline, selectUserId} from '../common/shellSlice';
+import {selectActivity} from './activitySlice';
+import {getChannelState} from './radioEndpoints';
+import {DEFAULT_CHANNEL_AUDIO, selectRadioSettings} from './radioSettingsSlice';
+
+const UNKNOWN_CHANNEL_STATE = {floor: null, onlineCount: 0, liveMemberIds: []};
+
+const getStateSelector = weakMapMemoize(id => getChannelState.select(id));
+
+/** Offline, the last known floor and presence would be misleading. */
+export const selectChannelState = (state, channelId) =>
+  (selectIsOnline(state) && getStateSelector(channelId)(state).data?.value) ||
+  UNKNOWN_CHANNEL_STATE;
+
+export const selectBlockedUserIds = createSelector(
+  [getBlocks.select()],
+  ({data}) => new Set(data?.value?.map(({id}) => id)),
+);
+
+/** Returns the channel that the user talks on, or undefined without channels. */
+export const selectActiveChannel = state =>
+  selectChannel(state, selectRadioSettings(state).activeChannelId) ??
+  selectJoinedChannels(state)[0];
+
+export const selectChannelAudio = (state, channelId) =>
+  selectRadioSettings(state).audioByChannelId[channelId] ??
+  DEFAULT_CHANNEL_AUDIO;
+
+export const selectIsMuted = (state, channelId) =>
+  selectRadioSettings(state).isAllMuted ||
+  selectChannelAudio(state, channelId).isMuted;
+
+export const selectIsAudible = (state, channelId) =>
+  selectRadioSettings(state).isRadioOn && !selectIsMuted(state, channelId);
+
+export const selectRoute = state => {
+  const {route} = selectRadioSettings(state);
+  return selectActivity(state).availableRoutes.includes(route)
+    ? route
+    : 'speaker';
+};
+
+export const selectCameraSettings = state => {
+  const {cameraChannelId, facingMode} = selectRadioSettings(state);
+  const channel = selectActiveChannel(state);
+  const isCameraOn =
+    channel?.id === cameraChannelId &&
+    channel.videoEnabled &&
+    selectPermission(state, 'camera') === 'granted';
+  return {isCameraOn, facingMode};
+};
+
+export const selectIsPaused = state =>
+  selectActivity(state).isInterrupted ||
+  selectAudioFocusHolders(state).length > 0;
+
+/** Like selectIsPaused, but ignores media, which the radio can interrupt. */
+export const selectIsAudioReserved = state =>
+  selectActivity(state).isInterrupted ||
+  selectAudioFocusHolders(state).some(({kind}) => kind !== 'media');
+
+/** Returns why the user cannot talk on any channel, or null if they can. */
+export const selectTalkObstacle = state => {
+  if (!selectRadioSettings(state).isRadioOn) {
+    return 'off';
+  }
+  if (!selectIsOnline(state)) {
+    return 'offline';
+  }
+  if (selectIsAudioReserved(state)) {
+    return 'paused';
+  }
+  return selectPermission(state, 'microphone') === 'denied' ? 'denied' : null;
+};
+
+/** Returns who is speaking on channelId. The engine knows before the floor. */
+export const selectSpeakerId = (state, channelId) => {
+  const {transmission, reception} = selectActivity(state);
+  const userId = selectUserId(state);
+  if (transmission?.channelId === channelId && transmission.status === 'live') {
+    return userId;
+  }
+  if (reception?.channelId === channelId) {
+    return reception.speakerId;
+  }
+  const {floor} = selectChannelState(state, channelId);
+  return floor && floor.holderId !== userId ? floor.holderId : null;
+};
+
+/** Returns an obstacle, or `requesting`, `live`, `busy` or `idle`. */
+export const selectTalkState = (state, channelId) => {
+  const {transmission} = selectActivity(state);
+  if (transmission?.channelId === channelId) {
+    return transmission.status;
+  }
+  return (
+    selectTalkObstacle(state) ??
+    (selectSpeakerId(state, channelId) ? 'busy' : 'idle')
+  );
+};
+
+/**
+ * Returns the speech that matters to a user who has channelId open, or null.
+ * delivery is `live`, `clip`, or `pending` while only its clip can be heard.
+ */
+export const selectSpeech = (state, channelId) => {
+  const {reception, playingClip} = selectActivity(state);
+  const speakerId = selectSpeakerId(state, channelId);
+  if (speakerId) {
+    const isLive = reception?.channelId === channelId;
+    return {channelId, speakerId, delivery: isLive ? 'live' : 'pending'};
+  }
+  const source = reception ?? playingClip;
+  return (
+    source && {
+      channelId: source.channelId,
+      speakerId: source.speakerId,
+      delivery: reception ? 'live' : 'clip',
+    }
+  );
+};
