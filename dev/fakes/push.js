@@ -3,7 +3,7 @@ import {createEmitter} from '../../src/utils/emitter.js';
 /** Returns a PushService that records sends in memory and emits on demand. */
 export const createFakePushService = () => {
   const messages = createEmitter();
-  const sends = [];
+  let sends = [];
   let isRegistered = false;
 
   const getSentPayloads = userId =>
@@ -23,6 +23,11 @@ export const createFakePushService = () => {
         sends.push({userId, payload});
       }
       return isNew;
+    },
+    retract: async (userId, id) => {
+      sends = sends.filter(
+        send => send.userId !== userId || send.payload.id !== id,
+      );
     },
     getSentPayloads,
     emitMessage: message => isRegistered && messages.emit(message),

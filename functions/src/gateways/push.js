@@ -18,4 +18,8 @@ export const createPushGateway = ({db, clock}) => ({
       createdAt: new Date(clock.now()),
       expiresAt: new Date(clock.now() + timeToLiveMs),
     }),
+
+  /** Deletes a sent notification, so that its text can no longer be read. */
+  retract: (userId, id) =>
+    db.doc(`users/${userId}/notifications/${id}`).delete(),
 });

@@ -17,21 +17,18 @@ const generateInviteCode = () =>
   ).join('');
 
 /** A replay gets the same id, and no user can claim a deleted channel's id. */
-const deriveChannelId = (userId, requestId) =>
+const deriveChannelId = (userId, input) =>
   createHash('sha256')
-    .update(`${userId}/${requestId}`)
+    .update(JSON.stringify([userId, input]))
     .digest('hex')
     .slice(0, 24);
 
 const getChannelSearchKeys = ({name, type}) =>
   type === 'public' ? getSearchKeys([name]) : [];
 
-export const createChannel = async (
-  context,
-  userId,
-  {requestId, name, type, org = null, videoEnabled},
-) => {
-  const channelId = deriveChannelId(userId, requestId);
+export const createChannel = async (context, userId, input) => {
+  const {name, type, org = null, videoEnabled} = input;
+  const channelId = deriveChannelId(userId, input);
   const reference = getChannelReference(context, channelId);
   return retryOnConflict(async () => {
     const existingChannel = await readDocument(reference);

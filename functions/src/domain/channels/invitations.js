@@ -68,7 +68,7 @@ export const acceptChannelInvitation = async (context, userId, {channelId}) => {
   const invitation = await readDocument(reference);
   if (await readMember(context, channelId, userId)) {
     await reference.delete();
-    return;
+    return {channelId};
   }
   const inviter =
     invitation && (await readMember(context, channelId, invitation.inviterId));
@@ -80,6 +80,7 @@ export const acceptChannelInvitation = async (context, userId, {channelId}) => {
     );
   }
   await addMember(context, channelId, userId);
+  return {channelId};
 };
 
 export const declineChannelInvitation = async (
