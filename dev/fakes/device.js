@@ -7,6 +7,8 @@ export const DEFAULT_DEVICE_STATE = {
   login: null,
   // The app settings at first launch, such as `{talkMode: 'tap'}`.
   settings: null,
+  // The logins whose recovery code is in the simulated iCloud Keychain.
+  syncedLogins: [],
   isOnline: true,
   networkType: 'wifi',
   deniedPermissions: [],

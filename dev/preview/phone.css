@@ -18,3 +18,8 @@ body,
   scrollbar-width: none;
   user-select: none;
 }
+
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -7,6 +7,7 @@ import {createEmulatedFirebase} from '../emulatedFirebase.js';
 import {getPorts} from '../environment.js';
 import {createDevice} from '../fakes/device.js';
 import {createDeviceServices} from '../fakes/deviceServices.js';
+import {addSyncedRecoveryCodes} from '../fakes/recoveryCodes.js';
 import {createFakeStorage} from '../fakes/storage.js';
 import {createTestCredential} from '../fakes/testLogins.js';
 import DateTimePicker from './adapters/DateTimePicker.js';
@@ -30,9 +31,11 @@ const storedState = localStorage.getItem(stateKey);
 const device = createDevice(JSON.parse(storedState ?? parameters.get('state')));
 simulateNetwork(device);
 
+const {keyValueStorage, keychain} = createFakeStorage(localStorage, phoneId);
 const services = {
   ...createDeviceServices(device),
-  ...createFakeStorage(localStorage, phoneId),
+  keyValueStorage,
+  keychain: addSyncedRecoveryCodes(keychain, device.getState().syncedLogins),
   firebase: createEmulatedFirebase({
     ports: getPorts(import.meta.env.PORT_OFFSET),
     persistence: browserLocalPersistence,

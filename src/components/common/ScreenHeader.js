@@ -1,26 +1,40 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../../theme/tokens';
+import {MIN_TOUCH_SIZE, spacing} from '../../theme/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import SpringPressable from './SpringPressable';
 
 /** The header of a stack screen. children are its action buttons. */
-const ScreenHeader = ({title, subtitle, leading, children}) => {
+const ScreenHeader = ({
+  title,
+  subtitle,
+  leading,
+  onPress,
+  pressLabel,
+  children,
+}) => {
   const navigation = useNavigation();
+  const TitleContainer = onPress ? SpringPressable : View;
   return (
     <View style={styles.header}>
       <IconButton icon="arrow-left" label="Back" onPress={navigation.goBack} />
-      {leading}
-      <View style={[styles.text, leading && styles.indentedText]}>
-        <AppText role="heading" variant="heading" numberOfLines={1}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="metadata" color="secondaryText" numberOfLines={1}>
-            {subtitle}
+      <TitleContainer
+        aria-label={pressLabel}
+        onPress={onPress}
+        style={styles.title}>
+        {leading}
+        <View style={[styles.text, leading && styles.indentedText]}>
+          <AppText role="heading" variant="heading" numberOfLines={1}>
+            {title}
           </AppText>
-        ) : null}
-      </View>
+          {subtitle ? (
+            <AppText variant="metadata" color="secondaryText" numberOfLines={1}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+      </TitleContainer>
       {children}
     </View>
   );
@@ -32,6 +46,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
+  },
+  title: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
   },
   text: {flex: 1, paddingRight: spacing.sm},
   indentedText: {paddingLeft: spacing.md},
