@@ -8,21 +8,23 @@ import {
 } from './schemas.js';
 import {DAY_MS} from './time.js';
 
-export const MAX_POST_TEXT_LENGTH = 2000;
 export const MAX_PHOTO_COUNT = 4;
 export const STORY_LIFETIME_MS = DAY_MS;
-export const EMPTY_POST_MESSAGE = 'Write something or add an attachment.';
 
-/** Returns the schema of a post's text, which is optional if hasMedia. */
-export const createPostTextSchema = hasMedia =>
-  createTextSchema({
-    maxLength: MAX_POST_TEXT_LENGTH,
-    requiredMessage: hasMedia ? undefined : EMPTY_POST_MESSAGE,
-    isMultiline: true,
+/** The text of a post is optional if hasMedia. */
+export const createPostFormSchema = hasMedia =>
+  v.object({
+    text: createTextSchema({
+      maxLength: 2000,
+      requiredMessage: hasMedia
+        ? undefined
+        : 'Write something or add an attachment.',
+      isMultiline: true,
+    }),
   });
 
 export const hasPostContent = ({text, media}) =>
-  v.is(createPostTextSchema(media.length > 0), text);
+  v.is(createPostFormSchema(media.length > 0), {text});
 
 const durationSchema = createIntegerSchema(0, DAY_MS);
 const visualEntries = {
@@ -50,7 +52,7 @@ export const postIdSchema = v.object({postId: idSchema});
 
 export const updatePostSchema = v.object({
   postId: idSchema,
-  text: v.optional(createPostTextSchema(true), ''),
+  text: v.optional(createPostFormSchema(true).entries.text, ''),
   isSensitive: isSensitiveSchema,
 });
 

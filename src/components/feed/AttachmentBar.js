@@ -1,0 +1,84 @@
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../theme/tokens';
+import {formatDuration} from '../../utils/format';
+import ActionTile from '../common/ActionTile';
+import AppText from '../common/AppText';
+import IconButton from '../common/IconButton';
+import Spinner from '../common/Spinner';
+import Waveform from '../common/Waveform';
+
+/** Adds attachments to draft, which is the result of useDraftMedia. */
+const AttachmentBar = ({draft, allowsPhotosOnly}) => {
+  const {recorder} = draft;
+  const hasMedia = draft.media.length > 0;
+
+  if (draft.isPicking) {
+    return <Spinner label="Preparing attachment" style={styles.row} />;
+  }
+
+  if (recorder.isRecording) {
+    return (
+      <View style={styles.row}>
+        <IconButton
+          icon="delete-outline"
+          label="Cancel recording"
+          color="dangerText"
+          onPress={recorder.cancelRecording}
+        />
+        <AppText variant="label" color="transmittingText">
+          {formatDuration(recorder.elapsedMs)}
+        </AppText>
+        <Waveform
+          levels={recorder.recentLevels}
+          color="transmitting"
+          style={styles.waveform}
+        />
+        <IconButton
+          icon="stop"
+          label="Stop recording"
+          variant="primary"
+          onPress={recorder.stopRecording}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.row}>
+      <ActionTile
+        icon="image-outline"
+        label="Photos"
+        isDisabled={!draft.canAddPhotos}
+        onPress={draft.addPhotos}
+      />
+      {!allowsPhotosOnly && (
+        <>
+          <ActionTile
+            icon="video-outline"
+            label="Video"
+            isDisabled={hasMedia}
+            onPress={draft.addVideo}
+          />
+          <ActionTile
+            icon="microphone-outline"
+            label="Record"
+            isDisabled={hasMedia}
+            onPress={recorder.startRecording}
+          />
+        </>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  waveform: {flex: 1},
+});
+
+export default AttachmentBar;

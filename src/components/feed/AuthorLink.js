@@ -1,0 +1,66 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {useUser} from '../../hooks/auth/useUser';
+import {useServerTime} from '../../hooks/common/useServerTime';
+import {ROUTES} from '../../navigation/routes';
+import {MIN_TOUCH_SIZE, spacing} from '../../theme/tokens';
+import {formatRelativeTime} from '../../utils/format';
+import AppText from '../common/AppText';
+import SpringPressable from '../common/SpringPressable';
+import UserAvatar from '../common/UserAvatar';
+
+export const AUTHOR_AVATAR_SIZE = 40;
+
+/** The author and age of a post, comment or story. detailText replaces the handle. */
+const AuthorLink = ({content, detailText, isOnMedia = false}) => {
+  const navigation = useNavigation();
+  const {authorId: userId, createdAt, editedAt} = content;
+  const {displayName, handle} = useUser(userId);
+  const age = formatRelativeTime(createdAt, useServerTime());
+  const prefix = detailText ?? (handle && `@${handle}`);
+  const color = isOnMedia ? 'onFill' : 'secondaryText';
+
+  return (
+    <SpringPressable
+      pressedScale={1}
+      onPress={() => navigation.navigate(ROUTES.USER_PROFILE, {userId})}
+      style={styles.link}>
+      <UserAvatar userId={userId} size={AUTHOR_AVATAR_SIZE} />
+      <View style={styles.text}>
+        <AppText
+          variant="bodyStrong"
+          color={isOnMedia ? 'onFill' : 'text'}
+          numberOfLines={1}>
+          {displayName}
+        </AppText>
+        <View style={styles.details}>
+          <AppText
+            variant="metadata"
+            color={color}
+            numberOfLines={1}
+            style={styles.prefix}>
+            {prefix}
+          </AppText>
+          <AppText variant="metadata" color={color}>
+            {`${prefix ? ' · ' : ''}${age}${editedAt ? ' · Edited' : ''}`}
+          </AppText>
+        </View>
+      </View>
+    </SpringPressable>
+  );
+};
+
+const styles = StyleSheet.create({
+  link: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  text: {flex: 1},
+  details: {flexDirection: 'row'},
+  prefix: {flexShrink: 1},
+});
+
+export default AuthorLink;

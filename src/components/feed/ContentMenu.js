@@ -1,0 +1,103 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useUserId} from '../../hooks/auth/useUser';
+import {useOperation} from '../../hooks/common/useAction';
+import {ROUTES} from '../../navigation/routes';
+import BottomSheet from '../common/BottomSheet';
+import ConfirmDialog from '../common/ConfirmDialog';
+import ListItem from '../common/ListItem';
+import BlockUserDialog from '../moderation/BlockUserDialog';
+
+const TARGETS = {
+  post: {
+    title: 'Post',
+    deleteOperation: 'deletePost',
+    getDeleteInput: ({id}) => ({postId: id}),
+  },
+  comment: {
+    title: 'Comment',
+    deleteOperation: 'deleteComment',
+    getDeleteInput: ({id, postId}) => ({postId, commentId: id}),
+  },
+  story: {
+    title: 'Story',
+    deleteOperation: 'deleteStory',
+    getDeleteInput: ({id}) => ({storyId: id}),
+  },
+};
+
+/** Edit, report, block and delete. The author can always delete content. */
+const ContentMenu = ({targetType, content, canDelete, onEdit, onClose}) => {
+  const navigation = useNavigation();
+  const isOwn = useUserId() === content.authorId;
+  const [step, setStep] = useState('menu');
+  const {title, deleteOperation, getDeleteInput} = TARGETS[targetType];
+  const [deleteContent, isDeleting] = useOperation(deleteOperation, {
+    onSuccess: onClose,
+  });
+
+  const handleEdit = () => {
+    onClose();
+    onEdit();
+  };
+
+  const handleReport = () => {
+    onClose();
+    navigation.navigate(ROUTES.REPORT, {
+      targetType,
+      targetId: content.id,
+      parentId: content.postId,
+    });
+  };
+
+  return (
+    <>
+      <BottomSheet
+        isVisible={step === 'menu'}
+        title={title}
+        onDismiss={onClose}>
+        {isOwn && onEdit && (
+          <ListItem icon="pencil-outline" title="Edit" onPress={handleEdit} />
+        )}
+        {!isOwn && (
+          <>
+            <ListItem
+              icon="flag-outline"
+              title="Report"
+              onPress={handleReport}
+            />
+            <ListItem
+              icon="account-cancel-outline"
+              title="Block author"
+              onPress={() => setStep('block')}
+            />
+          </>
+        )}
+        {(isOwn || canDelete) && (
+          <ListItem
+            icon="delete-outline"
+            title="Delete"
+            isDestructive
+            onPress={() => setStep('delete')}
+          />
+        )}
+      </BottomSheet>
+      <BlockUserDialog
+        userId={content.authorId}
+        isVisible={step === 'block'}
+        onDismiss={onClose}
+      />
+      <ConfirmDialog
+        isVisible={step === 'delete'}
+        title={`Delete this ${targetType}?`}
+        message="It’s removed for everyone. This can’t be undone."
+        confirmLabel={`Delete ${targetType}`}
+        isPending={isDeleting}
+        onConfirm={() => deleteContent(getDeleteInput(content))}
+        onCancel={onClose}
+      />
+    </>
+  );
+};
+
+export default ContentMenu;

@@ -1,0 +1,55 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {useServices} from '../../context/ServicesContext';
+import {useToast} from '../../hooks/common/useToast';
+import {usePostLike} from '../../hooks/feed/usePostLike';
+import {ROUTES} from '../../navigation/routes';
+import {formatCount} from '../../utils/format';
+import {createLinkUrl} from '../../utils/links';
+import PostActionButton from './PostActionButton';
+
+const PostActions = ({post, onCommentPress}) => {
+  const navigation = useNavigation();
+  const {sharing} = useServices();
+  const {showError} = useToast();
+  const {isLiked, likeCount, toggleLike} = usePostLike(post);
+
+  const handleOpen = () =>
+    navigation.navigate(ROUTES.POST, {postId: post.id, cachedPost: post});
+
+  const handleShare = () =>
+    sharing
+      .shareText(`${post.text}\n${createLinkUrl(`posts/${post.id}`)}`.trim())
+      .catch(showError);
+
+  return (
+    <View style={styles.row}>
+      <PostActionButton
+        icon={isLiked ? 'heart' : 'heart-outline'}
+        color={isLiked ? 'dangerText' : 'secondaryText'}
+        label={`${isLiked ? 'Unlike' : 'Like'}, ${formatCount(likeCount, 'like')}`}
+        count={likeCount}
+        onPress={toggleLike}
+      />
+      <PostActionButton
+        icon="comment-outline"
+        label={`Comment, ${formatCount(post.commentCount, 'comment')}`}
+        count={post.commentCount}
+        onPress={onCommentPress ?? handleOpen}
+      />
+      <View style={styles.spacer} />
+      <PostActionButton
+        icon="share-variant-outline"
+        label="Share post"
+        onPress={handleShare}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row'},
+  spacer: {flex: 1},
+});
+
+export default PostActions;

@@ -1,0 +1,58 @@
+import {api} from '../common/api';
+import {createListenerEndpoint} from '../common/listenerEndpoint';
+import {createPagedEndpoint} from '../common/requestEndpoints';
+
+const taggedApi = api.enhanceEndpoints({addTagTypes: ['Posts', 'Comments']});
+
+/** Like createPagedEndpoint, for a list that refetchPostLists reloads. */
+export const createPostListEndpoint = options =>
+  createPagedEndpoint({...options, providesTags: ['Posts']});
+
+export const refetchPostLists = () => api.util.invalidateTags(['Posts']);
+
+export const refetchComments = postId =>
+  api.util.invalidateTags([{type: 'Comments', id: postId}]);
+
+export const {
+  getPost,
+  getPostLike,
+  getUserPosts,
+  getCommunityPosts,
+  getComments,
+} = taggedApi.injectEndpoints({
+  endpoints: build => ({
+    getPost: build.query(
+      createListenerEndpoint({
+        subscribe: (postId, {repositories}, observer) =>
+          repositories.posts.subscribeToPost(postId, observer),
+      }),
+    ),
+    getPostLike: build.query(
+      createListenerEndpoint({
+        subscribe: (postId, {repositories}, observer) =>
+          repositories.posts.subscribeToLike(postId, observer),
+      }),
+    ),
+    getUserPosts: build.infiniteQuery(
+      createPostListEndpoint({
+        fetchPage: (userId, {repositories}, cursor) =>
+          repositories.posts.fetchUserPosts(userId, cursor),
+        getCacheKey: userId => `userPosts/${userId}`,
+      }),
+    ),
+    getCommunityPosts: build.infiniteQuery(
+      createPostListEndpoint({
+        fetchPage: (communityId, {repositories}, cursor) =>
+          repositories.posts.fetchCommunityPosts(communityId, cursor),
+        getCacheKey: communityId => `communityPosts/${communityId}`,
+      }),
+    ),
+    getComments: build.infiniteQuery(
+      createPagedEndpoint({
+        fetchPage: (postId, {repositories}, cursor) =>
+          repositories.posts.fetchComments(postId, cursor),
+        providesTags: (data, error, id) => [{type: 'Comments', id}],
+      }),
+    ),
+  }),
+}).endpoints;

@@ -1,0 +1,82 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {assertFileSize} from '../../../functions/shared/plans';
+import {removeVideoMetadata} from '../../utils/videoMetadata';
+import {selectCurrentUser} from '../auth/userEndpoints';
+import {selectJobs} from '../common/outboxSlice';
+
+export const PUBLICATION_JOB_TYPE = 'publication';
+const MAX_PHOTO_DIMENSION = 1600;
+const MAX_POSTER_DIMENSION = 1080;
+
+export const selectPublicationJobs = createSelector([selectJobs], jobs =>
+  jobs.filter(({type}) => type === PUBLICATION_JOB_TYPE),
+);
+
+const prepareVideo = async ({files, pickers}, video) => {
+  await removeVideoMetadata(files, video);
+  const poster = await pickers.createThumbnail(video, MAX_POSTER_DIMENSION);
+  // Unlike the size of the video track, that of the poster reflects rotation.
+  return {...video, poster, width: poster.width, height: poster.height};
+};
+
+/** Opens the gallery, and returns the chosen files ready to be published. */
+export const pickDraftMedia =
+  ({types, maxCount}) =>
+  async (dispatch, getState, {services}) => {
+    const media = await services.pickers.pickMedia({
+      types,
+      maxCount,
+      maxDimension: MAX_PHOTO_DIMENSION,
+    });
+    const {plan} = selectCurrentUser(getState());
+    media.forEach(({sizeBytes}) => assertFileSize(sizeBytes, plan));
+    return Promise.all(
+      media.map(item =>
+        item.type === 'video' ? prepareVideo(services, item) : item,
+      ),
+    );
+  };
+
+const persistDraftFiles = (files, draftMedia) => {
+  const persistFile = async (file, mediaIndex, urlField) => ({
+    key: await files.persistFile(file.uri),
+    contentType: file.contentType,
+    sizeBytes: file.sizeBytes,
+    mediaIndex,
+    urlField,
+  });
+  return Promise.all(
+    draftMedia.flatMap((item, index) => [
+      ...(item.poster ? [persistFile(item.poster, index, 'posterUrl')] : []),
+      persistFile(item, index, 'url'),
+    ]),
+  );
+};
+
+const getMediaInput = ({type, width, height, durationMs, waveform}) => ({
+  type,
+  width,
+  height,
+  durationMs: Math.round(durationMs ?? 0),
+  waveform,
+});
+
+const enqueuePublication =
+  (operationName, id, draft) =>
+  async (dispatch, getState, {outbox, services}) =>
+    outbox.enqueueJob({
+      id,
+      type: PUBLICATION_JOB_TYPE,
+      payload: {
+        operationName,
+        input: {...draft, media: draft.media.map(getMediaInput)},
+        files: await persistDraftFiles(services.files, draft.media),
+      },
+    });
+
+/** draft is the input of `createPost`, with local files as its media. */
+export const enqueuePost = draft =>
+  enqueuePublication('createPost', draft.postId, draft);
+
+export const enqueueStory = draft =>
+  enqueuePublication('createStory', draft.storyId, draft);
