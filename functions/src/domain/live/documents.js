@@ -1,5 +1,5 @@
 import {DomainError} from '../../../shared/errors.js';
-import {readWithPrecondition} from '../channels/compareAndSet.js';
+import {readWithPrecondition} from '../common/compareAndSet.js';
 
 export const getStreamReference = ({db}, streamId) =>
   db.doc(`liveStreams/${streamId}`);

@@ -9,7 +9,7 @@ import {DAY_MS} from '../../../shared/time.js';
 import {
   readWithPrecondition,
   retryOnConflict,
-} from '../channels/compareAndSet.js';
+} from '../common/compareAndSet.js';
 import {forEachSnapshot} from '../common/documents.js';
 import {authorizeDetails} from './audience.js';
 import {

@@ -1,6 +1,6 @@
 import {getStreamLink} from '../../../shared/live.js';
 import {MINUTE_MS} from '../../../shared/time.js';
-import {retryOnConflict} from '../channels/compareAndSet.js';
+import {retryOnConflict} from '../common/compareAndSet.js';
 import {
   convertSnapshot,
   forEachSnapshot,

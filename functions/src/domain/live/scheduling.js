@@ -5,7 +5,7 @@ import {
   REMINDER_LEAD_MS,
 } from '../../../shared/live.js';
 import {PLAN_LIMITS} from '../../../shared/plans.js';
-import {retryOnConflict} from '../channels/compareAndSet.js';
+import {retryOnConflict} from '../common/compareAndSet.js';
 import {createIfAbsent} from '../common/documents.js';
 import {requireUser} from '../common/users.js';
 import {authorizeDetails} from './audience.js';

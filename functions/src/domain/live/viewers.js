@@ -4,7 +4,7 @@ import {
   MAX_VIEWER_COUNT,
   STREAM_HEARTBEAT_TIMEOUT_MS,
 } from '../../../shared/live.js';
-import {retryOnConflict} from '../channels/compareAndSet.js';
+import {retryOnConflict} from '../common/compareAndSet.js';
 import {deleteMatches, readDocument} from '../common/documents.js';
 import {requireUser} from '../common/users.js';
 import {assertCanWatch, canWatchStream} from './audience.js';
