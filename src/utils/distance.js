@@ -1,5 +1,7 @@
 import {getDistanceKm} from '../../functions/shared/geo';
 
+export const RADII_KM = [1, 5, 10];
+
 /** Returns items nearest to center first, and those with a null lat last. */
 export const sortByDistance = (items, center) => {
   const getSortKey = item =>

@@ -5,7 +5,14 @@ import Button from './Button';
 import ConcentricRings from './ConcentricRings';
 import Icon from './Icon';
 
-const EmptyState = ({icon, title, message, actionLabel, onAction}) => (
+const EmptyState = ({
+  icon,
+  title,
+  message,
+  actionLabel,
+  onAction,
+  children,
+}) => (
   <View style={styles.container}>
     <ConcentricRings size={112} coreSize={72} color="primaryContainer">
       <Icon name={icon} size={34} color="accent" />
@@ -26,6 +33,7 @@ const EmptyState = ({icon, title, message, actionLabel, onAction}) => (
         style={styles.action}
       />
     )}
+    {children}
   </View>
 );
 

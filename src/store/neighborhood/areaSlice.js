@@ -4,10 +4,10 @@ import {DomainError} from '../../../functions/shared/errors';
 import {roundCoordinates} from '../../../functions/shared/geo';
 import {coordinatesSchema} from '../../../functions/shared/schemas';
 import {MINUTE_MS} from '../../../functions/shared/time';
+import {RADII_KM} from '../../utils/distance';
 import {applyTimeout} from '../../utils/promises';
 import {requirePermission, selectPermission} from '../common/permissionsSlice';
 
-export const RADII_KM = [1, 5, 10];
 const MAX_POSITION_AGE_MS = 5 * MINUTE_MS;
 const POSITION_TIMEOUT_MS = 10000;
 

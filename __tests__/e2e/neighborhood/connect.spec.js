@@ -1,0 +1,73 @@
+import {DEFAULT_DEVICE_STATE} from '../../../dev/fakes/device.js';
+import {writeProProfiles} from '../../support/directory.js';
+import {
+  createProProfileInput,
+  openConnect,
+} from '../../support/neighborhood.js';
+import {expect, test} from '../../support/phones.js';
+
+test('lists a saved professional profile with its distance', async ({
+  backend,
+  openPhone,
+}) => {
+  const phone = await openPhone(await backend.createUser());
+  await openConnect(phone);
+  await phone.getButton('My professional profile').click();
+
+  await phone.getField('Headline').fill('Wedding cakes');
+  await phone.getButton('Choose a category').click();
+  await phone.getByRole('radio', 'Food').click();
+  await phone.getField('Skills').fill('• Fondant\n• Vegan baking');
+  await phone.getByRole('switch', /Share my location/).click();
+  await phone.getButton('Save').click();
+
+  await expect(phone.getButton(/Wedding cakes/)).toContainText(
+    /Food · Nearby.*Fondant.*Vegan baking/,
+  );
+});
+
+test('starts a chat from a professional’s page', async ({
+  backend,
+  openPhone,
+}) => {
+  const tutor = await backend.createUser();
+  await tutor.call(
+    'saveProProfile',
+    createProProfileInput({headline: 'Math tutor', category: 'education'}),
+  );
+  const phone = await openPhone(await backend.createUser());
+  await openConnect(phone);
+
+  await phone.getByRole('radio', 'Teaching').click();
+  await phone.getButton(/Math tutor/).click();
+  await phone.getButton('Message').click();
+
+  await expect(phone.getText(`@${tutor.handle}`)).toBeVisible();
+});
+
+test('finds the one plumber among 5,000 profiles despite typos and word forms', async ({
+  backend,
+  openPhone,
+}) => {
+  await writeProProfiles(backend.db, {
+    profileCount: 5000,
+    center: DEFAULT_DEVICE_STATE.position,
+    category: 'home',
+  });
+  await (
+    await backend.createUser()
+  ).call('saveProProfile', createProProfileInput());
+  const phone = await openPhone(await backend.createUser());
+  await openConnect(phone);
+  const firstCard = phone.getButton(/Home and repair/).first();
+
+  for (const [searchText, expectedText] of [
+    ['plumer', 'Licensed plumber'],
+    ['electrcian', 'Electrician'],
+    ['plumbing', 'Licensed plumber'],
+  ]) {
+    await phone.getField('Search skills or services').fill(searchText);
+
+    await expect(firstCard).toContainText(expectedText);
+  }
+});

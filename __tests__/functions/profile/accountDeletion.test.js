@@ -1,0 +1,111 @@
+import {createClient} from '../../../dev/seed/accounts.js';
+import {seedDemoData} from '../../../dev/seed/index.js';
+import {HOUR_MS} from '../../../functions/shared/time.js';
+import {schedules} from '../../../functions/src/controllers/index.js';
+import {runAccountDeletion} from '../../../functions/src/domain/profile/accountDeletion.js';
+import {createIsolatedBackend} from '../../support/backend.js';
+import {readAllDocuments} from '../../support/documents.js';
+
+const {context, db, clock, createUser, readDocument} = createIsolatedBackend();
+
+const resumeDeletions = async () => {
+  clock.advance(HOUR_MS);
+  await schedules.resumeAccountDeletions.handler(context);
+};
+
+const deleteAccount = async user => {
+  await user.call('deleteAccount');
+  await resumeDeletions();
+};
+
+const hasAuthUser = async ({userId}) =>
+  (await context.auth.getUsers([{uid: userId}])).users.length === 1;
+
+const interruptDeletion = async () => {
+  const user = await createUser();
+  await user.call('deleteAccount');
+  const failStep = () => Promise.reject(new Error('Interrupted'));
+  await expect(
+    runAccountDeletion(context, user.userId, [failStep]),
+  ).rejects.toThrow('Interrupted');
+  return user;
+};
+
+test('keeps the Auth user while a step is unfinished', async () => {
+  const user = await interruptDeletion();
+
+  expect(await hasAuthUser(user)).toBe(true);
+});
+
+test('finishes an interrupted deletion on the schedule', async () => {
+  const user = await interruptDeletion();
+
+  await resumeDeletions();
+
+  expect(await hasAuthUser(user)).toBe(false);
+});
+
+test('deletes nothing without a request', async () => {
+  const {userId} = await createUser();
+
+  await runAccountDeletion(context, userId, []);
+
+  expect(await readDocument(`users/${userId}`)).not.toBeNull();
+});
+
+test('refuses a new profile from the deleted user’s ID token', async () => {
+  const user = await createUser();
+  await deleteAccount(user);
+
+  const request = user.call('createProfile', user);
+
+  await expect(request).rejects.toMatchObject({code: 'account-deleted'});
+});
+
+describe('after the deletion of a user with data in every area', () => {
+  const userId = 'uid-maya_o';
+  let mediaBefore;
+  let documents;
+
+  const findPaths = pattern =>
+    documents
+      .filter(document => pattern.test(JSON.stringify(document)))
+      .map(({path}) => path);
+
+  beforeAll(async () => {
+    await seedDemoData(context);
+    mediaBefore = await db
+      .collection('media')
+      .where('ownerId', '==', userId)
+      .get();
+    await deleteAccount(createClient(context, userId));
+    documents = await readAllDocuments(db);
+  });
+
+  test('no document holds the name or the handle', () => {
+    expect(findPaths(/okafor|(?<!uid-)maya_o/i)).toEqual([]);
+  });
+
+  test('only chats and expiring records hold the user id', () => {
+    const paths = findPaths(new RegExp(userId));
+
+    expect(
+      paths.filter(
+        path => !/^(chats|rateLimits|accountDeletions)\//.test(path),
+      ),
+    ).toEqual([]);
+  });
+
+  test('only chat attachments remain in the media store', async () => {
+    const statuses = await Promise.all(
+      mediaBefore.docs
+        .filter(media => !media.get('attachedTo')?.startsWith('chats/'))
+        .map(
+          async ({id}) =>
+            (await fetch(context.objectStorage.getDownloadUrl(id))).status,
+        ),
+    );
+
+    expect(new Set(statuses)).toEqual(new Set([404]));
+  });
+});

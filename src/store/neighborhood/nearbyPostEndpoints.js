@@ -1,0 +1,14 @@
+import {api} from '../common/api';
+import {createPostListEndpoint} from '../feed/postEndpoints';
+
+export const {getNearbyPosts} = api.injectEndpoints({
+  endpoints: build => ({
+    getNearbyPosts: build.infiniteQuery(
+      createPostListEndpoint({
+        fetchPage: (area, {repositories}, cursor) =>
+          repositories.nearbyPosts.fetchNearbyPosts(area, cursor),
+        getCacheKey: ({radiusKm}) => `nearbyPosts/${radiusKm}`,
+      }),
+    ),
+  }),
+}).endpoints;
