@@ -1,29 +1,62 @@
 import {once} from 'node:events';
+import {buffer} from 'node:stream/consumers';
 import {simpleParser} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
 import {HOST} from '../../environment.js';
 import {startHttpServer} from './httpServer.js';
 
-/** Starts a stand-in SMTP-to-SMS gateway whose inbox is served as JSON. */
-export const startSmsServer = async ({smtp, smsInbox}) => {
-  const messages = [];
-  const smtpServer = new SMTPServer({
+const getPhoneNumber = ({address}) => address.split('@')[0];
+
+const createSmtpServer = (messages, modesByPhoneNumber) =>
+  new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo: (recipient, _, onComplete) => {
+      const mode = modesByPhoneNumber.get(getPhoneNumber(recipient));
+      if (mode === 'failing') {
+        // Real servers quote the address in their reply too.
+        const error = new Error(`<${recipient.address}> is unavailable`);
+        onComplete(Object.assign(error, {responseCode: 451}));
+      } else if (mode !== 'hanging') {
+        onComplete();
+      }
+    },
     onData: async (stream, {envelope}, onComplete) => {
-      const {text} = await simpleParser(stream);
-      const [phoneNumber] = envelope.rcptTo[0].address.split('@');
-      messages.push({phoneNumber, text: text.trim(), receivedAt: Date.now()});
+      const source = await buffer(stream);
+      messages.push({
+        phoneNumber: getPhoneNumber(envelope.rcptTo[0]),
+        receivedAt: Date.now(),
+        text: (await simpleParser(source)).text.trim(),
+        source: source.toString(),
+      });
       onComplete();
     },
   });
-  await once(smtpServer.listen(smtp, HOST), 'listening');
 
-  const stopInbox = await startHttpServer(smsInbox, async (_, response) => {
-    response.setHeader('Content-Type', 'application/json');
-    response.end(JSON.stringify(messages));
-  });
+/**
+ * Starts a stand-in SMTP-to-SMS gateway. On the smsInbox port, GET returns the
+ * messages as JSON, and `PUT /<phoneNumber>/<mode>` makes that number `normal`,
+ * `failing` or `hanging`.
+ */
+export const startSmsServer = async ({smtp, smsInbox}) => {
+  const messages = [];
+  const modesByPhoneNumber = new Map();
+  const smtpServer = createSmtpServer(messages, modesByPhoneNumber);
+  await once(smtpServer.listen(smtp, HOST), 'listening');
+  smtpServer.on('error', error => console.warn(`SMTP: ${error.message}`));
+
+  const stopInbox = await startHttpServer(
+    smsInbox,
+    async (request, response) => {
+      if (request.method === 'PUT') {
+        const [, phoneNumber, mode] = request.url.split('/');
+        modesByPhoneNumber.set(phoneNumber, mode);
+      }
+      response.setHeader('Content-Type', 'application/json');
+      response.end(JSON.stringify(messages));
+    },
+  );
   return () => {
     smtpServer.close();
     stopInbox();

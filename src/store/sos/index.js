@@ -1,1 +1,52 @@
-export default {};
+import {sosJobHandlers} from '../../outbox/handlers/sos';
+import {createSosRepository} from '../../repositories/sos';
+import {createEmitter} from '../../utils/emitter';
+import {observeListener} from '../common/observers';
+import {linkRequested} from '../common/shellSlice';
+import {
+  observeOwnEvents,
+  runRequiredJob,
+  startJobSupervision,
+} from './alertSynchronization';
+import {startCountdownTimer} from './countdown';
+import {
+  startPermissionPrompt,
+  startPositionTracking,
+  startPositionUploads,
+} from './locationSharing';
+import {removePhoneNumbers} from './phoneNumbers';
+import {createPositionTracker} from './positionTracker';
+import {observeReceivedEvents, startAlertPresentation} from './receivedAlerts';
+import {getSosContacts} from './sosEndpoints';
+import sosSlice, {selectSosAlert, sosSchema} from './sosSlice';
+
+/** Returns to an SOS that a restart interrupted, and keeps the contacts loaded. */
+const restoreAlert = store => {
+  if (selectSosAlert(store.getState())) {
+    store.dispatch(linkRequested('sos/status'));
+  }
+  return observeListener(store, getSosContacts);
+};
+
+export default {
+  slices: [sosSlice],
+  persistedSlices: [{slice: sosSlice, schema: sosSchema}],
+  repositories: {sos: createSosRepository},
+  dependencies: {
+    sosTracker: createPositionTracker,
+    sosResponses: createEmitter,
+  },
+  jobHandlers: sosJobHandlers,
+  tasks: [
+    restoreAlert,
+    observeOwnEvents,
+    startCountdownTimer,
+    startPositionTracking,
+    startJobSupervision,
+    startPositionUploads,
+    startPermissionPrompt,
+    observeReceivedEvents,
+    startAlertPresentation,
+  ],
+  prepareSignOut: [runRequiredJob, removePhoneNumbers],
+};

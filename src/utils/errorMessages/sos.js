@@ -1,1 +1,5 @@
-export default {};
+import {MAX_SOS_CONTACT_COUNT} from '../../../functions/shared/sos';
+
+export default {
+  'sos-contact-limit': `You can have up to ${MAX_SOS_CONTACT_COUNT} SOS contacts. Remove one first.`,
+};

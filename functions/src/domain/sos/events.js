@@ -63,6 +63,7 @@ const createEvent = async (context, ownerId, input) => {
     state: isTest ? 'resolved' : 'active',
     recipientIds: recipients.flatMap(({contactUserId}) => contactUserId ?? []),
     seenByIds: [],
+    deliveryCount: recipients.length,
     startedAt: new Date(clock.now() - getAlertDelayMs(input)),
     createdAt: now,
     updatedAt: now,

@@ -1,0 +1,64 @@
+import {getEventPosition} from '../../../functions/shared/sos';
+import {usePermission} from '../../hooks/common/usePermission';
+import {useSosActions, useSosPosition} from '../../hooks/sos/useSosAlert';
+import ListItem from '../common/ListItem';
+import Section from '../common/Section';
+import PositionListItem from './PositionListItem';
+
+/** Says "sharing" only of a position that the server holds. event can be null. */
+const OwnLocationCard = ({alert, event}) => {
+  const {status, requestPermission, openSettings} = usePermission('location');
+  const {enableLocationSharing} = useSosActions();
+  const localPosition = useSosPosition();
+  const sharedPosition = event && getEventPosition(event);
+
+  const renderItem = () => {
+    if (!alert.isSharingLocation) {
+      return (
+        <ListItem
+          icon="cellphone-marker"
+          title="Share this phone’s location"
+          subtitle="This SOS was started elsewhere."
+          hasChevron
+          onPress={enableLocationSharing}
+        />
+      );
+    }
+    if (status !== 'granted') {
+      return (
+        <ListItem
+          icon="crosshairs-off"
+          title="Location unavailable"
+          subtitle="Allow location so they can find you."
+          hasChevron
+          onPress={status === 'denied' ? openSettings : requestPermission}
+        />
+      );
+    }
+    if (sharedPosition) {
+      return (
+        <PositionListItem
+          position={sharedPosition}
+          title="Sharing your location"
+        />
+      );
+    }
+    return localPosition ? (
+      <ListItem
+        icon="crosshairs-gps"
+        title="Location found"
+        subtitle="It goes out with your alert."
+      />
+    ) : (
+      <ListItem
+        icon="crosshairs-question"
+        title="Location unavailable"
+        subtitle="It’s shared as soon as your phone finds it."
+      />
+    );
+  };
+
+  return <Section>{renderItem()}</Section>;
+};
+
+export default OwnLocationCard;

@@ -1,0 +1,38 @@
+import {useState} from 'react';
+import ConfirmDialog from '../../components/common/ConfirmDialog';
+import Screen from '../../components/common/Screen';
+import ScreenHeader from '../../components/common/ScreenHeader';
+import UserSearchList from '../../components/common/UserSearchList';
+import {useOperation} from '../../hooks/common/useAction';
+import {useInvitationToast} from '../../hooks/sos/useSosContacts';
+
+const SosAddUserScreen = ({navigation}) => {
+  const showOutcome = useInvitationToast();
+  const [selectedUser, setSelectedUser] = useState(null);
+  const [addContact, isSaving] = useOperation('addSosUserContact', {
+    onSuccess: result => {
+      showOutcome(result);
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen header={<ScreenHeader title="Add an Earshot contact" />}>
+      <UserSearchList onSelect={setSelectedUser} />
+      {selectedUser && (
+        <ConfirmDialog
+          isVisible
+          title={`Invite ${selectedUser.displayName}?`}
+          message={`Once @${selectedUser.handle} accepts, they’ll get your SOS alerts and see where you are during one.`}
+          confirmLabel="Send invitation"
+          isDestructive={false}
+          isPending={isSaving}
+          onConfirm={() => addContact({userId: selectedUser.id})}
+          onCancel={() => setSelectedUser(null)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default SosAddUserScreen;

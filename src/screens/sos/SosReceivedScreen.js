@@ -1,0 +1,76 @@
+import {useEffect} from 'react';
+import Button from '../../components/common/Button';
+import EmptyState from '../../components/common/EmptyState';
+import ErrorState from '../../components/common/ErrorState';
+import Screen from '../../components/common/Screen';
+import ScreenHeader from '../../components/common/ScreenHeader';
+import Skeleton from '../../components/common/Skeleton';
+import ReceivedSosDetails from '../../components/sos/ReceivedSosDetails';
+import ResponseActions from '../../components/sos/ResponseActions';
+import {
+  useSosAcknowledgement,
+  useSosAlarm,
+  useSosEvent,
+} from '../../hooks/sos/useReceivedSos';
+
+/** "Seen" takes a press, because this screen also opens on an unattended phone. */
+const SosReceivedScreen = ({navigation, route}) => {
+  const {
+    data: event,
+    isLoading,
+    error,
+    retry,
+  } = useSosEvent(route.params.eventId);
+  const {isUnseen, acknowledgeAlert} = useSosAcknowledgement(event);
+  const isActive = event?.state === 'active';
+  useSosAlarm(isUnseen && isActive);
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', acknowledgeAlert),
+    [acknowledgeAlert, navigation],
+  );
+
+  const renderContent = () => {
+    if (event?.startedAt) {
+      return <ReceivedSosDetails event={event} />;
+    }
+    if (isLoading) {
+      return <Skeleton rowCount={2} />;
+    }
+    return error && error.code !== 'not-allowed' ? (
+      <ErrorState error={error} onRetry={retry} />
+    ) : (
+      <EmptyState
+        icon="shield-off-outline"
+        message="This alert is no longer shared with you."
+      />
+    );
+  };
+
+  const footer = isActive ? (
+    <>
+      {isUnseen && (
+        <Button
+          label="I’ve seen this"
+          icon="check-all"
+          onPress={acknowledgeAlert}
+        />
+      )}
+      <ResponseActions event={event} onRespond={acknowledgeAlert} />
+    </>
+  ) : (
+    <Button label="Got it" onPress={navigation.goBack} />
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={event?.isTest ? 'Test alert' : 'SOS alert'} />
+      }
+      footer={event && footer}>
+      {renderContent()}
+    </Screen>
+  );
+};
+
+export default SosReceivedScreen;

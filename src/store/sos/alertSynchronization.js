@@ -1,0 +1,115 @@
+import {createSelector} from '@reduxjs/toolkit';
+import {SOS_RETRY_DELAY_MS, sosJobHandlers} from '../../outbox/handlers/sos';
+import {ignoreError} from '../../utils/promises';
+import {
+  observeListener,
+  observeState,
+  selectListenerValue,
+} from '../common/observers';
+import {selectJobs} from '../common/outboxSlice';
+import {getLatestSosEvent} from './sosEndpoints';
+import {
+  ownEventReceived,
+  selectEndedAlert,
+  selectSosAlert,
+  selectSosPosition,
+} from './sosSlice';
+
+const QUEUE_NAME = 'sos';
+
+const createJob = (type, payload) => ({
+  id: `${type}-${payload.eventId}`,
+  type,
+  queueName: QUEUE_NAME,
+  payload,
+});
+
+/** Returns the job that brings the server up to the phone's state, or null. */
+const selectRequiredJob = createSelector(
+  [selectSosAlert, selectEndedAlert, selectSosPosition],
+  (alert, endedAlert, position) => {
+    if (alert?.phase === 'sending') {
+      const {id: eventId, startedAt} = alert;
+      return createJob('startSos', {eventId, startedAt, position});
+    }
+    return endedAlert?.state === 'ending'
+      ? createJob('endSos', {eventId: endedAlert.id})
+      : null;
+  },
+);
+
+/** Returns the error of the last attempt to start or end the SOS, or null. */
+export const selectSosJobError = state =>
+  selectJobs(state).find(({id}) => id === selectRequiredJob(state)?.id)
+    ?.error ?? null;
+
+/** Makes one attempt outside the outbox. */
+export const runRequiredJob = async (store, extra) => {
+  const job = selectRequiredJob(store.getState());
+  if (job) {
+    await sosJobHandlers[job.type](extra).runJob(job.payload);
+  }
+};
+
+/** Keeps the required job, and no earlier one, in the SOS queue. */
+export const startJobSupervision = (store, extra) => {
+  const {outbox} = extra;
+  let timer = null;
+
+  const ensureJob = job => {
+    for (const {id, queueName, status} of outbox.getJobs()) {
+      if (queueName === QUEUE_NAME && id !== job.id) {
+        outbox.removeJob(id).catch(ignoreError);
+      } else if (id === job.id && status === 'failed') {
+        outbox.retryJob(id).catch(ignoreError);
+      }
+    }
+    outbox
+      .enqueueJob(job)
+      // The outbox runs only what it could store, and storage can be full.
+      .catch(() => runRequiredJob(store, extra))
+      .catch(ignoreError);
+  };
+
+  const handleRequiredJob = job => {
+    clearInterval(timer);
+    if (job) {
+      timer = setInterval(() => ensureJob(job), SOS_RETRY_DELAY_MS);
+      ensureJob(job);
+    }
+  };
+
+  const stopObserving = observeState(
+    store,
+    selectRequiredJob,
+    handleRequiredJob,
+    (a, b) => a?.id === b?.id,
+  );
+  return () => {
+    stopObserving();
+    clearInterval(timer);
+  };
+};
+
+const selectLatestEvent = state =>
+  selectListenerValue(state, getLatestSosEvent, {isTest: false});
+
+/** The listener also reports an alert whose response was lost. */
+export const observeOwnEvents = (store, {sosResponses}) => {
+  const reportEvent = event => event && store.dispatch(ownEventReceived(event));
+  const stopListening = observeListener(
+    store,
+    getLatestSosEvent,
+    {isTest: false},
+    reportEvent,
+  );
+  const unsubscribe = sosResponses.subscribe(response => {
+    reportEvent(response);
+    // An earlier SOS stays active if the alert that replaces it never arrives.
+    reportEvent(selectLatestEvent(store.getState()));
+  });
+  return () => {
+    stopListening();
+    unsubscribe();
+  };
+};

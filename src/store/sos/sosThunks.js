@@ -1,0 +1,77 @@
+import {normalizePhoneNumber} from '../../../functions/shared/phoneNumber';
+import {isSosRecipient} from '../../../functions/shared/sos';
+import {formatAlertText} from '../../../functions/shared/sosMessage';
+import {getEmergencyNumber} from '../../utils/emergencyNumbers';
+import {selectCurrentUser} from '../auth/userEndpoints';
+import {selectListenerValue} from '../common/observers';
+import {callOperation} from '../common/requestEndpoints';
+import {readPhoneNumbers, writePhoneNumber} from './phoneNumbers';
+import {getSosContacts} from './sosEndpoints';
+import {
+  countdownCancelled,
+  selectSosAlert,
+  selectSosPosition,
+} from './sosSlice';
+
+export const addPhoneContact = input => async (dispatch, getState, extra) => {
+  const result = await dispatch(callOperation('addSosPhoneContact', input));
+  await writePhoneNumber(
+    extra,
+    result.contactId,
+    normalizePhoneNumber(input.phoneNumber, input.regionCode),
+  );
+  return result;
+};
+
+export const removeContact = contactId => async (dispatch, getState, extra) => {
+  await dispatch(callOperation('removeSosContact', {contactId}));
+  await writePhoneNumber(extra, contactId, undefined);
+};
+
+/** Returns false if the countdown had already finished. */
+export const cancelCountdown = () => (dispatch, getState) => {
+  dispatch(countdownCancelled());
+  return selectSosAlert(getState()) === null;
+};
+
+export const sendTestAlert =
+  eventId =>
+  (dispatch, getState, {services}) =>
+    dispatch(
+      callOperation('startSos', {
+        eventId,
+        isTest: true,
+        startedAt: Date.now(),
+        sentAt: Date.now(),
+        timeZone: services.locale.getTimeZone(),
+      }),
+    );
+
+/** Opens the phone's own SMS composer with the text of the current alert. */
+export const composeAlertSms = () => async (dispatch, getState, extra) => {
+  const state = getState();
+  const phoneNumbersById = await readPhoneNumbers(extra);
+  await extra.services.sharing.composeSms({
+    phoneNumbers: (selectListenerValue(state, getSosContacts) ?? [])
+      .filter(isSosRecipient)
+      .flatMap(({id}) => phoneNumbersById[id] ?? []),
+    text: formatAlertText({
+      displayName: selectCurrentUser(state).displayName,
+      startedAtMs: selectSosAlert(state).startedAt,
+      position: selectSosPosition(state),
+      nowMs: Date.now(),
+    }),
+  });
+};
+
+export const openUrl =
+  url =>
+  (dispatch, getState, {services}) =>
+    services.sharing.openUrl(url);
+
+export const openEmergencyDialer =
+  () =>
+  (dispatch, getState, {services}) =>
+    services.sharing.openUrl(
+      `tel:${getEmergencyNumber(services.locale.getRegionCode())}`,
+    );
