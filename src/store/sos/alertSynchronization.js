@@ -106,7 +106,9 @@ export const observeOwnEvents = (store, {sosResponses}) => {
   const unsubscribe = sosResponses.subscribe(response => {
     reportEvent(response);
     // An earlier SOS stays active if the alert that replaces it never arrives.
-    reportEvent(selectLatestEvent(store.getState()));
+    if (response.state === 'cancelled') {
+      reportEvent(selectLatestEvent(store.getState()));
+    }
   });
   return () => {
     stopListening();

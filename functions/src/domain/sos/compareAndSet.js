@@ -1,7 +1,7 @@
 import {
   readWithPrecondition,
   retryOnConflict,
-} from '../channels/compareAndSet.js';
+} from '../common/compareAndSet.js';
 
 /**
  * Applies getChanges(document) unless another write came first, in which case it

@@ -137,8 +137,10 @@ export const startSos = async (context, ownerId, input) => {
   if (!(await readDocument(reference))) {
     await createEvent(context, ownerId, input);
   }
-  await dispatchEvent(context, input.eventId);
-  await resolveOlderEvents(context, ownerId);
+  await Promise.all([
+    dispatchEvent(context, input.eventId),
+    resolveOlderEvents(context, ownerId),
+  ]);
   return {state: assertOwner(await requireDocument(reference), ownerId).state};
 };
 
