@@ -10,7 +10,7 @@ import {
 import {selectPermission} from '../common/permissionsSlice';
 import {errorReported} from '../common/shellSlice';
 import {activityChanged} from './activitySlice';
-import {selectActiveChannel, selectRoute} from './radioSelectors';
+import {selectRoute, selectTunedChannel} from './radioSelectors';
 import {radioSettingsChanged, selectRadioSettings} from './radioSettingsSlice';
 import {selectStatusFacts} from './statusSelectors';
 
@@ -25,9 +25,6 @@ const selectSessionHolder = state =>
   selectAudioFocusHolders(state)
     .filter(({kind}) => kind === 'call' || kind === 'live')
     .at(-1);
-
-const selectTunedChannel = state =>
-  selectRadioSettings(state).isRadioOn ? selectActiveChannel(state) : undefined;
 
 const selectAudioMode = state => {
   const holder = selectSessionHolder(state);

@@ -30,6 +30,10 @@ export const selectActiveChannel = state =>
   selectChannel(state, selectRadioSettings(state).activeChannelId) ??
   selectJoinedChannels(state)[0];
 
+/** Like selectActiveChannel, but undefined while the radio is off. */
+export const selectTunedChannel = state =>
+  selectRadioSettings(state).isRadioOn ? selectActiveChannel(state) : undefined;
+
 export const selectChannelAudio = (state, channelId) =>
   selectRadioSettings(state).audioByChannelId[channelId] ??
   DEFAULT_CHANNEL_AUDIO;

@@ -37,11 +37,10 @@ const interruptMedia = () => (dispatch, getState) => {
   }
 };
 
-/** Selects the channel to talk on, and warms the path of its first request. */
-export const activateChannel =
+/** Opens the connection of the first floor request ahead of the press. */
+export const warmFloorRequest =
   channelId =>
   (dispatch, getState, {repositories}) => {
-    dispatch(radioSettingsChanged({activeChannelId: channelId}));
     if (selectIsOnline(getState())) {
       repositories.radio
         .updateFloor({action: 'expire', channelId})

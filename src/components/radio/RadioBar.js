@@ -1,0 +1,103 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {useColors, useThemedStyles} from '../../hooks/common/useThemedStyles';
+import {useRadioStatus} from '../../hooks/radio/useRadioStatus';
+import {useTalkControl} from '../../hooks/radio/useTalkControl';
+import {ROUTES} from '../../navigation/routes';
+import {DOCK_HEIGHT, MIN_TOUCH_SIZE, radii, spacing} from '../../theme/tokens';
+import {
+  describeRadioStatus,
+  summarizeRadioStatus,
+} from '../../utils/radioStatus';
+import AppText from '../common/AppText';
+import Icon from '../common/Icon';
+import SpringPressable from '../common/SpringPressable';
+import {getTalkAppearance} from './talkAppearance';
+import TalkPressable from './TalkPressable';
+
+const getStatusIcon = ({talkState, delivery, isMuted}) => {
+  if (delivery || talkState === 'live') {
+    return 'waveform';
+  }
+  return isMuted ? 'headphones-off' : 'headphones';
+};
+
+const RadioBar = ({channel: {id: channelId, name}}) => {
+  const colors = useColors();
+  const styles = useThemedStyles(createStyles);
+  const navigation = useNavigation();
+  const control = useTalkControl(channelId);
+  const facts = useRadioStatus(channelId);
+  const summary = summarizeRadioStatus(facts);
+  const {icon, label, fill, content} = getTalkAppearance(control);
+
+  return (
+    <View style={styles.bar}>
+      <SpringPressable
+        aria-label={`Radio on ${name}. ${summary}`}
+        onPress={() => navigation.navigate(ROUTES.CHANNEL, {channelId})}
+        style={styles.status}>
+        <Icon
+          name={getStatusIcon(facts)}
+          color={describeRadioStatus(facts).color}
+        />
+        <View style={styles.text}>
+          <AppText
+            variant="label"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}>
+            {name}
+          </AppText>
+          <AppText
+            variant="metadata"
+            color="secondaryText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}>
+            {summary}
+          </AppText>
+        </View>
+      </SpringPressable>
+      <TalkPressable
+        control={control}
+        aria-label={`${label}, ${name}`}
+        style={[styles.button, {backgroundColor: colors[fill]}]}>
+        <Icon name={icon} color={content} />
+      </TalkPressable>
+    </View>
+  );
+};
+
+const createStyles = colors =>
+  StyleSheet.create({
+    bar: {
+      flex: 1,
+      height: DOCK_HEIGHT,
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingRight: 5,
+      borderRadius: radii.full,
+      borderWidth: 1,
+      borderColor: colors.outline,
+      backgroundColor: colors.surface,
+      boxShadow: `0 2px 8px ${colors.shadow}`,
+    },
+    status: {
+      flex: 1,
+      alignSelf: 'stretch',
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingLeft: spacing.lg,
+      paddingRight: spacing.xs,
+    },
+    text: {flex: 1},
+    button: {
+      width: MIN_TOUCH_SIZE,
+      height: MIN_TOUCH_SIZE,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.full,
+    },
+  });
+
+export default RadioBar;

@@ -1,0 +1,30 @@
+import {StyleSheet, View} from 'react-native';
+import {useRadioStatus} from '../../hooks/radio/useRadioStatus';
+import {spacing} from '../../theme/tokens';
+import {describeRadioStatus} from '../../utils/radioStatus';
+import AppText from '../common/AppText';
+import SpeechDuration from './SpeechDuration';
+
+const RadioStatus = ({channelId, style}) => {
+  const facts = useRadioStatus(channelId);
+  const {title, detail, color} = describeRadioStatus(facts);
+  return (
+    <View accessible style={[styles.status, style]}>
+      <AppText variant="heading" color={color} numberOfLines={1} isCentered>
+        {title}
+      </AppText>
+      <AppText
+        variant="metadata"
+        color="secondaryText"
+        numberOfLines={1}
+        isCentered>
+        {detail}
+        {facts.talkState === 'busy' && <SpeechDuration channelId={channelId} />}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({status: {paddingHorizontal: spacing.sm}});
+
+export default RadioStatus;

@@ -1,0 +1,84 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {useServerTime} from '../../hooks/common/useServerTime';
+import {useClips} from '../../hooks/radio/useClips';
+import {ROUTES} from '../../navigation/routes';
+import {MIN_TOUCH_SIZE, spacing} from '../../theme/tokens';
+import {getErrorMessage} from '../../utils/errorMessages';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import Footnote from '../common/Footnote';
+import Skeleton from '../common/Skeleton';
+import CatchUpControls from './CatchUpControls';
+import ClipListItem from './ClipListItem';
+import {CLIP_ROW_HEIGHT} from './ClipRowLayout';
+import PillButton from './PillButton';
+
+/** Its height depends only on rowCount, so the talk button never moves. */
+const RecentClips = ({channelId, rowCount}) => {
+  const navigation = useNavigation();
+  const nowMs = useServerTime();
+  const {data: items = [], isLoading, error} = useClips(channelId);
+
+  const renderRows = () => {
+    if (items.length > 0) {
+      return items
+        .slice(0, rowCount)
+        .map(item => <ClipListItem key={item.id} item={item} nowMs={nowMs} />);
+    }
+    return isLoading ? (
+      <Skeleton rowCount={rowCount} style={styles.skeleton} />
+    ) : (
+      <View style={styles.message}>
+        <Footnote>
+          {error
+            ? getErrorMessage(error)
+            : 'What is said here is kept as clips to replay.'}
+        </Footnote>
+      </View>
+    );
+  };
+
+  return (
+    <Card isPadded={false} style={styles.card}>
+      <View style={styles.header}>
+        <CatchUpControls channelId={channelId}>
+          <AppText variant="bodyStrong">
+            {items.length > 0 || isLoading || error ? 'Recent' : 'No clips yet'}
+          </AppText>
+        </CatchUpControls>
+        {items.length > 0 && (
+          <PillButton
+            variant="text"
+            label={`See all ${items.length}`}
+            onPress={() =>
+              navigation.navigate(ROUTES.CLIP_HISTORY, {channelId})
+            }
+          />
+        )}
+      </View>
+      {rowCount > 0 && (
+        <View style={[styles.rows, {height: rowCount * CLIP_ROW_HEIGHT}]}>
+          {renderRows()}
+        </View>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {marginHorizontal: spacing.lg, marginTop: spacing.sm},
+  header: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: spacing.lg,
+    paddingRight: 6,
+  },
+  rows: {marginTop: -spacing.xs, marginBottom: spacing.sm},
+  skeleton: {gap: 0},
+  message: {flex: 1, justifyContent: 'center', paddingHorizontal: spacing.lg},
+});
+
+export default RecentClips;

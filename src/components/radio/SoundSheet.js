@@ -1,0 +1,52 @@
+import {useChannelAudio} from '../../hooks/radio/useChannelAudio';
+import {useRadioControls} from '../../hooks/radio/useRadioControls';
+import BottomSheet from '../common/BottomSheet';
+import IconButton from '../common/IconButton';
+import ListItem from '../common/ListItem';
+import RadioListItem from '../common/RadioListItem';
+import {AUDIO_ROUTES} from './audioRoutes';
+
+const VOLUME_STEP_COUNT = 5;
+
+const SoundSheet = ({channelId, ...props}) => {
+  const {route, availableRoutes, setRoute} = useRadioControls();
+  const {volume, setVolume} = useChannelAudio(channelId);
+  const step = Math.round(volume * VOLUME_STEP_COUNT);
+
+  const renderStepButton = (icon, label, nextStep) => (
+    <IconButton
+      icon={icon}
+      label={label}
+      variant="secondary"
+      isDisabled={nextStep < 1 || nextStep > VOLUME_STEP_COUNT}
+      onPress={() => setVolume(nextStep / VOLUME_STEP_COUNT)}
+    />
+  );
+
+  return (
+    <BottomSheet title="Sound" {...props}>
+      <ListItem
+        icon="tune-vertical"
+        title="Channel volume"
+        subtitle={`${Math.round(volume * 100)}%`}
+        action={
+          <>
+            {renderStepButton('minus', 'Quieter', step - 1)}
+            {renderStepButton('plus', 'Louder', step + 1)}
+          </>
+        }
+      />
+      {availableRoutes.map(name => (
+        <RadioListItem
+          key={name}
+          icon={AUDIO_ROUTES[name].icon}
+          title={AUDIO_ROUTES[name].label}
+          isSelected={name === route}
+          onPress={() => setRoute(name)}
+        />
+      ))}
+    </BottomSheet>
+  );
+};
+
+export default SoundSheet;
