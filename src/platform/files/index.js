@@ -1,0 +1,23 @@
+import {readChunk, writeChunk} from './chunks';
+import {
+  createFile,
+  getPersistedUri,
+  getSize,
+  persistFile,
+  removeAllFiles,
+  removeFile,
+} from './localFiles';
+import {downloadFile, uploadFile} from './transfers';
+
+export const files = {
+  createFile,
+  downloadFile,
+  getPersistedUri,
+  getSize,
+  persistFile,
+  readChunk,
+  removeAllFiles,
+  removeFile,
+  uploadFile,
+  writeChunk,
+};

@@ -1,0 +1,32 @@
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+} from 'react-native-keychain';
+
+const getScope = (name, {isSynced = false} = {}) => ({
+  service: name,
+  cloudSync: isSynced,
+});
+
+export const keychain = {
+  getSecret: async (name, options) => {
+    const credentials = await getGenericPassword(getScope(name, options));
+    return credentials ? credentials.password : null;
+  },
+
+  // The outbox reads secrets while the screen is locked.
+  setSecret: (name, value, options) =>
+    setGenericPassword(name, value, {
+      ...getScope(name, options),
+      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+      accessible: options?.isSynced
+        ? ACCESSIBLE.AFTER_FIRST_UNLOCK
+        : ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    }),
+
+  removeSecret: (name, options) =>
+    resetGenericPassword(getScope(name, options)),
+};
