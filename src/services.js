@@ -44,7 +44,7 @@
 
 /**
  * @typedef {object} Permissions `services.permissions`. Names are `microphone`,
- * `camera`, `location`, `notifications`, `contacts` and `bluetooth`.
+ * `camera`, `location`, `notifications` and `contacts`.
  * @property {(name) => 'granted'|'undetermined'|'denied'} checkPermission
  * @property {(name) => 'granted'|'denied'} requestPermission
  * @property {() => void} openSettings
@@ -75,9 +75,11 @@
  * @typedef {object} Files `services.files`. Progress is a fraction from 0 to 1.
  * A failed transfer rejects with the DomainError `transfer-failed`.
  * @property {(name) => string} createFile Returns the URI of a new, empty
- * temporary file. name can be any user text.
+ * temporary file. name can be any user text. iOS plays a local file only if
+ * its extension matches its format.
  * @property {(uri) => string} persistFile Moves a file to storage that the system
- * never purges, and returns its key. Store keys, since iOS changes URIs.
+ * never purges, and returns its key. uri is then invalid. Store keys, since iOS
+ * changes URIs.
  * @property {(key) => string} getPersistedUri Synchronous.
  * @property {(uri) => number} getSize
  * @property {(uri, offset, length) => Uint8Array} readChunk
@@ -106,7 +108,8 @@
  * onLevel receives a level from 0 to 1 about every 50 ms after start.
  *
  * @typedef {object} Recording
- * @property {() => void} start Synchronous.
+ * @property {() => void} start Synchronous. Like stop, it can throw the
+ * DomainError `capture-failed`.
  * @property {() => object} stop Returns a LocalFile with durationMs and levels.
  * @property {() => void} cancel Discards the audio, before or after start.
  */
@@ -120,7 +123,8 @@
  * `ringback` and `alarm` repeat.
  *
  * @typedef {object} Playback
- * @property {Promise<'ended'|'stopped'|'failed'>} result
+ * @property {Promise<'ended'|'stopped'|'failed'>} result It is also `stopped`
+ * when the system pauses the audio.
  * @property {() => void} stop
  * @property {(rate) => void} setRate
  * @property {(volume) => void} setVolume
@@ -131,7 +135,8 @@
  * `earpiece` or `bluetooth`.
  * @property {({isActive, route, keepsScreenOn}) => void} setMode
  * @property {(onChange) => Function} subscribe Reports
- * `{availableRoutes, isInterrupted}`. A phone call is an interruption.
+ * `{availableRoutes, isInterrupted}` at once and after every change. A phone call
+ * is an interruption.
  */
 
 /**
@@ -186,7 +191,8 @@
 
 /**
  * @typedef {object} Views `services.views`. Each component also takes style.
- * @property VideoTrackView `{track, isMirrored, fit: 'cover'|'contain'}`
+ * @property VideoTrackView `{track, isMirrored, isOverlay, fit: 'cover'|'contain'}`.
+ * isOverlay is required on a view that is drawn over another VideoTrackView.
  * @property VideoPlayer `{uri, isPaused, hasControls, fit, onLoad, onProgress,
  * onEnd, onError}`. onLoad receives the duration and onProgress the position, in
  * milliseconds.

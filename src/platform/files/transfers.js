@@ -47,8 +47,6 @@ const runDownload = (uri, {url, onProgress, signal}) => {
       toFile: convertUriToPath(uri),
       connectionTimeout: REQUEST_TIMEOUT_MS,
       progressInterval: PROGRESS_INTERVAL_MS,
-      // iOS reports progress only if there is a begin callback.
-      begin: () => onProgress?.(0),
       progress: ({bytesWritten, contentLength}) =>
         reportProgress(onProgress, bytesWritten, contentLength),
       // On iOS, promise stays pending after a failure that could be resumed.

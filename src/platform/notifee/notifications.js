@@ -1,39 +1,12 @@
-import notifee, {
-  AndroidCategory,
-  AndroidImportance,
-  EventType,
-} from '@notifee/react-native';
+import notifee, {EventType} from '@notifee/react-native';
 import {Platform} from 'react-native';
 import {createSerialQueue, ignoreError} from '../../utils/promises';
 import {ANDROID_DEFAULTS, escapeText} from './appearance';
-
-const {DEFAULT, HIGH} = AndroidImportance;
-const URGENT_CHANNEL = {
-  importance: HIGH,
-  vibrationPattern: [100, 700, 300, 700, 300, 700],
-};
-
-const CHANNELS_BY_CATEGORY = {
-  sos: {name: 'SOS alerts', ...URGENT_CHANNEL},
-  calls: {name: 'Calls', ...URGENT_CHANNEL},
-  chats: {name: 'Messages', importance: HIGH},
-  channels: {name: 'Channel invitations and requests', importance: DEFAULT},
-  feed: {name: 'Followers and comments', importance: DEFAULT},
-  live: {name: 'Live streams', importance: DEFAULT},
-};
-
-const URGENT_ANDROID_CATEGORIES = {
-  sos: AndroidCategory.ALARM,
-  calls: AndroidCategory.CALL,
-};
+import {OPTIONS_BY_CATEGORY} from './categories';
 
 const displayNotification = async ({id, category, title, body, link}) => {
-  const urgentCategory = URGENT_ANDROID_CATEGORIES[category];
-  await notifee.createChannel({
-    id: category,
-    sound: 'default',
-    ...CHANNELS_BY_CATEGORY[category],
-  });
+  const {channel, android, ios} = OPTIONS_BY_CATEGORY[category];
+  await notifee.createChannel({id: category, sound: 'default', ...channel});
   await notifee.displayNotification({
     id,
     title: escapeText(title),
@@ -43,17 +16,9 @@ const displayNotification = async ({id, category, title, body, link}) => {
       ...ANDROID_DEFAULTS,
       channelId: category,
       showTimestamp: true,
-      ...(urgentCategory && {
-        category: urgentCategory,
-        fullScreenAction: {id: 'default'},
-        lightUpScreen: true,
-      }),
+      ...android,
     },
-    ios: {
-      sound: 'default',
-      threadId: category,
-      interruptionLevel: urgentCategory ? 'timeSensitive' : 'active',
-    },
+    ios: {sound: 'default', threadId: category, ...ios},
   });
 };
 

@@ -1,13 +1,19 @@
 import {RTCView} from 'react-native-webrtc';
 import {getStreamUrl} from '../webrtc';
 
-const VideoTrackView = ({track, fit = 'cover', isMirrored = false, style}) => (
+const VideoTrackView = ({
+  track,
+  fit = 'cover',
+  isMirrored = false,
+  isOverlay = false,
+  style,
+}) => (
   <RTCView
     streamURL={getStreamUrl(track)}
     objectFit={fit}
     mirror={isMirrored}
-    // Android stacks video surfaces by zOrder, and the own camera is on top.
-    zOrder={track.remote ? 0 : 1}
+    // Android stacks video surfaces by zOrder, not by their order in the tree.
+    zOrder={isOverlay ? 1 : 0}
     style={style}
   />
 );
