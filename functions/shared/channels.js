@@ -23,7 +23,8 @@ const normalizeInviteCode = inputText => {
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
     .toUpperCase();
-  const linkMatch = text.match(/EARSHOT:\/\/JOIN\/(\w+)/);
+  // The last link counts, since the channel name before it is user text.
+  const linkMatch = [...text.matchAll(/EARSHOT:\/\/JOIN\/(\w+)/g)].pop();
   return linkMatch ? linkMatch[1] : text.replace(/[\s\p{P}]/gu, '');
 };
 

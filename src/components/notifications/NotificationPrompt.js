@@ -3,7 +3,7 @@ import {useNotificationSettings} from '../../hooks/notifications/useNotification
 import Banner from '../common/Banner';
 
 /** Explains the permission before the system asks, which it does only once. */
-const NotificationPrompt = () => {
+const NotificationPrompt = ({style}) => {
   const {status, requestPermission} = usePermission('notifications');
   const {isPromptDismissed, dismissPrompt} = useNotificationSettings();
 
@@ -19,6 +19,7 @@ const NotificationPrompt = () => {
       actionLabel="Allow"
       onAction={handleAllow}
       onDismiss={dismissPrompt}
+      style={style}
     />
   ) : null;
 };

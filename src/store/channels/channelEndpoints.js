@@ -2,31 +2,23 @@ import {api} from '../common/api';
 import {createListenerEndpoint} from '../common/listenerEndpoint';
 import {createRequestEndpoint} from '../common/requestEndpoints';
 
-export const {getJoinedChannels, searchChannels, previewChannel} =
-  api.injectEndpoints({
-    endpoints: build => ({
-      getJoinedChannels: build.query(
-        createListenerEndpoint({
-          subscribe: (_, {repositories}, observer) =>
-            repositories.channels.subscribeToJoinedChannels(observer),
-          getCacheKey: () => 'channels',
-        }),
-      ),
-      searchChannels: build.query(
-        createRequestEndpoint({
-          fetchValue: (searchText, {repositories}) =>
-            repositories.channels.searchChannels(searchText),
-        }),
-      ),
-      previewChannel: build.query(
-        createRequestEndpoint({
-          fetchValue: (code, {repositories}) =>
-            repositories.callOperation('previewChannel', {code}),
-          keepUnusedDataFor: 0,
-        }),
-      ),
-    }),
-  }).endpoints;
+export const {getJoinedChannels, searchChannels} = api.injectEndpoints({
+  endpoints: build => ({
+    getJoinedChannels: build.query(
+      createListenerEndpoint({
+        subscribe: (_, {repositories}, observer) =>
+          repositories.channels.subscribeToJoinedChannels(observer),
+        getCacheKey: () => 'channels',
+      }),
+    ),
+    searchChannels: build.query(
+      createRequestEndpoint({
+        fetchValue: (searchText, {repositories}) =>
+          repositories.channels.searchChannels(searchText),
+      }),
+    ),
+  }),
+}).endpoints;
 
 const NO_CHANNELS = [];
 const selectJoinedChannelsEntry = getJoinedChannels.select();

@@ -1,6 +1,6 @@
 import {canInvite} from '../../../shared/channels.js';
 import {DomainError} from '../../../shared/errors.js';
-import {createIfAbsent, readDocument} from '../common/documents.js';
+import {readDocument} from '../common/documents.js';
 import {assertNotBlocked, requireUser} from '../common/users.js';
 import {
   assertNotBanned,
@@ -10,7 +10,18 @@ import {
   requireMember,
 } from './access.js';
 import {addMember} from './membership.js';
-import {getInvitationReference} from './references.js';
+import {getDailyNotificationId, getInvitationReference} from './references.js';
+
+/** An invitation is valid only while its sender is still allowed to invite. */
+const readValidInvitation = async (context, reference) => {
+  const invitation = await readDocument(reference);
+  if (!invitation) {
+    return null;
+  }
+  const {channelId, inviterId, channel} = invitation;
+  const inviter = await readMember(context, channelId, inviterId);
+  return canInvite(inviter?.role, channel.type) ? invitation : null;
+};
 
 const assertInvitable = async (context, channelId, inviterId, inviteeId) => {
   await requireUser(context, inviteeId);
@@ -38,48 +49,41 @@ export const inviteToChannel = async (
     );
   }
   await assertInvitable(context, channelId, userId, memberId);
+  const reference = getInvitationReference(context, channelId, memberId);
+  if (await readValidInvitation(context, reference)) {
+    return;
+  }
   const {displayName} = await requireUser(context, userId);
   const nowMs = context.clock.now();
-  const isCreated = await createIfAbsent(
-    getInvitationReference(context, channelId, memberId),
-    {
-      channelId,
-      userId: memberId,
-      inviterId: userId,
-      channel: getChannelSummary(channel),
-      createdAt: new Date(nowMs),
-    },
-  );
-  if (isCreated) {
-    await context.push.send(memberId, {
-      id: `channel-invitation-${channelId}-${nowMs}`,
-      category: 'channels',
-      senderId: userId,
-      title: channel.name,
-      body: `${displayName} invited you to this channel.`,
-      link: 'invitations',
-    });
-  }
+  await reference.set({
+    channelId,
+    userId: memberId,
+    inviterId: userId,
+    channel: getChannelSummary(channel),
+    createdAt: new Date(nowMs),
+  });
+  await context.push.send(memberId, {
+    id: getDailyNotificationId(`invitation-${channelId}`, nowMs),
+    category: 'channels',
+    senderId: userId,
+    title: channel.name,
+    body: `${displayName} invited you to this channel.`,
+    link: 'invitations',
+  });
 };
 
-/** An invitation is valid only while its sender is still allowed to invite. */
 export const acceptChannelInvitation = async (context, userId, {channelId}) => {
   const reference = getInvitationReference(context, channelId, userId);
-  const invitation = await readDocument(reference);
-  if (await readMember(context, channelId, userId)) {
-    await reference.delete();
-    return {channelId};
+  if (await readValidInvitation(context, reference)) {
+    await addMember(context, channelId, userId);
   }
-  const inviter =
-    invitation && (await readMember(context, channelId, invitation.inviterId));
-  if (!inviter || !canInvite(inviter.role, invitation.channel.type)) {
-    await reference.delete();
+  await reference.delete();
+  if (!(await readMember(context, channelId, userId))) {
     throw new DomainError(
       'channel-invitation-invalid',
       `userId "${userId}" has no valid invitation to channelId "${channelId}"`,
     );
   }
-  await addMember(context, channelId, userId);
   return {channelId};
 };
 

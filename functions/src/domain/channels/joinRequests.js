@@ -10,7 +10,11 @@ import {
   requireMember,
 } from './access.js';
 import {addMember, requireChannelCapacity} from './membership.js';
-import {getRequestReference, queryMembersByRank} from './references.js';
+import {
+  getDailyNotificationId,
+  getRequestReference,
+  queryMembersByRank,
+} from './references.js';
 
 const MAX_NOTIFIED_ADMIN_COUNT = 25;
 
@@ -41,7 +45,7 @@ export const createJoinRequest = async (context, channel, userId) => {
   );
   if (isCreated) {
     await notifyAdmins(context, channel.id, {
-      id: `channel-request-${channel.id}-${userId}-${nowMs}`,
+      id: getDailyNotificationId(`request-${channel.id}-${userId}`, nowMs),
       category: 'channels',
       senderId: userId,
       title: channel.name,

@@ -2,10 +2,14 @@ import {FieldValue} from 'firebase-admin/firestore';
 import {ROLE_RANKS} from '../../../shared/channels.js';
 import {DomainError} from '../../../shared/errors.js';
 import {PLAN_LIMITS} from '../../../shared/plans.js';
-import {readWithPrecondition, retryOnConflict} from '../common/compareAndSet.js';
+import {
+  readWithPrecondition,
+  retryOnConflict,
+} from '../common/compareAndSet.js';
 import {requireUser} from '../common/users.js';
 import {assertNotBanned, readMember} from './access.js';
 import {
+  getBanReference,
   getChannelListReference,
   getChannelReference,
   getInvitationReference,
@@ -82,6 +86,8 @@ export const addMember = (context, channelId, userId) =>
       'member',
     );
     await batch
+      // Changes nothing, but fails if a ban was written after the check.
+      .delete(getBanReference(context, channelId, userId), {exists: false})
       .update(getChannelReference(context, channelId), {
         memberCount: FieldValue.increment(1),
       })

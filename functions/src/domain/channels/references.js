@@ -1,3 +1,5 @@
+import {DAY_MS} from '../../../shared/time.js';
+
 export const getChannelReference = ({db}, channelId) =>
   db.doc(`channels/${channelId}`);
 
@@ -24,3 +26,7 @@ export const queryMembersByRank = ({db}, channelId) =>
     .collection(`channels/${channelId}/members`)
     .orderBy('roleRank')
     .orderBy('joinedAt');
+
+/** Limits subject to one notification a day, however often it is repeated. */
+export const getDailyNotificationId = (subject, nowMs) =>
+  `channel-${subject}-${Math.floor(nowMs / DAY_MS)}`;

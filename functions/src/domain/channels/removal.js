@@ -1,7 +1,10 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {canManageRole} from '../../../shared/channels.js';
 import {DomainError} from '../../../shared/errors.js';
-import {readWithPrecondition, retryOnConflict} from '../common/compareAndSet.js';
+import {
+  readWithPrecondition,
+  retryOnConflict,
+} from '../common/compareAndSet.js';
 import {readQuery} from '../common/documents.js';
 import {requireUser} from '../common/users.js';
 import {removeMemberRadioData} from '../radio/cleanup.js';
@@ -73,50 +76,48 @@ export const leaveChannel = async (context, userId, {channelId}) => {
   await removeMemberRadioData(context, channelId, userId);
 };
 
-/** Removes memberId, if present, in one batch with appendWrites(batch). */
-const expelMember = async (
-  context,
-  userId,
-  {channelId, memberId},
-  appendWrites,
-) => {
+/** Returns the member, or null. Throws `not-allowed` unless userId outranks it. */
+const readManagedMember = async (context, userId, {channelId, memberId}) => {
+  const admin = await requireMember(context, channelId, userId, 'admin');
+  const member = await readMember(context, channelId, memberId);
+  if (member && !canManageRole(admin.role, member.role)) {
+    throw new DomainError(
+      'not-allowed',
+      `role "${admin.role}" cannot remove a member with role "${member.role}"`,
+    );
+  }
+  return member;
+};
+
+export const removeChannelMember = async (context, userId, input) => {
+  const {channelId, memberId} = input;
   await retryOnConflict(async () => {
-    const admin = await requireMember(context, channelId, userId, 'admin');
-    const member = await readMember(context, channelId, memberId);
-    if (member && !canManageRole(admin.role, member.role)) {
-      throw new DomainError(
-        'not-allowed',
-        `role "${admin.role}" cannot remove a member with role "${member.role}"`,
-      );
+    const member = await readManagedMember(context, userId, input);
+    if (member) {
+      await createRemovalBatch(context, channelId, member)
+        .update(getChannelReference(context, channelId), MEMBER_COUNT_DECREMENT)
+        .commit();
     }
-    const batch = member
-      ? createRemovalBatch(context, channelId, member).update(
-          getChannelReference(context, channelId),
-          MEMBER_COUNT_DECREMENT,
-        )
-      : context.db.batch();
-    appendWrites?.(batch);
-    await batch
-      .delete(getInvitationReference(context, channelId, memberId))
-      .delete(getRequestReference(context, channelId, memberId))
-      .commit();
   });
   await removeMemberRadioData(context, channelId, memberId);
 };
 
-export const removeChannelMember = (context, userId, input) =>
-  expelMember(context, userId, input);
-
+/** The ban precedes the removal, so that a simultaneous join cannot outlast it. */
 export const banChannelMember = async (context, userId, input) => {
   const {channelId, memberId} = input;
+  await readManagedMember(context, userId, input);
   await requireUser(context, memberId);
-  await expelMember(context, userId, input, batch =>
-    batch.set(getBanReference(context, channelId, memberId), {
+  await context.db
+    .batch()
+    .set(getBanReference(context, channelId, memberId), {
       channelId,
       userId: memberId,
       createdAt: new Date(context.clock.now()),
-    }),
-  );
+    })
+    .delete(getInvitationReference(context, channelId, memberId))
+    .delete(getRequestReference(context, channelId, memberId))
+    .commit();
+  await removeChannelMember(context, userId, input);
 };
 
 export const unbanChannelMember = async (

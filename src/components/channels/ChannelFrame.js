@@ -1,0 +1,55 @@
+import {hasRole} from '../../../functions/shared/channels';
+import EmptyState from '../common/EmptyState';
+import ErrorState from '../common/ErrorState';
+import Screen from '../common/Screen';
+import ScreenHeader from '../common/ScreenHeader';
+import Skeleton from '../common/Skeleton';
+import ChannelUnavailable from './ChannelUnavailable';
+
+/**
+ * A screen about one channel. source is the result of useChannelWithRole, and
+ * renderContent runs only for a user who has minimumRole.
+ */
+const ChannelFrame = ({
+  source: {channel, role, error, retry},
+  title,
+  minimumRole = 'member',
+  headerAction,
+  footer,
+  renderContent,
+}) => {
+  const renderBody = () => {
+    if (channel === null) {
+      return <ChannelUnavailable />;
+    }
+    if (!channel) {
+      return error ? (
+        <ErrorState error={error} onRetry={retry} />
+      ) : (
+        <Skeleton />
+      );
+    }
+    return hasRole(role, minimumRole) ? (
+      renderContent()
+    ) : (
+      <EmptyState
+        icon="shield-lock-outline"
+        message="Only this channel’s admins can see this."
+      />
+    );
+  };
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={title} subtitle={channel?.name}>
+          {channel && headerAction}
+        </ScreenHeader>
+      }
+      footer={channel && footer}>
+      {renderBody()}
+    </Screen>
+  );
+};
+
+export default ChannelFrame;
