@@ -6,7 +6,7 @@ export const MAX_HIDDEN_TARGET_COUNT = 1000;
 
 const MAX_TIMESTAMP_MS = Date.UTC(9999, 0);
 
-export const REPORT_TARGET_TYPES = [
+const REPORT_TARGET_TYPES = [
   'post',
   'comment',
   'story',
@@ -48,13 +48,7 @@ export const listCasesSchema = v.object({
   cursor: v.nullish(
     v.object({
       timeMs: createIntegerSchema(0, MAX_TIMESTAMP_MS),
-      target: reportTargetSchema,
+      id: v.pipe(v.string(), v.regex(/^[a-z]{1,20}(:[\w-]{1,200}){1,2}$/)),
     }),
   ),
 });
-
-/** Returns the id that all reports of one target share. */
-export const getCaseId = ({targetType, targetId, parentId}) =>
-  targetType === 'comment'
-    ? `${targetType}:${parentId}:${targetId}`
-    : `${targetType}:${targetId}`;

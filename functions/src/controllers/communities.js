@@ -8,7 +8,10 @@ import {
   createCommunity,
   updateCommunity,
 } from '../domain/communities/communities.js';
-import {deleteCommunity} from '../domain/communities/deletion.js';
+import {
+  deleteCommunity,
+  resumeCommunityDeletions,
+} from '../domain/communities/deletion.js';
 import {
   deleteUserMemberships,
   joinCommunity,
@@ -42,6 +45,12 @@ export default {
       communityMemberSchema,
       unbanCommunityMember,
     ),
+  },
+  schedules: {
+    resumeCommunityDeletions: {
+      schedule: 'every 60 minutes',
+      handler: resumeCommunityDeletions,
+    },
   },
   deleteUserData: deleteUserMemberships,
 };

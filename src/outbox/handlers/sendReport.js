@@ -1,5 +1,12 @@
+import {isTransientError} from '../../utils/errors';
+
+/** The target is already hidden, so no screen could show a failed job. */
 export const createSendReportHandler = ({repositories}) => ({
-  // The target is already hidden, so no screen could offer a manual retry.
   maxAttemptCount: Infinity,
-  runJob: report => repositories.callOperation('reportContent', report),
+  runJob: report =>
+    repositories.callOperation('reportContent', report).catch(error => {
+      if (isTransientError(error)) {
+        throw error;
+      }
+    }),
 });

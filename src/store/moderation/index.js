@@ -1,6 +1,8 @@
 import {createSendReportHandler} from '../../outbox/handlers/sendReport';
 import {createReportRepository} from '../../repositories/reports';
+import {getBlocks} from '../auth/userEndpoints';
 import {observeListener} from '../common/observers';
+import {refetchPostLists} from '../feed/postEndpoints';
 import {getOwnReports} from './moderationEndpoints';
 import reportedTargetsSlice, {
   reportedTargetsSchema,
@@ -12,6 +14,18 @@ const observeOwnReports = store =>
     store.dispatch(targetsReported(reports)),
   );
 
+/** Loaded lists still hold the posts that a block removed from the timeline. */
+const refetchPostsOnUnblock = store => {
+  let blockCount = 0;
+  return observeListener(store, getBlocks, undefined, blocks => {
+    const hasUnblocked = blocks.length < blockCount;
+    blockCount = blocks.length;
+    if (hasUnblocked) {
+      store.dispatch(refetchPostLists());
+    }
+  });
+};
+
 export default {
   slices: [reportedTargetsSlice],
   persistedSlices: [
@@ -19,5 +33,5 @@ export default {
   ],
   repositories: {reports: createReportRepository},
   jobHandlers: {sendReport: createSendReportHandler},
-  tasks: [observeOwnReports],
+  tasks: [observeOwnReports, refetchPostsOnUnblock],
 };

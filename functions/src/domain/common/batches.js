@@ -1,10 +1,4 @@
-import {GRPC_STATUS} from './documents.js';
-
-const CONFLICT_STATUSES = [
-  GRPC_STATUS.ALREADY_EXISTS,
-  GRPC_STATUS.NOT_FOUND,
-  GRPC_STATUS.FAILED_PRECONDITION,
-];
+import {CONFLICT_STATUSES} from './compareAndSet.js';
 
 /** Returns false, and writes nothing, if a precondition of batch fails. */
 export const tryCommitBatch = async batch => {

@@ -1,25 +1,37 @@
 import {forEachSnapshot} from '../common/documents.js';
+import {removeCommunityPosts} from '../feed/posts.js';
 import {assertCommunityOwner} from './access.js';
 import {getCommunityReference, getMembershipReference} from './references.js';
 
 /**
- * Deletes a community with its posts and members. The community document is
- * deleted first, which makes every concurrent join fail. Idempotent.
+ * Deletes a community with its posts and members. Its document is deleted first,
+ * which stops joins, and a marker lets the schedule complete an interrupted call.
  */
 export const purgeCommunity = async (context, communityId) => {
   const {db} = context;
   const reference = getCommunityReference(context, communityId);
-  await reference.delete();
-  await forEachSnapshot(reference.collection('members'), ({id: userId}) =>
-    getMembershipReference(context, communityId, userId).delete(),
+  const markerReference = db.doc(`communityDeletions/${communityId}`);
+  await db.batch().delete(reference).set(markerReference, {}).commit();
+  await forEachSnapshot(reference.collection('members'), member =>
+    db
+      .batch()
+      .delete(member.ref)
+      .delete(getMembershipReference(context, communityId, member.id))
+      .commit(),
   );
+  await removeCommunityPosts(context, communityId);
   await db.recursiveDelete(reference);
+  await markerReference.delete();
 };
 
 export const deleteCommunity = async (context, userId, {communityId}) => {
-  // Without the document, the request resumes an interrupted deletion.
   if ((await getCommunityReference(context, communityId).get()).exists) {
     await assertCommunityOwner(context, communityId, userId);
+    await purgeCommunity(context, communityId);
   }
-  await purgeCommunity(context, communityId);
 };
+
+export const resumeCommunityDeletions = context =>
+  forEachSnapshot(context.db.collection('communityDeletions'), ({id}) =>
+    purgeCommunity(context, id),
+  );

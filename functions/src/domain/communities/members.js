@@ -2,6 +2,7 @@ import {FieldValue} from 'firebase-admin/firestore';
 import {MAX_JOINED_COMMUNITY_COUNT} from '../../../shared/communities.js';
 import {DomainError} from '../../../shared/errors.js';
 import {tryCommitBatch} from '../common/batches.js';
+import {retryOnConflict} from '../common/compareAndSet.js';
 import {
   deleteMatches,
   forEachSnapshot,
@@ -18,8 +19,6 @@ import {
   getMemberReference,
   getMembershipReference,
 } from './references.js';
-
-const MAX_LEAVE_ATTEMPT_COUNT = 5;
 
 const getMemberships = ({db}, userId) =>
   db.collection(`users/${userId}/communityMemberships`);
@@ -42,20 +41,19 @@ const findSuccessorId = async (communityReference, ownerId) => {
   return members.find(({id}) => id !== ownerId)?.id;
 };
 
-/** Returns false if a concurrent change invalidated the documents that it read. */
-const tryLeaveCommunity = async (context, communityId, userId) => {
+const commitDeparture = async (context, communityId, userId) => {
   const [community, member] = await context.db.getAll(
     getCommunityReference(context, communityId),
     getMemberReference(context, communityId, userId),
   );
   if (!member.exists) {
-    return true;
+    return;
   }
   const isOwner = member.get('role') === 'owner';
   const successorId = isOwner && (await findSuccessorId(community.ref, userId));
   if (!community.exists || (isOwner && !successorId)) {
     await purgeCommunity(context, communityId);
-    return true;
+    return;
   }
   const batch = context.db
     .batch()
@@ -70,24 +68,15 @@ const tryLeaveCommunity = async (context, communityId, userId) => {
       role: 'owner',
     });
   }
-  return tryCommitBatch(batch);
+  await batch.commit();
 };
 
 /**
  * The longest-standing member succeeds an owner who leaves. The community is
  * deleted with its last member.
  */
-export const leaveCommunity = async (context, userId, {communityId}) => {
-  for (let index = 0; index < MAX_LEAVE_ATTEMPT_COUNT; index += 1) {
-    if (await tryLeaveCommunity(context, communityId, userId)) {
-      return;
-    }
-  }
-  throw new DomainError(
-    'unavailable',
-    `Leaving communityId "${communityId}" conflicted ${MAX_LEAVE_ATTEMPT_COUNT} times`,
-  );
-};
+export const leaveCommunity = (context, userId, {communityId}) =>
+  retryOnConflict(() => commitDeparture(context, communityId, userId));
 
 const assertNotBanned = async (context, communityId, userId) => {
   if ((await getBanReference(context, communityId, userId).get()).exists) {

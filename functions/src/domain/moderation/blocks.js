@@ -2,6 +2,7 @@ import {DomainError} from '../../../shared/errors.js';
 import {MAX_BLOCK_COUNT} from '../../../shared/users.js';
 import {createIfAbsent, deleteMatches} from '../common/documents.js';
 import {deleteFollow, requireOtherUser} from '../people/follows.js';
+import {endSosContactsOnBlock} from '../sos/consent.js';
 
 const getBlocks = ({db}, userId) => db.collection(`users/${userId}/blocks`);
 
@@ -24,6 +25,7 @@ export const blockUser = async (context, userId, {userId: blockedId}) => {
       `blockCount ${blockCount} exceeds ${MAX_BLOCK_COUNT}`,
     );
   }
+  await endSosContactsOnBlock(context, userId, blockedId);
   await deleteFollow(context, {followerId: userId, followeeId: blockedId});
   await deleteFollow(context, {followerId: blockedId, followeeId: userId});
 };

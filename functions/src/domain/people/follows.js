@@ -3,10 +3,17 @@ import {getFollowId, MAX_FOLLOWING_COUNT} from '../../../shared/people.js';
 import {tryCommitBatch} from '../common/batches.js';
 import {forEachSnapshot} from '../common/documents.js';
 import {assertNotBlocked, requireUser} from '../common/users.js';
+import {backfillTimeline, removeAuthorFromTimeline} from '../feed/timelines.js';
 import {incrementUserCount, readUserCount} from './userCounts.js';
 
 const getFollowReference = ({db}, {followerId, followeeId}) =>
   db.doc(`follows/${getFollowId(followerId, followeeId)}`);
+
+const assertOtherUser = (userId, otherUserId) => {
+  if (otherUserId === userId) {
+    throw new DomainError('invalid-input', `userId "${userId}" is the caller`);
+  }
+};
 
 const createCountBatch = (context, {followerId, followeeId}, amount) => {
   const batch = context.db.batch();
@@ -23,7 +30,7 @@ const createCountBatch = (context, {followerId, followeeId}, amount) => {
   return batch;
 };
 
-const createFollow = (context, follow) =>
+const createFollowDocument = (context, follow) =>
   tryCommitBatch(
     createCountBatch(context, follow, 1).create(
       getFollowReference(context, follow),
@@ -31,13 +38,31 @@ const createFollow = (context, follow) =>
     ),
   );
 
-export const deleteFollow = async (context, follow) => {
-  await tryCommitBatch(
+const deleteFollowDocument = (context, follow) =>
+  tryCommitBatch(
     createCountBatch(context, follow, -1).delete(
       getFollowReference(context, follow),
       {exists: true},
     ),
   );
+
+/** Updates the timeline, and repeats if the follow changed in the meantime. */
+const synchronizeTimeline = async (context, follow, isFollowing) => {
+  const updateTimeline = isFollowing
+    ? backfillTimeline
+    : removeAuthorFromTimeline;
+  await updateTimeline(context, follow.followerId, follow.followeeId);
+  const {exists} = await getFollowReference(context, follow).get();
+  if (exists !== isFollowing) {
+    await synchronizeTimeline(context, follow, exists);
+  }
+};
+
+export const deleteFollow = async (context, follow) => {
+  // The timeline also holds the user's own posts, which must stay.
+  assertOtherUser(follow.followerId, follow.followeeId);
+  await deleteFollowDocument(context, follow);
+  await synchronizeTimeline(context, follow, false);
 };
 
 const assertWithinFollowLimit = async (context, userId) => {
@@ -52,9 +77,7 @@ const assertWithinFollowLimit = async (context, userId) => {
 
 /** Throws unless otherUserId is the id of a profile other than that of userId. */
 export const requireOtherUser = (context, userId, otherUserId) => {
-  if (otherUserId === userId) {
-    throw new DomainError('invalid-input', `userId "${userId}" is the caller`);
-  }
+  assertOtherUser(userId, otherUserId);
   return requireUser(context, otherUserId);
 };
 
@@ -65,7 +88,7 @@ export const followUser = async (context, followerId, {userId: followeeId}) => {
     assertNotBlocked(context, followerId, followeeId),
   ]);
   const follow = {followerId, followeeId};
-  if (await createFollow(context, follow)) {
+  if (await createFollowDocument(context, follow)) {
     // Checks that follow the write also see concurrent follows and blocks.
     try {
       await Promise.all([
@@ -77,6 +100,7 @@ export const followUser = async (context, followerId, {userId: followeeId}) => {
       throw error;
     }
   }
+  await synchronizeTimeline(context, follow, true);
   await context.push.send(followeeId, {
     id: `follow-${followerId}`,
     category: 'feed',
@@ -97,7 +121,7 @@ export const deleteUserFollows = async (context, userId) => {
   for (const field of ['followerId', 'followeeId']) {
     await forEachSnapshot(
       context.db.collection('follows').where(field, '==', userId),
-      snapshot => deleteFollow(context, snapshot.data()),
+      snapshot => deleteFollowDocument(context, snapshot.data()),
     );
   }
 };

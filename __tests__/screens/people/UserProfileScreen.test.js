@@ -1,0 +1,51 @@
+import {fireEventAsync, screen} from '@testing-library/react-native';
+import {ROUTES} from '../../../src/navigation/routes';
+import UserProfileScreen from '../../../src/screens/people/UserProfileScreen';
+import {renderScreen} from '../../support/renderScreen';
+import {emitValue, TEST_USER} from '../../support/testSession';
+
+const renderProfile = (userId, repositories) =>
+  renderScreen(UserProfileScreen, {params: {userId}, repositories});
+
+test('opens the direct chat from the message button', async () => {
+  const {navigations} = await renderProfile('maya');
+
+  await fireEventAsync.press(await screen.findByLabelText('Message'));
+
+  expect(navigations).toEqual([{name: ROUTES.CHAT, params: {userId: 'maya'}}]);
+});
+
+test('sends one request for a double tap on the follow button', async () => {
+  const callOperation = jest.fn(() => new Promise(() => {}));
+  await renderProfile('maya', {
+    callOperation,
+    follows: {subscribeToFollow: emitValue(false)},
+  });
+  const button = await screen.findByRole('button', {
+    name: 'Follow',
+    disabled: false,
+  });
+
+  await fireEventAsync.press(button);
+  await fireEventAsync.press(button);
+
+  expect(
+    callOperation.mock.calls.filter(([name]) => name === 'followUser'),
+  ).toHaveLength(1);
+});
+
+test('offers editing instead of following on the user’s own page', async () => {
+  await renderProfile(TEST_USER.id);
+
+  expect(await screen.findByLabelText('Edit profile')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Follow')).toBeNull();
+});
+
+test.each([
+  ['This account no longer exists.', null],
+  ['This account is suspended.', {...TEST_USER, isSuspended: true}],
+])('shows "%s"', async (expectedText, profile) => {
+  await renderProfile('maya', {users: {subscribeToUser: emitValue(profile)}});
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});

@@ -1,0 +1,55 @@
+import {FieldValue} from 'firebase-admin/firestore';
+import {DomainError} from '../../../shared/errors.js';
+import {updateProfile} from '../auth/profiles.js';
+import {requireUser} from '../common/users.js';
+
+const MODERATOR_ROLE = 'moderator';
+
+export const assertModerator = async (context, userId) => {
+  if ((await requireUser(context, userId)).role !== MODERATOR_ROLE) {
+    throw new DomainError(
+      'not-allowed',
+      `userId "${userId}" is not a moderator`,
+    );
+  }
+};
+
+export const grantModeratorRole = ({db}, userId) =>
+  db.doc(`users/${userId}`).update({role: MODERATOR_ROLE});
+
+export const revokeModeratorRole = ({db}, userId) =>
+  db.doc(`users/${userId}`).update({role: FieldValue.delete()});
+
+/** Disables sign-in, and removes the display name and the avatar. Idempotent. */
+export const suspendUser = async (context, userId) => {
+  const {role, isSuspended} = await requireUser(context, userId);
+  if (role === MODERATOR_ROLE) {
+    throw new DomainError(
+      'moderator-protected',
+      `userId "${userId}" is a moderator`,
+    );
+  }
+  if (isSuspended) {
+    return;
+  }
+  await context.auth.updateUser(userId, {disabled: true});
+  await updateProfile(context, userId, {
+    displayName: 'Suspended account',
+    avatarUrl: null,
+  });
+  await context.db
+    .doc(`users/${userId}`)
+    .update({isSuspended: true, searchKeys: []});
+};
+
+/** Reverts a suspension. The handle serves as the display name until it is edited. */
+export const reinstateUser = async (context, userId) => {
+  const {handle, isSuspended} = await requireUser(context, userId);
+  if (isSuspended) {
+    await context.auth.updateUser(userId, {disabled: false});
+    await context.db
+      .doc(`users/${userId}`)
+      .update({isSuspended: FieldValue.delete()});
+    await updateProfile(context, userId, {displayName: handle});
+  }
+};

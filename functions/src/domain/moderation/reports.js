@@ -1,0 +1,86 @@
+import {FieldValue} from 'firebase-admin/firestore';
+import {DomainError} from '../../../shared/errors.js';
+import {FLAGGING_REPORT_COUNT} from '../../../shared/moderation.js';
+import {retryOnConflict} from '../common/compareAndSet.js';
+import {deleteMatches, readDocument} from '../common/documents.js';
+import {requireUser} from '../common/users.js';
+import {leaveCommunity} from '../communities/members.js';
+import {blockUser, deleteBlocksOfUser} from './blocks.js';
+import {getCaseReference} from './cases.js';
+import {readTargetContent, setTargetFlagged} from './targets.js';
+
+/** Stores the report and counts it in its case, once per reporter and target. */
+const recordReport = async (context, reporterId, report, authorId) => {
+  const {db, clock} = context;
+  const {targetType, targetId, parentId, reason, note} = report;
+  const caseReference = getCaseReference(context, report);
+  const reportReference = db.doc(`reports/${reporterId}:${caseReference.id}`);
+  const [caseSnapshot, reportSnapshot] = await db.getAll(
+    caseReference,
+    reportReference,
+  );
+  if (reportSnapshot.exists) {
+    return;
+  }
+  const fields = {targetType, targetId, createdAt: new Date(clock.now())};
+  const batch = db.batch().create(reportReference, {
+    ...fields,
+    caseId: caseReference.id,
+    reporterId,
+    reason,
+    note,
+  });
+  if (!caseSnapshot.exists) {
+    batch.create(caseReference, {...fields, parentId, authorId});
+  }
+  batch.update(caseReference, {
+    reportCount: FieldValue.increment(1),
+    [`reasonCounts.${reason}`]: FieldValue.increment(1),
+  });
+  await batch.commit();
+};
+
+/** Ignores a missing target, which a queued report can outlive. */
+export const reportContent = async (context, reporterId, report) => {
+  const [content] = await Promise.all([
+    readTargetContent(context, report),
+    requireUser(context, reporterId),
+  ]);
+  if (!content) {
+    return;
+  }
+  const {authorId} = content;
+  if (authorId === reporterId) {
+    throw new DomainError(
+      'invalid-input',
+      `reporterId "${reporterId}" is the author of the target`,
+    );
+  }
+  await retryOnConflict(() =>
+    recordReport(context, reporterId, report, authorId),
+  );
+
+  const moderationCase = await readDocument(getCaseReference(context, report));
+  if (moderationCase?.reportCount >= FLAGGING_REPORT_COUNT) {
+    await setTargetFlagged(context, report, true);
+  }
+  if (report.targetType === 'community') {
+    // The community is hidden from the reporter, who could no longer leave it.
+    await leaveCommunity(context, reporterId, {communityId: report.targetId});
+  }
+  if (report.shouldBlockAuthor) {
+    await blockUser(context, reporterId, {userId: authorId});
+  }
+};
+
+export const deleteModerationData = async (context, userId) => {
+  const {db} = context;
+  await deleteMatches(
+    db.collection('reports').where('reporterId', '==', userId),
+  );
+  await deleteMatches(db.collection('reports').where('targetId', '==', userId));
+  await deleteMatches(
+    db.collection('moderationCases').where('authorId', '==', userId),
+  );
+  await deleteBlocksOfUser(context, userId);
+};

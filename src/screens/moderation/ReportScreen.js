@@ -1,0 +1,100 @@
+import {
+  REPORT_REASONS,
+  reportDetailsSchema,
+} from '../../../functions/shared/moderation';
+import Button from '../../components/common/Button';
+import DiscardChangesDialog from '../../components/common/DiscardChangesDialog';
+import Footnote from '../../components/common/Footnote';
+import FormField from '../../components/common/FormField';
+import RadioListItem from '../../components/common/RadioListItem';
+import Screen from '../../components/common/Screen';
+import ScreenHeader from '../../components/common/ScreenHeader';
+import ScrollContent from '../../components/common/ScrollContent';
+import Section from '../../components/common/Section';
+import SwitchListItem from '../../components/common/SwitchListItem';
+import {useSchemaForm} from '../../hooks/common/useSchemaForm';
+import {useToast} from '../../hooks/common/useToast';
+import {useSubmitReport} from '../../hooks/moderation/useModeration';
+import {REASON_LABELS, TARGET_NOUNS} from '../../utils/moderationLabels';
+
+const BLOCK_LABELS = {
+  post: 'Also block the author',
+  comment: 'Also block the author',
+  story: 'Also block the author',
+  stream: 'Also block the host',
+  user: 'Also block this person',
+};
+
+const ReportScreen = ({navigation, route}) => {
+  const {targetType, targetId, parentId} = route.params;
+  const noun = TARGET_NOUNS[targetType];
+  const {showToast} = useToast();
+  const form = useSchemaForm(reportDetailsSchema, {
+    reason: null,
+    note: '',
+    shouldBlockAuthor: targetType === 'user',
+  });
+  const {reason, note, shouldBlockAuthor} = form.watch();
+
+  const [submitReport, isSubmitting] = useSubmitReport({
+    onSuccess: () => {
+      showToast({
+        message: `Thanks. A moderator will review this ${noun}.`,
+        tone: 'success',
+      });
+      navigation.goBack();
+    },
+  });
+  const handleSubmit = form.handleSubmit(details => {
+    // The screen stays mounted during its closing transition.
+    if (navigation.isFocused()) {
+      submitReport({targetType, targetId, parentId, ...details});
+    }
+  });
+
+  return (
+    <Screen
+      header={<ScreenHeader title={`Report ${noun}`} />}
+      footer={
+        <Button
+          label="Send report"
+          isDisabled={!reason}
+          isLoading={isSubmitting}
+          onPress={handleSubmit}
+        />
+      }>
+      <ScrollContent>
+        <Section title={`What’s wrong with this ${noun}?`}>
+          {REPORT_REASONS.map(option => (
+            <RadioListItem
+              key={option}
+              title={REASON_LABELS[option]}
+              isSelected={option === reason}
+              onPress={() => form.setValue('reason', option)}
+            />
+          ))}
+        </Section>
+        <FormField
+          control={form.control}
+          name="note"
+          label="Details (optional)"
+          hint="Only moderators see this, without your name."
+          multiline
+        />
+        <Footnote>
+          If someone is in danger, call your local emergency number.
+        </Footnote>
+      </ScrollContent>
+      {BLOCK_LABELS[targetType] && (
+        <SwitchListItem
+          title={BLOCK_LABELS[targetType]}
+          value={shouldBlockAuthor}
+          onChange={value => form.setValue('shouldBlockAuthor', value)}
+        />
+      )}
+      <DiscardChangesDialog hasChanges={note !== '' && !isSubmitting} />
+    </Screen>
+  );
+};
+
+export default ReportScreen;
