@@ -1,8 +1,6 @@
-import {createEmitter} from '../../src/utils/emitter.js';
-
 /** Returns a PushService that records sends in memory and emits on demand. */
 export const createFakePushService = () => {
-  const messages = createEmitter();
+  const callbacks = new Set();
   let sends = [];
   let isRegistered = false;
 
@@ -16,7 +14,10 @@ export const createFakePushService = () => {
         isRegistered = false;
       };
     },
-    onMessage: messages.subscribe,
+    onMessage: callback => {
+      callbacks.add(callback);
+      return () => callbacks.delete(callback);
+    },
     send: async (userId, payload) => {
       const isNew = !getSentPayloads(userId).some(({id}) => id === payload.id);
       if (isNew) {
@@ -30,6 +31,7 @@ export const createFakePushService = () => {
       );
     },
     getSentPayloads,
-    emitMessage: message => isRegistered && messages.emit(message),
+    emitMessage: message =>
+      isRegistered && callbacks.forEach(callback => callback(message)),
   };
 };

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {
   getChannelMembers,
-  getChannelMembership,
   MEMBER_PAGE_SIZE,
 } from '../../store/channels/memberEndpoints';
 import {useListener} from '../common/useListener';
@@ -24,7 +23,3 @@ export const useChannelMembers = channelId => {
     loadMore: () => hasMore && setLoadedMembers(listener.data),
   };
 };
-
-/** Returns the user's role, or undefined while it loads and for a non-member. */
-export const useChannelRole = channelId =>
-  useListener(getChannelMembership, channelId).data?.role;
