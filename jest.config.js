@@ -4,6 +4,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   'expo[^/]*',
+  '@dr.pogodin',
   '@noble',
   '@scure',
   '@panva',

@@ -6,6 +6,7 @@ import {seedCommunities} from './communities.js';
 import {DEMO_USERS} from './demoUsers.js';
 import {seedFeed} from './feed.js';
 import {seedLive} from './live.js';
+import {seedModeration} from './moderation.js';
 import {seedNeighborhood} from './neighborhood.js';
 import {seedPeople} from './people.js';
 import {seedSos} from './sos.js';
@@ -17,6 +18,7 @@ const AREA_SEEDERS = [
   seedPeople,
   seedFeed,
   seedCommunities,
+  seedModeration,
   seedNeighborhood,
   seedLive,
 ];

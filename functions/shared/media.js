@@ -42,8 +42,12 @@ export const getPlaintextSize = ({contentType, sizeBytes}) => {
   if (contentType !== ENCRYPTED_CONTENT_TYPE) {
     return sizeBytes;
   }
-  const chunkCount = Math.ceil(
-    sizeBytes / (ENCRYPTED_CHUNK_BYTES + AUTHENTICATION_TAG_BYTES),
+  const sealedChunkBytes = ENCRYPTED_CHUNK_BYTES + AUTHENTICATION_TAG_BYTES;
+  const remainderBytes = sizeBytes % sealedChunkBytes;
+  const lastChunkBytes =
+    remainderBytes && Math.max(1, remainderBytes - AUTHENTICATION_TAG_BYTES);
+  return (
+    Math.floor(sizeBytes / sealedChunkBytes) * ENCRYPTED_CHUNK_BYTES +
+    lastChunkBytes
   );
-  return sizeBytes - chunkCount * AUTHENTICATION_TAG_BYTES;
 };

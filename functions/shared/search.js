@@ -2,7 +2,7 @@ import {MAX_DISJUNCTION_COUNT} from './documents.js';
 
 const PREFIX_LENGTH = 3;
 const STEM_LENGTH = 6;
-const MAX_PAIRED_WORD_COUNT = 6;
+const MAX_COMBINED_WORD_COUNT = 6;
 const MAX_INDEXED_WORD_COUNT = 60;
 
 export const MAX_SEARCH_TEXT_LENGTH = 80;
@@ -26,27 +26,44 @@ const getPrefix = (word, length = PREFIX_LENGTH) =>
 
 const getExactKey = text => `=${normalizeSearchText(text)}`;
 
-const getPairKeys = words => {
-  const prefixes = words
-    .slice(0, MAX_PAIRED_WORD_COUNT)
-    .map(word => getPrefix(word))
-    .sort();
-  return prefixes.flatMap((first, index) =>
-    prefixes.slice(index + 1).map(second => `${first}+${second}`),
-  );
+const getLeadingPrefixes = words =>
+  words.slice(0, MAX_COMBINED_WORD_COUNT).map(word => getPrefix(word));
+
+/** Returns every subset of values that has at least two elements. */
+const getCombinations = values =>
+  values
+    .reduce(
+      (subsets, value) => subsets.flatMap(set => [set, [...set, value]]),
+      [[]],
+    )
+    .filter(subset => subset.length > 1);
+
+const getCombinationKey = prefixes => [...prefixes].sort().join('+');
+
+const getPairKeys = words =>
+  getCombinations(getLeadingPrefixes(words))
+    .filter(prefixes => prefixes.length === 2)
+    .map(getCombinationKey);
+
+/** Two texts within one edit of each other share at least one of these. */
+const getDeletionVariants = text => [
+  text,
+  ...[...text].map((_, deletedIndex, characters) =>
+    characters.filter((__, index) => index !== deletedIndex).join(''),
+  ),
+];
+
+const getTypoKeys = word => {
+  const stem = getPrefix(word, STEM_LENGTH);
+  const isShort = [...stem].length <= PREFIX_LENGTH;
+  return (isShort ? [stem] : getDeletionVariants(stem)).map(text => `~${text}`);
 };
 
-/** Two stems within one edit of each other share at least one of these keys. */
-const getTypoKeys = word => {
-  const characters = [...word].slice(0, STEM_LENGTH);
-  const deletions =
-    characters.length > PREFIX_LENGTH
-      ? characters.map((_, deletedIndex) =>
-          characters.filter((__, index) => index !== deletedIndex),
-        )
-      : [];
-  return [characters, ...deletions].map(variant => `~${variant.join('')}`);
-};
+/** Matches a sequence of words with one typo, even if each word is common. */
+const getPhraseKeys = prefixes =>
+  prefixes.length > 1
+    ? getDeletionVariants(prefixes.join('')).map(text => `^${text}`)
+    : [];
 
 /** Returns the `searchKeys` field of a document that texts describe. */
 export const getSearchKeys = texts => {
@@ -54,9 +71,13 @@ export const getSearchKeys = texts => {
     0,
     MAX_INDEXED_WORD_COUNT,
   );
+  const prefixes = getLeadingPrefixes(words);
   return removeDuplicates([
     ...texts.map(getExactKey),
-    ...getPairKeys(words),
+    ...getCombinations(prefixes).map(getCombinationKey),
+    ...prefixes.flatMap((_, index) =>
+      getPhraseKeys(prefixes.slice(0, index + 1)),
+    ),
     ...words.flatMap(getTypoKeys),
     ...words.flatMap(word => [1, 2, 3].map(length => getPrefix(word, length))),
   ]);
@@ -68,8 +89,11 @@ export const getSearchKeys = texts => {
  */
 export const getSearchKeyGroups = searchText => {
   const words = splitSearchWords(searchText);
+  const prefixes = getLeadingPrefixes(words);
   return [
     [getExactKey(searchText)],
+    prefixes.length > 2 ? [getCombinationKey(prefixes)] : [],
+    getPhraseKeys(prefixes),
     getPairKeys(words),
     words.flatMap(getTypoKeys),
     words.map(word => getPrefix(word)),

@@ -35,6 +35,7 @@ export const ROUTES = {
   CHAT: 'Chat',
   NEW_CHAT: 'NewChat',
   NEW_GROUP: 'NewGroup',
+  NAME_GROUP: 'NameGroup',
   CHAT_DETAILS: 'ChatDetails',
   CHAT_REQUESTS: 'ChatRequests',
   ADD_CHAT_MEMBERS: 'AddChatMembers',

@@ -21,6 +21,12 @@ const getFieldSchemas = schema =>
     ? Object.entries(schema.entries)
     : schema.options.flatMap(getFieldSchemas);
 
+// A field with a fallback replaces the value, so that an SOS is never refused.
+const isAccepted = (schema, value) => {
+  const {success, output} = v.safeParse(schema, value);
+  return success && output !== v.getFallback(schema);
+};
+
 let user;
 
 beforeAll(async () => {
@@ -38,7 +44,7 @@ describe.each(Object.keys(operations))('%s', name => {
     const acceptedCases = getFieldSchemas(operations[name].schema).flatMap(
       ([field, schema]) =>
         Object.entries(INVALID_VALUES)
-          .filter(([, value]) => v.is(schema, value))
+          .filter(([, value]) => isAccepted(schema, value))
           .map(([description]) => `${field} accepts ${description}`),
     );
 

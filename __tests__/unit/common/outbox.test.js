@@ -7,6 +7,7 @@ import {createOutbox} from '../../../src/outbox/createOutbox';
 import {createJsonStorage} from '../../../src/storage/jsonStorage';
 
 jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
 
 const createStorage = () =>
   createJsonStorage(

@@ -43,6 +43,11 @@ const createProjectDirectory = () => {
     path.join(ROOT_DIRECTORY, 'dev/functions'),
     path.join(directory, 'functions'),
   );
+  // Without firebase-functions here, the CLI discovers only HTTP functions.
+  fs.symlinkSync(
+    path.join(ROOT_DIRECTORY, 'node_modules'),
+    path.join(directory, 'node_modules'),
+  );
   writeFile('firestore.rules', buildRules());
   writeFile(
     'firebase.json',

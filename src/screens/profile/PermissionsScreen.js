@@ -1,4 +1,3 @@
-import {Platform} from 'react-native';
 import Button from '../../components/common/Button';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
@@ -52,14 +51,6 @@ const PermissionsScreen = () => {
             title="Contacts"
             subtitle="Choosing an SOS contact"
           />
-          {Platform.OS === 'android' && (
-            <PermissionItem
-              name="bluetooth"
-              icon="bluetooth"
-              title="Nearby devices"
-              subtitle="Bluetooth headsets"
-            />
-          )}
         </Section>
       </ScrollContent>
     </Screen>

@@ -7,7 +7,6 @@ const PERMISSION_NAMES = [
   'location',
   'notifications',
   'contacts',
-  'bluetooth',
 ];
 
 const permissionsSlice = createSlice({

@@ -46,6 +46,13 @@ export const createProfile = async (
 
 export const updateProfile = async (context, userId, changes) => {
   const user = await requireUser(context, userId);
+  // A suspended user's ID token stays valid for up to an hour.
+  if (user.isSuspended) {
+    throw new DomainError(
+      'account-disabled',
+      `userId "${userId}" is suspended`,
+    );
+  }
   const {displayName, avatarUrl = user.avatarUrl} = changes;
   const documentPath = `users/${userId}`;
   if (avatarUrl) {
