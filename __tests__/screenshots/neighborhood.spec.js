@@ -21,8 +21,8 @@ test('neighborhood and Connect', async ({backend, openPhone}) => {
   await captureScreen(phone, 'neighborhood/map');
 
   await openConnect(phone);
-  await captureWhenVisible(phone.getButton(/Licensed plumber/), 'connect');
-  await phone.getButton(/Licensed plumber/).click();
+  await captureWhenVisible(phone.getButton(/same-day repairs/), 'connect');
+  await phone.getButton(/same-day repairs/).click();
   await captureWhenVisible(phone.getButton('Message'), 'professional');
   await phone.getButton('Back').click();
   await phone.getField('Search skills or services').fill('zzyzx');

@@ -22,3 +22,8 @@ export const openConnect = async phone => {
   await phone.openTab('Neighborhood');
   await phone.getByRole('radio', 'Connect').click();
 };
+
+export const publishProProfile = async (user, fields) => {
+  await user.call('acceptCommunityRules');
+  await user.call('saveProProfile', createProProfileInput(fields));
+};

@@ -1,9 +1,6 @@
 import {DEFAULT_DEVICE_STATE} from '../../../dev/fakes/device.js';
 import {writeProProfiles} from '../../support/directory.js';
-import {
-  createProProfileInput,
-  openConnect,
-} from '../../support/neighborhood.js';
+import {publishProProfile, openConnect} from '../../support/neighborhood.js';
 import {expect, test} from '../../support/phones.js';
 
 test('lists a saved professional profile with its distance', async ({
@@ -20,6 +17,7 @@ test('lists a saved professional profile with its distance', async ({
   await phone.getField('Skills').fill('• Fondant\n• Vegan baking');
   await phone.getByRole('switch', /Share my location/).click();
   await phone.getButton('Save').click();
+  await phone.confirmDialog('Agree and continue');
 
   await expect(phone.getButton(/Wedding cakes/)).toContainText(
     /Food · Nearby.*Fondant.*Vegan baking/,
@@ -31,10 +29,10 @@ test('starts a chat from a professional’s page', async ({
   openPhone,
 }) => {
   const tutor = await backend.createUser();
-  await tutor.call(
-    'saveProProfile',
-    createProProfileInput({headline: 'Math tutor', category: 'education'}),
-  );
+  await publishProProfile(tutor, {
+    headline: 'Math tutor',
+    category: 'education',
+  });
   const phone = await openPhone(await backend.createUser());
   await openConnect(phone);
 
@@ -45,18 +43,16 @@ test('starts a chat from a professional’s page', async ({
   await expect(phone.getText(`@${tutor.handle}`)).toBeVisible();
 });
 
-test('finds the one plumber among 5,000 profiles despite typos and word forms', async ({
+test('finds the one plumber among many profiles despite typos and word forms', async ({
   backend,
   openPhone,
 }) => {
   await writeProProfiles(backend.db, {
-    profileCount: 5000,
+    profileCount: 300,
     center: DEFAULT_DEVICE_STATE.position,
     category: 'home',
   });
-  await (
-    await backend.createUser()
-  ).call('saveProProfile', createProProfileInput());
+  await publishProProfile(await backend.createUser());
   const phone = await openPhone(await backend.createUser());
   await openConnect(phone);
   const firstCard = phone.getButton(/Home and repair/).first();

@@ -1,5 +1,5 @@
 import {createIsolatedBackend} from '../../support/backend.js';
-import {createProProfileInput} from '../../support/neighborhood.js';
+import {publishProProfile} from '../../support/neighborhood.js';
 
 const {createUser, readDocument} = createIsolatedBackend();
 
@@ -7,7 +7,7 @@ test('stores only rounded coordinates', async () => {
   const user = await createUser();
   const location = {lat: 47.606209, lng: -122.332071};
 
-  await user.call('saveProProfile', createProProfileInput({location}));
+  await publishProProfile(user, {location});
 
   const profile = await readDocument(`proProfiles/${user.userId}`);
   expect(profile).toMatchObject({lat: 47.606, lng: -122.332, region: 'c23n'});
@@ -16,7 +16,7 @@ test('stores only rounded coordinates', async () => {
 
 test('indexes the profile under a changed display name', async () => {
   const user = await createUser({displayName: 'Old Name'});
-  await user.call('saveProProfile', createProProfileInput());
+  await publishProProfile(user);
 
   await user.call('updateProfile', {displayName: 'Sam Rivera'});
 
@@ -33,10 +33,7 @@ test.each([
 ])('refuses an invalid %s', async (field, value) => {
   const user = await createUser();
 
-  const request = user.call(
-    'saveProProfile',
-    createProProfileInput({[field]: value}),
-  );
+  const request = publishProProfile(user, {[field]: value});
 
   await expect(request).rejects.toMatchObject({details: {field}});
 });

@@ -4,6 +4,7 @@ import {
   proProfileSchema,
 } from '../../../functions/shared/proProfiles';
 import {useSchemaForm} from '../../hooks/common/useSchemaForm';
+import {useRulesGate} from '../../hooks/moderation/useRulesGate';
 import {useLocateDevice} from '../../hooks/neighborhood/useCoarseLocation';
 import {useSaveProProfile} from '../../hooks/neighborhood/useProProfiles';
 import Button from '../common/Button';
@@ -13,6 +14,7 @@ import Screen from '../common/Screen';
 import ScrollContent from '../common/ScrollContent';
 import Section from '../common/Section';
 import SwitchListItem from '../common/SwitchListItem';
+import CommunityRulesSheet from '../moderation/CommunityRulesSheet';
 import CategoryField from './CategoryField';
 
 const getFormValues = profile => ({
@@ -30,6 +32,7 @@ const ProProfileForm = ({header, profile, onSaved}) => {
     proProfileSchema,
     getFormValues(profile),
   );
+  const rulesGate = useRulesGate();
   const setField = (name, value) => setValue(name, value, {shouldDirty: true});
   const [saveProfile, isSaving] = useSaveProProfile({onSuccess: onSaved});
   const [locateDevice, isLocating] = useLocateDevice({
@@ -43,7 +46,9 @@ const ProProfileForm = ({header, profile, onSaved}) => {
         <Button
           label="Save"
           isLoading={isSaving || isLocating}
-          onPress={handleSubmit(saveProfile)}
+          onPress={handleSubmit(values =>
+            rulesGate.runAfterAcceptance(() => saveProfile(values)),
+          )}
         />
       }>
       <ScrollContent>
@@ -87,6 +92,7 @@ const ProProfileForm = ({header, profile, onSaved}) => {
           />
         </Section>
       </ScrollContent>
+      <CommunityRulesSheet gate={rulesGate} />
       <DiscardChangesDialog hasChanges={formState.isDirty && !isSaving} />
     </Screen>
   );

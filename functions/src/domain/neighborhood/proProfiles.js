@@ -7,6 +7,7 @@ import {
 import {getSearchKeys} from '../../../shared/search.js';
 import {readDocument} from '../common/documents.js';
 import {requireUser} from '../common/users.js';
+import {assertCanPublish} from '../moderation/publishing.js';
 
 const getSearchFields = (profile, searchName) => ({
   searchName,
@@ -35,6 +36,7 @@ export const createProProfileFields = (user, input, nowMs) => {
 };
 
 export const saveProProfile = async (context, userId, input) => {
+  await assertCanPublish(context, userId);
   const user = await requireUser(context, userId);
   await context.db
     .doc(`proProfiles/${userId}`)
