@@ -15,6 +15,10 @@ function canWriteToChat(chat) {
         && !hasBlocked(chat.memberIds[1], chat.memberIds[0])));
 }
 
+function isChatMediaUrl(url, chat) {
+  return url.replace('[0-9a-f]{32}$', '') == chat.mediaUrlPrefix;
+}
+
 function isValidChatMessage(message, chat) {
   return hasExactKeys(['type', 'senderId', 'keyVersion', 'ciphertext', 'signature', 'mediaUrls', 'sentAt'])
     && canWriteToChat(chat)
@@ -25,8 +29,8 @@ function isValidChatMessage(message, chat) {
     && isBoundedString(message.signature, 88)
     && message.mediaUrls is list
     && message.mediaUrls.size() <= 2
-    && (message.mediaUrls.size() < 1 || isBoundedString(message.mediaUrls[0], 500))
-    && (message.mediaUrls.size() < 2 || isBoundedString(message.mediaUrls[1], 500))
+    && (message.mediaUrls.size() < 1 || isChatMediaUrl(message.mediaUrls[0], chat))
+    && (message.mediaUrls.size() < 2 || isChatMediaUrl(message.mediaUrls[1], chat))
     && message.sentAt == request.time;
 }
 

@@ -1,4 +1,3 @@
-import {DomainError} from '../../functions/shared/errors.js';
 import {createChatKey, unwrapChatKey} from './chatKeys.js';
 import {createCiphertextError} from './encoding.js';
 import {deriveIdentity} from './identity.js';

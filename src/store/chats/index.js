@@ -1,1 +1,58 @@
-export default {};
+import {createKeyring} from '../../crypto/keyring';
+import {createPublishIdentityHandler} from '../../outbox/handlers/publishIdentity';
+import {createSendMessageHandler} from '../../outbox/handlers/sendMessage';
+import {createChatKeyRepository} from '../../repositories/chatKeys';
+import {createChatReceiptRepository} from '../../repositories/chatReceipts';
+import {createChatRepository} from '../../repositories/chats';
+import {createMessageRepository} from '../../repositories/messages';
+import {createTypingRepository} from '../../repositories/typing';
+import {createAttachmentCache} from '../../storage/attachmentCache';
+import {
+  acknowledgeDeliveries,
+  discardRefusedMessages,
+  initializeIdentity,
+  removeDeletedAttachments,
+  repairChatIdentities,
+} from './chatTasks';
+import draftsSlice, {persistedDraftsSchema} from './draftsSlice';
+import identitySlice, {persistedIdentitySchema} from './identitySlice';
+import {MESSAGE_JOB_TYPE} from './messageJobs';
+
+const storageName = 'encryptedStorage';
+
+export default {
+  slices: [draftsSlice, identitySlice],
+  persistedSlices: [
+    {slice: draftsSlice, schema: persistedDraftsSchema, storageName},
+    {slice: identitySlice, schema: persistedIdentitySchema, storageName},
+  ],
+  repositories: {
+    chatKeys: createChatKeyRepository,
+    chatReceipts: createChatReceiptRepository,
+    chats: createChatRepository,
+    messages: createMessageRepository,
+    typing: createTypingRepository,
+  },
+  dependencies: {
+    attachmentCache: createAttachmentCache,
+    keyring: ({userId, cache, services, repositories}) =>
+      createKeyring({
+        userId,
+        cache,
+        keychain: services.keychain,
+        repository: repositories.chatKeys,
+      }),
+  },
+  jobHandlers: {
+    [MESSAGE_JOB_TYPE]: createSendMessageHandler,
+    publishIdentity: createPublishIdentityHandler,
+  },
+  tasks: [
+    initializeIdentity,
+    repairChatIdentities,
+    acknowledgeDeliveries,
+    removeDeletedAttachments,
+    discardRefusedMessages,
+  ],
+  prepareSignOut: (store, {keyring}) => keyring.removeIdentity(),
+};

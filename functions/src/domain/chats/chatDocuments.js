@@ -41,21 +41,28 @@ export const readIdentityKeys = async ({db}, userIds) => {
   );
 };
 
-export const createMemberFields = ({clock}) => ({
+export const createMemberFields = ({clock}, inviterId) => ({
+  inviterId,
   joinedAt: new Date(clock.now()),
   lastIncomingAt: new Date(0),
   throttledUntil: new Date(0),
 });
 
+/** The first of memberIds is the creator. */
 export const createChatFields = async (context, {memberIds, ...fields}) => ({
   title: null,
   adminId: null,
   memberIds,
   members: Object.fromEntries(
-    memberIds.map(memberId => [memberId, createMemberFields(context)]),
+    memberIds.map(memberId => [
+      memberId,
+      createMemberFields(context, memberIds[0]),
+    ]),
   ),
   identityKeys: await readIdentityKeys(context, memberIds),
   keyVersion: 1,
+  // The rules allow no other URL, which would reveal a reader's IP address.
+  mediaUrlPrefix: context.objectStorage.getDownloadUrl(''),
   lastMessage: null,
   lastMessageAt: null,
   deletedMemberId: null,

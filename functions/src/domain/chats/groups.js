@@ -106,7 +106,10 @@ export const addGroupMembers = (context, userId, {chatId, memberIds}) =>
         identityKeys: {...chat.identityKeys, ...identityKeys},
         keyVersion: chat.keyVersion + 1,
         ...Object.fromEntries(
-          newIds.map(id => [`members.${id}`, createMemberFields(context)]),
+          newIds.map(id => [
+            `members.${id}`,
+            createMemberFields(context, userId),
+          ]),
         ),
       },
     };

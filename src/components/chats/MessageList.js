@@ -1,0 +1,111 @@
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {useUserId} from '../../hooks/auth/useUser';
+import {useThread} from '../../hooks/chats/useThread';
+import {useToday} from '../../hooks/chats/useToday';
+import {spacing} from '../../theme/tokens';
+import {formatDayLabel} from '../../utils/chatLabels';
+import {
+  getMessageStatus,
+  getRowLayout,
+  isChatRequest,
+} from '../../utils/chatThread';
+import IconButton from '../common/IconButton';
+import MessageRow from './MessageRow';
+import ThreadStart from './ThreadStart';
+import TypingIndicator from './TypingIndicator';
+
+const SCROLLED_UP_OFFSET = 300;
+// A new message scrolls into view unless the user is reading older ones.
+const SCROLL_ANCHOR = {minIndexForVisible: 0, autoscrollToTopThreshold: 80};
+
+/** The inverted list of a thread. onSelect receives a long-pressed message. */
+const MessageList = ({chat, range, listRef, onSelect}) => {
+  const userId = useUserId();
+  const todayMs = useToday();
+  const thread = useThread(chat, range);
+  const {messages, receiptTimes, firstUnreadId} = thread;
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
+
+  // The handler keeps its identity, so that a new message renders one row.
+  const messagesRef = useRef(messages);
+  useEffect(() => {
+    messagesRef.current = messages;
+  });
+  const handleQuotePress = useCallback(
+    messageId => {
+      const index = messagesRef.current.findIndex(({id}) => id === messageId);
+      if (index < 0) {
+        listRef.current.scrollToEnd();
+      } else {
+        listRef.current.scrollToIndex({index, viewPosition: 0.5});
+      }
+    },
+    [listRef],
+  );
+
+  const renderMessage = ({item: message, index}) => {
+    const {startsDay, startsSequence} = getRowLayout(
+      message,
+      messages[index + 1],
+    );
+    const isOutgoing = message.senderId === userId;
+    return (
+      <MessageRow
+        range={range}
+        message={message}
+        status={isOutgoing ? getMessageStatus(message, receiptTimes) : null}
+        dayLabel={startsDay ? formatDayLabel(message.sentAt, todayMs) : null}
+        startsSequence={startsSequence}
+        startsUnread={message.id === firstUnreadId}
+        isGroup={chat.kind === 'group'}
+        isRequest={isChatRequest(chat, userId)}
+        onSelect={onSelect}
+        onQuotePress={handleQuotePress}
+      />
+    );
+  };
+
+  return (
+    <View style={styles.container}>
+      <FlatList
+        ref={listRef}
+        inverted
+        data={messages}
+        renderItem={renderMessage}
+        initialNumToRender={14}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={SCROLL_ANCHOR}
+        onEndReached={thread.error ? undefined : thread.loadMore}
+        onEndReachedThreshold={0.5}
+        onScroll={({nativeEvent}) =>
+          setIsScrolledUp(nativeEvent.contentOffset.y > SCROLLED_UP_OFFSET)
+        }
+        onScrollToIndexFailed={({index, averageItemLength}) =>
+          listRef.current.scrollToOffset({offset: index * averageItemLength})
+        }
+        ListHeaderComponent={<TypingIndicator chatId={chat.id} />}
+        ListFooterComponent={<ThreadStart thread={thread} />}
+        contentContainerStyle={styles.content}
+      />
+      {isScrolledUp && (
+        <IconButton
+          icon="chevron-down"
+          label="Scroll to the latest message"
+          variant="tonal"
+          onPress={() => listRef.current.scrollToOffset({offset: 0})}
+          style={styles.scrollButton}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: {flex: 1},
+  content: {paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
+  scrollButton: {position: 'absolute', right: spacing.md, bottom: spacing.sm},
+});
+
+export default MessageList;

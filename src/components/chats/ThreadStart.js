@@ -1,0 +1,40 @@
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../theme/tokens';
+import {getErrorMessage} from '../../utils/errorMessages';
+import Banner from '../common/Banner';
+import Footnote from '../common/Footnote';
+import Skeleton from '../common/Skeleton';
+import Spinner from '../common/Spinner';
+
+/** What precedes the oldest loaded message of a useThread result. */
+const ThreadStart = ({thread: {isLoading, error, retry, hasMore}}) => {
+  const renderContent = () => {
+    if (isLoading) {
+      return <Skeleton rowCount={4} cardHeight={42} style={styles.skeleton} />;
+    }
+    if (error) {
+      return (
+        <Banner
+          tone="warning"
+          title="Messages didn’t load"
+          message={getErrorMessage(error)}
+          actionLabel="Retry"
+          onAction={retry}
+        />
+      );
+    }
+    return hasMore ? (
+      <Spinner label="Loading earlier messages" />
+    ) : (
+      <Footnote icon="lock">Messages are end-to-end encrypted</Footnote>
+    );
+  };
+  return <View style={styles.container}>{renderContent()}</View>;
+};
+
+const styles = StyleSheet.create({
+  container: {paddingTop: spacing.lg, paddingBottom: spacing.xs},
+  skeleton: {width: '70%'},
+});
+
+export default ThreadStart;

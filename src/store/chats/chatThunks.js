@@ -1,0 +1,31 @@
+import {ignoreError} from '../../utils/promises';
+import {assertOnline} from '../common/requestEndpoints';
+import {selectIsOnline} from '../common/shellSlice';
+
+export const fetchOlderMessages =
+  (range, oldestMessage) =>
+  async (dispatch, getState, {repositories}) => {
+    assertOnline(getState());
+    return repositories.messages.fetchMessagesBefore(range, oldestMessage);
+  };
+
+/** A lost receipt is written again when the chat is next opened. */
+export const markChatRead =
+  (chatId, readAtMs) =>
+  (dispatch, getState, {repositories}) =>
+    repositories.chatReceipts.markRead(chatId, readAtMs).catch(ignoreError);
+
+export const reportTyping =
+  (chatId, isTyping) =>
+  (dispatch, getState, {repositories}) => {
+    if (selectIsOnline(getState())) {
+      repositories.typing.writeTyping(chatId, isTyping).catch(ignoreError);
+    }
+  };
+
+export const setChatMuted =
+  (chatId, isMuted) =>
+  async (dispatch, getState, {repositories}) => {
+    assertOnline(getState());
+    await repositories.chats.writeMuted(chatId, isMuted);
+  };
