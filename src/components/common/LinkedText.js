@@ -11,6 +11,7 @@ const LinkedText = ({
   text,
   linkColor = 'accent',
   onLinkLongPress,
+  style,
   ...props
 }) => {
   const {sharing} = useServices();
@@ -18,7 +19,7 @@ const LinkedText = ({
   const color = useColors()[linkColor];
   const segments = useMemo(() => splitTextLinks(text), [text]);
   return (
-    <AppText {...props}>
+    <AppText style={[styles.text, style]} {...props}>
       {segments.map((segment, index) =>
         segment.url ? (
           <Text
@@ -37,6 +38,9 @@ const LinkedText = ({
   );
 };
 
-const styles = StyleSheet.create({link: {textDecorationLine: 'underline'}});
+const styles = StyleSheet.create({
+  text: {textAlign: 'auto'},
+  link: {textDecorationLine: 'underline'},
+});
 
 export default LinkedText;

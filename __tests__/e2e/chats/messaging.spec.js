@@ -1,0 +1,142 @@
+import {
+  getMessagesWithStatus,
+  openChatPhone,
+  openMessageOptions,
+  selectPerson,
+  sendText,
+} from '../../support/chatPhones.js';
+import {
+  createAcceptedChat,
+  createChatUser,
+  createCrewGroup,
+} from '../../support/chats.js';
+import {expect, test} from '../../support/phones.js';
+
+test('takes a first message from request to read receipt and reply', async ({
+  backend,
+  openPhone,
+}) => {
+  const maya = await backend.createUser({displayName: 'Maya Okafor'});
+  const alex = await backend.createUser({displayName: 'Alex Kim'});
+  const [sender, recipient] = await Promise.all([
+    openPhone(alex),
+    openPhone(maya),
+  ]);
+
+  await sender.openTab('Chats');
+  await sender.getButton('New chat').click();
+  await selectPerson(sender, maya);
+  await sendText(sender, 'Are you on shift?');
+  await expect(getMessagesWithStatus(sender, 'Delivered')).toBeVisible({
+    timeout: 60000,
+  });
+
+  await expect(recipient.getByRole('img', '1 unread chat')).toBeVisible();
+  await recipient.openTab('Chats');
+  await recipient.getButton(/^Message requests/).click();
+  await recipient.getButton(/Are you on shift\?/).click();
+  await recipient.getButton('Accept').click();
+  await expect(getMessagesWithStatus(sender, 'Read')).toBeVisible();
+
+  await recipient.getField('Message').fill('Until six');
+  await expect(sender.getText('Maya is typing…')).toBeVisible();
+  await recipient.getButton('Send').click();
+  await expect(sender.getText('Until six')).toBeVisible();
+});
+
+test('opens the chat of a notification', async ({backend, openPhone}) => {
+  const {alex, maya, chatId} = await createAcceptedChat(backend);
+  const phone = await openChatPhone(openPhone, alex);
+  await maya.sendText(chatId, 'East gate');
+  await maya.sendText(chatId, 'Bring the key');
+  await expect(phone.getByRole('img', '2 unread messages')).toBeVisible();
+  await expect
+    .poll(() => phone.getEvents('notificationDisplayed'))
+    .toHaveLength(2);
+
+  const [{link}] = await phone.getEvents('notificationDisplayed');
+  await phone.openLink(link);
+
+  await expect(phone.getText('East gate')).toBeVisible();
+});
+
+test('deletes a message and its quote for everyone', async ({
+  backend,
+  openPhone,
+}) => {
+  const {alex, maya, chatId} = await createAcceptedChat(backend);
+  const messageId = await alex.sendText(chatId, 'The code is 4711');
+  const phone = await openChatPhone(openPhone, alex, chatId);
+  await openMessageOptions(phone, 'The code is 4711');
+  await maya.sendText(chatId, 'Thanks', messageId);
+
+  await phone.confirmDialog('Delete for everyone');
+  await phone.confirmDialog('Delete');
+
+  await expect(phone.getText('This message was deleted')).toHaveCount(2);
+  await expect(phone.getText('The code is 4711')).toHaveCount(0);
+});
+
+test('loads earlier messages on scrolling', async ({backend, openPhone}) => {
+  const {alex, maya, chatId} = await createAcceptedChat(backend);
+  for (let index = 1; index <= 33; index += 1) {
+    await maya.sendText(chatId, `Line ${index}`);
+  }
+  const phone = await openChatPhone(openPhone, alex, chatId);
+
+  await expect(async () => {
+    await phone
+      .getText(/^Line \d+$/)
+      .last()
+      .scrollIntoViewIfNeeded();
+    expect(await phone.getText('Line 1').count()).toBe(1);
+  }).toPass({intervals: [100]});
+});
+
+test('creates a group and sends to its members', async ({
+  backend,
+  openPhone,
+}) => {
+  const alex = await createChatUser(backend, 'Alex Kim');
+  const maya = await createChatUser(backend, 'Maya Okafor');
+  const phone = await openChatPhone(openPhone, alex);
+
+  await phone.getButton('New chat').click();
+  await phone.getButton('New group').click();
+  await selectPerson(phone, maya);
+  await phone.getButton('Next').click();
+  await phone.getField('Group name').fill('  Night shift ');
+  await phone.getButton('Create group').click();
+  await sendText(phone, 'Welcome');
+
+  await expect(getMessagesWithStatus(phone, 'Sent')).toBeVisible();
+  await phone.getButton('Back').click();
+  await expect(phone.getButton(/^Night shift.*You: Welcome/)).toBeVisible();
+});
+
+test('sends with a new key after removing a member', async ({
+  backend,
+  openPhone,
+}) => {
+  const {alex, maya, theo, chatId} = await createCrewGroup(backend);
+  await theo.sendText(chatId, 'Hello');
+  const phone = await openChatPhone(openPhone, alex, chatId);
+
+  await phone.getButton(/^Chat details/).click();
+  await phone.getButton(/^Theo Brandt/).click();
+  await phone.confirmDialog('Remove from group');
+  await phone.confirmDialog('Remove');
+  await phone.getButton('Back').click();
+  await sendText(phone, 'Just us now');
+
+  await expect(getMessagesWithStatus(phone, 'Sent')).toBeVisible();
+  const {id} = (await backend.readCollection(`chats/${chatId}/messages`)).find(
+    ({type, senderId}) => type === 'encrypted' && senderId === alex.userId,
+  );
+  expect(await maya.readContent(chatId, id)).toMatchObject({
+    text: 'Just us now',
+  });
+  await expect(theo.readContent(chatId, id)).rejects.toMatchObject({
+    code: 'key-unavailable',
+  });
+});
