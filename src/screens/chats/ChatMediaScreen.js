@@ -1,12 +1,13 @@
 import {format} from 'date-fns/format';
 import {useState} from 'react';
-import {Image, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import ChatVideo from '../../components/chats/ChatVideo';
 import ProgressRing from '../../components/chats/ProgressRing';
 import ErrorState from '../../components/common/ErrorState';
 import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
+import ZoomableImage from '../../components/common/ZoomableImage';
 import {useUser} from '../../hooks/auth/useUser';
 import {
   useAttachmentSharing,
@@ -37,13 +38,7 @@ const ChatMediaScreen = ({route}) => {
     return isVideo ? (
       <ChatVideo uri={uri} onError={handleError} />
     ) : (
-      <Image
-        aria-label="Photo"
-        source={{uri}}
-        resizeMode="contain"
-        onError={handleError}
-        style={styles.centered}
-      />
+      <ZoomableImage uri={uri} label="Photo" onError={handleError} />
     );
   };
 

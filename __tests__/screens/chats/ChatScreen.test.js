@@ -1,0 +1,223 @@
+import {
+  act,
+  fireEventAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import {DomainError} from '../../../functions/shared/errors';
+import {decryptMessage} from '../../../src/crypto/messageCipher';
+import {useMessageContent} from '../../../src/hooks/chats/useMessageContent';
+import {selectDraft} from '../../../src/store/chats/draftsSlice';
+import {selectMessageJobs} from '../../../src/store/chats/messageJobs';
+import {renderChat} from '../../support/renderChat';
+import {emitValue} from '../../support/testSession';
+
+// Every bubble calls this hook once per render.
+jest.mock('../../../src/hooks/chats/useMessageContent', () => ({
+  useMessageContent: jest.fn(
+    jest.requireActual('../../../src/hooks/chats/useMessageContent')
+      .useMessageContent,
+  ),
+}));
+
+const pressButton = async name =>
+  fireEventAsync.press(await screen.findByRole('button', {name}));
+
+const typeText = text =>
+  fireEventAsync.changeText(screen.getByLabelText('Message'), text);
+
+const openOptions = () =>
+  fireEventAsync(screen.getByText('East gate'), 'longPress');
+
+const readSentContent = async ({writeMessage, chatKey}) => {
+  await waitFor(() => expect(writeMessage).toHaveBeenCalled());
+  const [, id, fields] = writeMessage.mock.lastCall;
+  return decryptMessage({id, ...fields}, chatKey);
+};
+
+test('sends pasted text trimmed and normalized', async () => {
+  const chat = await renderChat();
+  await typeText('  Cafe\u0301\r\nat nine ');
+
+  await pressButton('Send');
+
+  expect(await readSentContent(chat)).toEqual({
+    kind: 'text',
+    text: 'Café\nat nine',
+  });
+});
+
+test('sends a reply with the id of the quoted message', async () => {
+  const chat = await renderChat();
+  await openOptions();
+  await pressButton('Reply');
+  await typeText('On my way');
+
+  await pressButton('Send');
+
+  expect(await readSentContent(chat)).toMatchObject({replyToId: 'first'});
+});
+
+test('sends a text of 4,000 characters', async () => {
+  const chat = await renderChat();
+  await typeText('a'.repeat(4000));
+
+  await pressButton('Send');
+
+  expect((await readSentContent(chat)).text).toHaveLength(4000);
+});
+
+test('names the excess of a text above the limit', async () => {
+  await renderChat();
+
+  await typeText('a'.repeat(4001));
+
+  expect(screen.getByText(/Too long by 1 character\./)).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
+});
+
+test('sends a failed message again from its retry icon', async () => {
+  const error = new DomainError('user-unreachable', 'Blocked');
+  const {writeMessage} = await renderChat({
+    repositories: {callOperation: () => Promise.reject(error)},
+  });
+  writeMessage.mockRejectedValueOnce(new DomainError('not-allowed', 'Denied'));
+  await typeText('Hello');
+  await pressButton('Send');
+
+  await pressButton('Retry sending');
+
+  await waitFor(() => expect(writeMessage).toHaveBeenCalledTimes(2));
+});
+
+test('keeps a draft when the screen closes', async () => {
+  const {store} = await renderChat();
+  await typeText('Half a thought');
+
+  await screen.unmountAsync();
+
+  expect(selectDraft(store.getState(), 'alex--maya')).toBe('Half a thought');
+});
+
+test('copies the text of a message', async () => {
+  const {device} = await renderChat();
+  await openOptions();
+
+  await pressButton('Copy');
+
+  expect(device.getEvents('textCopied')).toMatchObject([{text: 'East gate'}]);
+});
+
+test('opens a link', async () => {
+  const {device, receiveText} = await renderChat();
+  await receiveText('See example.com/map');
+
+  await fireEventAsync.press(screen.getByText('example.com/map'));
+
+  expect(device.getEvents('urlOpened')).toMatchObject([
+    {url: 'https://example.com/map'},
+  ]);
+});
+
+test('shows a notice instead of a message with a wrong signature', async () => {
+  const {receiveText, message} = await renderChat();
+
+  await receiveText('Forged', {signature: message.signature});
+
+  expect(
+    screen.getByText('This message couldn’t be verified'),
+  ).toBeOnTheScreen();
+});
+
+test('hides a loaded message that the chat lists as deleted', async () => {
+  await renderChat({chatFields: {deletedMessageIds: ['first']}});
+
+  expect(screen.queryByText('East gate')).toBeNull();
+});
+
+test('renders only the row of an incoming message', async () => {
+  const {receiveText} = await renderChat();
+  useMessageContent.mockClear();
+
+  await receiveText('Bring the key');
+
+  const renderedIds = useMessageContent.mock.calls.map(([, {id}]) => id);
+  expect(new Set(renderedIds)).toEqual(new Set(['second']));
+});
+
+test('marks the chat as read up to its newest message', async () => {
+  const {markRead, message} = await renderChat();
+
+  expect(markRead).toHaveBeenCalledWith('alex--maya', message.sentAt);
+});
+
+test('sends no read receipt for a request', async () => {
+  const {markRead} = await renderChat({chatFields: {pendingIds: ['alex']}});
+
+  expect(screen.getByRole('button', {name: 'Accept'})).toBeOnTheScreen();
+  expect(markRead).not.toHaveBeenCalled();
+});
+
+test('reports the sender of a request', async () => {
+  const {navigations} = await renderChat({chatFields: {pendingIds: ['alex']}});
+
+  await pressButton('Report');
+
+  expect(navigations).toEqual([
+    {name: 'Report', params: {targetType: 'user', targetId: 'maya'}},
+  ]);
+});
+
+test.each([
+  [
+    'a blocked user',
+    {repositories: {blocks: {subscribeToBlocks: emitValue([{id: 'maya'}])}}},
+  ],
+  ['a deleted account', {chatFields: {deletedMemberId: 'maya'}}],
+])('has no text box for %s', async (_, options) => {
+  await renderChat(options);
+
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+test.each([
+  ['Audio call', 'audio'],
+  ['Video call', 'video'],
+])('starts a call from the button %j', async (name, kind) => {
+  const {navigations} = await renderChat();
+
+  await pressButton(name);
+
+  expect(navigations).toEqual([
+    {name: 'Call', params: {chatId: 'alex--maya', kind}},
+  ]);
+});
+
+test('points to Settings when the microphone is denied', async () => {
+  await renderChat({deviceState: {deniedPermissions: ['microphone']}});
+
+  await pressButton('Record a voice note');
+
+  expect(
+    await screen.findByText(/Allow microphone access in Settings/),
+  ).toBeOnTheScreen();
+});
+
+test('stops a voice note at 60 s on the free plan without sending it', async () => {
+  const file = {uri: 'voice', durationMs: 60000, levels: []};
+  const recording = {start: () => {}, stop: async () => file};
+  const {store} = await renderChat({
+    services: {recorder: {prepareRecording: async () => recording}},
+  });
+  const timeoutSpy = jest.spyOn(global, 'setTimeout');
+  await pressButton('Record a voice note');
+  const [reachLimit] = timeoutSpy.mock.calls.find(
+    ([, delayMs]) => delayMs === 60000,
+  );
+  timeoutSpy.mockRestore();
+
+  await act(reachLimit);
+
+  expect(await screen.findByText(/limit of 1:00/)).toBeOnTheScreen();
+  expect(selectMessageJobs(store.getState())).toEqual([]);
+});

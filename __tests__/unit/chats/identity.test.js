@@ -1,0 +1,134 @@
+import {waitFor} from '@testing-library/react-native';
+import {getTestRecoveryCode} from '../../../dev/fakes/recoveryCodes';
+import {deriveIdentity} from '../../../src/crypto/identity';
+import {getRecoveryCodeSecretName} from '../../../src/crypto/recoveryCode';
+import {signOut} from '../../../src/store/auth/authThunks';
+import {
+  selectIdentityKey,
+  selectIsCodeUnsaved,
+  selectIsLocked,
+} from '../../../src/store/chats/identitySlice';
+import {restoreIdentity} from '../../../src/store/chats/identityThunks';
+import {
+  createChatFixture,
+  deriveTestIdentity,
+} from '../../support/chatFixtures';
+import {createTestSession, emitValue} from '../../support/testSession';
+
+const SECRET_NAME = getRecoveryCodeSecretName('alex');
+
+const SYNCED_KEYCHAIN = {
+  getSecret: async (name, options) =>
+    name === SECRET_NAME && options?.isSynced
+      ? getTestRecoveryCode('alex')
+      : null,
+};
+
+const startSession = async ({publishedIdentity, keychain, chats}) => {
+  const publishedKeys = [];
+  const session = await createTestSession({
+    services: {keychain},
+    repositories: {
+      chats,
+      auth: {signOut: async () => {}},
+      chatKeys: {subscribeToIdentity: emitValue(publishedIdentity)},
+      callOperation: async (name, input) =>
+        name === 'publishIdentity' && publishedKeys.push(input.identityKey),
+    },
+  });
+  return {...session, publishedKeys};
+};
+
+const startNewUser = async () => {
+  const session = await startSession({publishedIdentity: null});
+  await waitFor(() => expect(session.publishedKeys).toHaveLength(1));
+  return session;
+};
+
+const startLockedPhone = async () => {
+  const {identityKey} = await deriveTestIdentity('alex');
+  const session = await startSession({publishedIdentity: {identityKey}});
+  await waitFor(() =>
+    expect(selectIsLocked(session.store.getState())).toBe(true),
+  );
+  return session;
+};
+
+test('publishes the identity of the code that it stores for a new user', async () => {
+  const {services, publishedKeys} = await startNewUser();
+
+  const identity = await deriveIdentity(
+    await services.keychain.getSecret(SECRET_NAME),
+  );
+
+  expect(publishedKeys).toEqual([identity.identityKey]);
+});
+
+test('reports the code of a new user as unsaved', async () => {
+  const {store} = await startNewUser();
+
+  expect(selectIsCodeUnsaved(store.getState())).toBe(true);
+});
+
+test('removes the recovery code at sign-out', async () => {
+  const {store, services} = await startNewUser();
+
+  await store.dispatch(signOut());
+
+  expect(await services.keychain.getSecret(SECRET_NAME)).toBeNull();
+});
+
+test('does not replace a published identity by itself', async () => {
+  const {publishedKeys} = await startLockedPhone();
+
+  expect(publishedKeys).toEqual([]);
+});
+
+test('unlocks with the recovery code', async () => {
+  const {store} = await startLockedPhone();
+
+  await store.dispatch(restoreIdentity(getTestRecoveryCode('alex')));
+
+  expect(selectIsLocked(store.getState())).toBe(false);
+});
+
+test('refuses the recovery code of another account', async () => {
+  const {store} = await startLockedPhone();
+
+  await expect(
+    store.dispatch(restoreIdentity(getTestRecoveryCode('maya'))),
+  ).rejects.toMatchObject({
+    code: 'recovery-code-mismatch',
+  });
+});
+
+test('takes the identity from iCloud Keychain', async () => {
+  const {identityKey} = await deriveTestIdentity('alex');
+
+  const {store} = await startSession({
+    publishedIdentity: {identityKey},
+    keychain: SYNCED_KEYCHAIN,
+  });
+
+  await waitFor(() =>
+    expect(selectIdentityKey(store.getState())).toBe(identityKey),
+  );
+});
+
+test('publishes again when a chat lacks the current identity', async () => {
+  const {chat, identities} = await createChatFixture();
+  const {identityKey} = identities.alex;
+  const subscribeToChats = jest.fn(() => () => {});
+  const {store, publishedKeys} = await startSession({
+    publishedIdentity: {identityKey},
+    keychain: SYNCED_KEYCHAIN,
+    chats: {subscribeToChats},
+  });
+  await waitFor(() =>
+    expect(selectIdentityKey(store.getState())).toBe(identityKey),
+  );
+
+  subscribeToChats.mock.lastCall[1].onValue([{...chat, identityKeys: {}}]);
+
+  await waitFor(() => expect(publishedKeys).toEqual([identityKey]));
+});
