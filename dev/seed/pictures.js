@@ -126,7 +126,7 @@ export const createDemoPicture = async ({
   return {body, contentType: 'image/jpeg', width, height};
 };
 
-/** Returns a silent H.264 video with a matching picture as its poster. */
+/** Returns a silent H.264 video with a location tag, and its poster. */
 export const createDemoVideo = async () => {
   const size = {width: 480, height: 480};
   return {

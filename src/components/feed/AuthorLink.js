@@ -1,8 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useUser} from '../../hooks/auth/useUser';
 import {useServerTime} from '../../hooks/common/useServerTime';
-import {ROUTES} from '../../navigation/routes';
+import {useOpenProfile} from '../../hooks/people/useOpenProfile';
 import {MIN_TOUCH_SIZE, spacing} from '../../theme/tokens';
 import {formatRelativeTime} from '../../utils/format';
 import AppText from '../common/AppText';
@@ -13,18 +12,15 @@ export const AUTHOR_AVATAR_SIZE = 40;
 
 /** The author and age of a post, comment or story. detailText replaces the handle. */
 const AuthorLink = ({content, detailText, isOnMedia = false}) => {
-  const navigation = useNavigation();
   const {authorId: userId, createdAt, editedAt} = content;
   const {displayName, handle} = useUser(userId);
+  const openProfile = useOpenProfile(userId);
   const age = formatRelativeTime(createdAt, useServerTime());
   const prefix = detailText ?? (handle && `@${handle}`);
   const color = isOnMedia ? 'onFill' : 'secondaryText';
 
   return (
-    <SpringPressable
-      pressedScale={1}
-      onPress={() => navigation.navigate(ROUTES.USER_PROFILE, {userId})}
-      style={styles.link}>
+    <SpringPressable pressedScale={1} onPress={openProfile} style={styles.link}>
       <UserAvatar userId={userId} size={AUTHOR_AVATAR_SIZE} />
       <View style={styles.text}>
         <AppText

@@ -1,26 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import {useServices} from '../../context/ServicesContext';
-import {useToast} from '../../hooks/common/useToast';
+import {useShareLink} from '../../hooks/common/useShareLink';
 import {usePostLike} from '../../hooks/feed/usePostLike';
 import {ROUTES} from '../../navigation/routes';
 import {formatCount} from '../../utils/format';
-import {createLinkUrl} from '../../utils/links';
 import PostActionButton from './PostActionButton';
 
 const PostActions = ({post, onCommentPress}) => {
   const navigation = useNavigation();
-  const {sharing} = useServices();
-  const {showError} = useToast();
+  const shareLink = useShareLink();
   const {isLiked, likeCount, toggleLike} = usePostLike(post);
 
   const handleOpen = () =>
     navigation.navigate(ROUTES.POST, {postId: post.id, cachedPost: post});
 
   const handleShare = () =>
-    sharing
-      .shareText(`${post.text}\n${createLinkUrl(`posts/${post.id}`)}`.trim())
-      .catch(showError);
+    shareLink(post.text || 'A post on Earshot', `posts/${post.id}`);
 
   return (
     <View style={styles.row}>

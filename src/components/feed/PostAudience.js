@@ -8,7 +8,7 @@ import UserAvatar from '../common/UserAvatar';
 const AUDIENCES = {
   status: {
     title: 'Status',
-    note: 'Goes to your followers. Anyone can see it on your profile.',
+    note: 'Public, and sent to your followers’ feeds.',
   },
   community: {
     title: 'Community',

@@ -24,7 +24,9 @@ const PostList = ({
   const defaultRef = useRef(null);
   const listRef = ref ?? defaultRef;
   const isHidden = useIsHidden();
-  const jobs = usePublicationJobs(destination);
+  const jobs = usePublicationJobs(destination).filter(
+    job => !source.data?.some(post => post.id === job.id),
+  );
   const [deletedIds, setDeletedIds] = useState([]);
 
   const posts = useMemo(

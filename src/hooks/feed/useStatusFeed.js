@@ -10,7 +10,7 @@ import {ignoreError} from '../../utils/promises';
 import {useConnectivity} from '../common/useConnectivity';
 import {useListener} from '../common/useListener';
 import {useFeedSummary} from './useFeedSummary';
-import {usePostList} from './usePostLists';
+import {usePostList, useRefetchPostLists} from './usePostLists';
 
 /**
  * Returns the timeline and the summary of the visit. A post that arrives during
@@ -21,14 +21,17 @@ export const useStatusFeed = listRef => {
   const isFocused = useIsFocused();
   const {isOnline} = useConnectivity();
   const source = usePostList(getTimeline);
+  const refetchPostLists = useRefetchPostLists();
   const {data: newestEntry} = useListener(getNewestTimelineEntry);
   const summary = useFeedSummary();
 
   const posts = source.data;
   const isOutdated =
     posts !== undefined && newestEntry?.createdAt > (posts[0]?.createdAt ?? 0);
+  const isOwnPostMissing = isOutdated && newestEntry.isOwn;
+  const hasNewPosts = isOutdated && !newestEntry.isOwn;
   const shouldReload =
-    isOutdated &&
+    hasNewPosts &&
     (posts.length === 0 || newestEntry.createdAt <= summary?.countedAt);
   const hasSeenNewestPost =
     Boolean(summary && posts) && !isOutdated && isFocused && isOnline;
@@ -46,6 +49,12 @@ export const useStatusFeed = listRef => {
   }, [shouldReload]);
 
   useEffect(() => {
+    if (isOwnPostMissing) {
+      refetchPostLists();
+    }
+  }, [isOwnPostMissing, refetchPostLists]);
+
+  useEffect(() => {
     if (hasSeenNewestPost) {
       dispatch(markFeedSeen()).catch(ignoreError);
     }
@@ -54,7 +63,7 @@ export const useStatusFeed = listRef => {
   return {
     source,
     summary,
-    hasNewPosts: isOutdated && summary !== null && !source.isRefreshing,
+    hasNewPosts: hasNewPosts && summary !== null && !source.isRefreshing,
     showNewPosts,
   };
 };

@@ -1,0 +1,145 @@
+import {
+  publishPost,
+  publishStory,
+  uploadPicture,
+} from '../../../dev/seed/posts.js';
+import {STORY_LIFETIME_MS} from '../../../functions/shared/feed.js';
+import {deleteExpiredStories} from '../../../functions/src/domain/feed/stories.js';
+import {
+  backfillTimeline,
+  MAX_INLINE_FOLLOWER_COUNT,
+  removeAuthorFromTimeline,
+  runFanOutJob,
+} from '../../../functions/src/domain/feed/timelines.js';
+import {createIsolatedBackend} from '../../support/backend.js';
+import {createAuthorWithReader} from '../../support/feed.js';
+
+const backend = createIsolatedBackend();
+const {context, db, clock} = backend;
+let author;
+let reader;
+
+beforeEach(async () => {
+  clock.setTime(Date.now());
+  ({author, reader} = await createAuthorWithReader(backend));
+});
+
+const readEntryIds = async ({userId}, name = 'timeline') =>
+  (await backend.readCollection(`users/${userId}/${name}`)).map(({id}) => id);
+
+const publishPhotoStory = async () => {
+  const picture = await uploadPicture(author, {width: 32, height: 32});
+  return {
+    url: picture.url,
+    storyId: await publishStory(author, {media: [picture]}),
+  };
+};
+
+test('puts a status post on the timelines of its author and followers', async () => {
+  const postId = await publishPost(author, {text: 'Hello'});
+
+  expect(await readEntryIds(author)).toEqual([postId]);
+  expect(await readEntryIds(reader)).toEqual([postId]);
+});
+
+test('keeps a neighborhood post off timelines', async () => {
+  await publishPost(author, {
+    scope: 'neighborhood',
+    location: {lat: 1, lng: 1},
+    text: 'Hello',
+  });
+
+  expect(await readEntryIds(reader)).toEqual([]);
+});
+
+test('reaches every follower of a large account through a repeatable job', async () => {
+  const batch = db.batch();
+  for (let index = 0; index < MAX_INLINE_FOLLOWER_COUNT; index += 1) {
+    batch.create(db.collection('follows').doc(), {
+      followerId: `follower-${index}`,
+      followeeId: author.userId,
+    });
+  }
+  await batch.commit();
+  const postId = await publishPost(author, {text: 'Hello'});
+  const [job] = await backend.readCollection('fanOutJobs');
+
+  await runFanOutJob(context, job.id);
+  await runFanOutJob(context, job.id);
+
+  const entries = await db
+    .collectionGroup('timeline')
+    .where('publicationId', '==', postId)
+    .get();
+  expect(entries.size).toBe(
+    MAX_INLINE_FOLLOWER_COUNT + [author, reader].length,
+  );
+});
+
+test('backfills the posts and current stories of a new followee', async () => {
+  await publishPhotoStory();
+  clock.advance(STORY_LIFETIME_MS);
+  const {storyId} = await publishPhotoStory();
+  const postId = await publishPost(author, {text: 'Hello'});
+  const follower = await backend.createUser();
+
+  await backfillTimeline(context, follower.userId, author.userId);
+
+  expect(await readEntryIds(follower)).toEqual([postId]);
+  expect(await readEntryIds(follower, 'storyTimeline')).toEqual([storyId]);
+});
+
+test('removes only the entries of an unfollowed author', async () => {
+  await publishPost(author, {text: 'Theirs'});
+  await publishPhotoStory();
+  const ownPostId = await publishPost(reader, {text: 'Mine'});
+
+  await removeAuthorFromTimeline(context, reader.userId, author.userId);
+
+  expect(await readEntryIds(reader)).toEqual([ownPostId]);
+  expect(await readEntryIds(reader, 'storyTimeline')).toEqual([]);
+  expect(await readEntryIds(reader, 'timelineAuthors')).toEqual([]);
+});
+
+test('resets lastPostAt to the previous post when the latest is deleted', async () => {
+  const firstPostTimeMs = clock.now();
+  await publishPost(author, {text: 'First'});
+  clock.advance(1000);
+  const postId = await publishPost(author, {text: 'Second'});
+
+  await author.call('deletePost', {postId});
+
+  expect(
+    await backend.readCollection(`users/${reader.userId}/timelineAuthors`),
+  ).toMatchObject([{lastPostAt: firstPostTimeMs}]);
+});
+
+describe('stories', () => {
+  test('keeps a story until 24 hours have passed', async () => {
+    const {storyId} = await publishPhotoStory();
+    clock.advance(STORY_LIFETIME_MS - 1);
+
+    await deleteExpiredStories(context);
+
+    expect(await backend.readDocument(`stories/${storyId}`)).not.toBeNull();
+  });
+
+  test('deletes a story with its media and entries after 24 hours', async () => {
+    const {storyId, url} = await publishPhotoStory();
+    clock.advance(STORY_LIFETIME_MS);
+
+    await deleteExpiredStories(context);
+
+    expect(await backend.readDocument(`stories/${storyId}`)).toBeNull();
+    expect(await readEntryIds(reader, 'storyTimeline')).toEqual([]);
+    expect((await fetch(url)).status).toBe(404);
+  });
+
+  test('refuses deletion by another user', async () => {
+    const {storyId} = await publishPhotoStory();
+
+    await expect(reader.call('deleteStory', {storyId})).rejects.toMatchObject({
+      code: 'not-allowed',
+    });
+  });
+});

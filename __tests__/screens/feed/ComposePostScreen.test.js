@@ -1,0 +1,61 @@
+import {screen} from '@testing-library/react-native';
+import {MEGABYTE} from '../../../functions/shared/plans';
+import ComposePostScreen from '../../../src/screens/feed/ComposePostScreen';
+import {pressButton} from '../../support/feedScreens';
+import {renderScreen} from '../../support/renderScreen';
+
+const renderComposer = ({scope = 'status', pickedMedia, deviceState} = {}) =>
+  renderScreen(ComposePostScreen, {
+    params: {scope},
+    deviceState,
+    services: {pickers: {pickMedia: async () => pickedMedia}},
+  });
+
+test('asks for content when the draft is empty', async () => {
+  await renderComposer();
+
+  await pressButton('Post');
+
+  expect(
+    screen.getByText('Write something or add an attachment.'),
+  ).toBeOnTheScreen();
+});
+
+test('refuses a video above the limit of the plan when it is picked', async () => {
+  await renderComposer({
+    pickedMedia: [{type: 'video', sizeBytes: 30 * MEGABYTE}],
+  });
+
+  await pressButton('Video');
+
+  expect(await screen.findByText(/allows files up to 25 MB/)).toBeOnTheScreen();
+});
+
+test('accepts no fifth photo', async () => {
+  const pickedMedia = [...'abcd'].map(uri => ({
+    type: 'image',
+    uri,
+    sizeBytes: 1,
+  }));
+  await renderComposer({pickedMedia});
+
+  await pressButton('Photos');
+
+  expect(screen.getByRole('button', {name: 'Photos'})).toBeDisabled();
+});
+
+test('offers neither video nor audio for a neighborhood post', async () => {
+  await renderComposer({scope: 'neighborhood'});
+
+  expect(screen.queryByRole('button', {name: /Video|Record/})).toBeNull();
+});
+
+test('points to Settings when the microphone is denied', async () => {
+  await renderComposer({deviceState: {deniedPermissions: ['microphone']}});
+
+  await pressButton('Record');
+
+  expect(
+    await screen.findByText(/Allow microphone access in Settings/),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,34 @@
+import {fireEventAsync, screen} from '@testing-library/react-native';
+
+export const PHOTO = {
+  type: 'image',
+  url: 'https://media.test/original',
+  width: 300,
+  height: 200,
+  sensitive: false,
+  isClassified: true,
+};
+
+export const createPostFixture = fields => ({
+  id: 'post',
+  authorId: 'maya',
+  scope: 'status',
+  communityId: null,
+  text: 'Doors open at six',
+  media: [],
+  likeCount: 2,
+  commentCount: 0,
+  createdAt: 1000,
+  ...fields,
+});
+
+export const pressButton = async name =>
+  fireEventAsync.press(await screen.findByRole('button', {name}));
+
+/** Returns true if a native view has received a URL of the media store. */
+export const isOriginalMediaRendered = () =>
+  screen.root.findAll(
+    ({type, props}) =>
+      typeof type === 'string' &&
+      (props.source?.uri ?? props.uri)?.startsWith('https://media.test/'),
+  ).length > 0;
