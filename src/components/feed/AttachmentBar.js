@@ -1,11 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme/tokens';
-import {formatDuration} from '../../utils/format';
 import ActionTile from '../common/ActionTile';
-import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
+import RecordingMeter from '../common/RecordingMeter';
 import Spinner from '../common/Spinner';
-import Waveform from '../common/Waveform';
 
 /** Adds attachments to draft, which is the result of useDraftMedia. */
 const AttachmentBar = ({draft, allowsPhotosOnly}) => {
@@ -25,14 +23,7 @@ const AttachmentBar = ({draft, allowsPhotosOnly}) => {
           color="dangerText"
           onPress={recorder.cancelRecording}
         />
-        <AppText variant="label" color="transmittingText">
-          {formatDuration(recorder.elapsedMs)}
-        </AppText>
-        <Waveform
-          levels={recorder.recentLevels}
-          color="transmitting"
-          style={styles.waveform}
-        />
+        <RecordingMeter recorder={recorder} />
         <IconButton
           icon="stop"
           label="Stop recording"
@@ -78,7 +69,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  waveform: {flex: 1},
 });
 
 export default AttachmentBar;

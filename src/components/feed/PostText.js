@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Button from '../common/Button';
-import LinkedText from './LinkedText';
+import LinkedText from '../common/LinkedText';
 
 const COLLAPSED_LINE_COUNT = 6;
 const MAX_UNCOLLAPSED_LENGTH = 420;

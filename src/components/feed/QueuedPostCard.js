@@ -35,7 +35,7 @@ const QueuedPostCard = ({job}) => {
   const {isOnline} = useConnectivity();
   const actions = usePublicationJobActions(job.id);
   const [isConfirming, setIsConfirming] = useState(false);
-  const {text, media, storyId} = job.payload.input;
+  const {text, media, storyId, isSensitive} = job.payload.input;
   const mediaType = media[0]?.type;
   const noun = storyId ? 'story' : 'post';
   const status = getStatus(job, isOnline);
@@ -66,7 +66,7 @@ const QueuedPostCard = ({job}) => {
         />
       </View>
       <View style={styles.contentRow}>
-        {['image', 'video'].includes(mediaType) && (
+        {['image', 'video'].includes(mediaType) && !isSensitive && (
           <Image
             source={{uri: files.getPersistedUri(job.payload.files[0].key)}}
             style={styles.thumbnail}
