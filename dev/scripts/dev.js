@@ -25,6 +25,8 @@ const startMetro = () =>
     {
       env: {
         ...process.env,
+        // No keyboard menu, Bonjour announcement or debugger download.
+        EXPO_UNSTABLE_HEADLESS: '1',
         EXPO_PUBLIC_PORT_OFFSET: process.env.EARSHOT_PORT_OFFSET ?? '0',
       },
     },
@@ -38,5 +40,6 @@ runScript(async () => {
   startSchedules(context);
   await startPreview();
   console.log(`Preview: http://${HOST}:${ports.preview} (Ctrl-C stops it)`);
+  console.log(`Metro, for a debug build: http://${HOST}:${ports.metro}`);
   return startMetro().exitCodePromise;
 });
