@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import {createRequire} from 'node:module';
 import path from 'node:path';
 import {MEGABYTE} from '../../functions/shared/plans.js';
+import {startExpo} from './lib/expo.js';
 import {
   ROOT_DIRECTORY,
   runScript,
@@ -15,13 +16,10 @@ const HERMESC_PATH = createRequire(import.meta.url).resolve(
   `hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`,
 );
 
-const runCommand = async (command, args) => {
-  const exitCode = await startProcess(command, args, {
-    stdio: ['ignore', 'ignore', 'inherit'],
-    env: {...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'},
-  }).exitCodePromise;
+const waitForSuccess = async ({child, exitCodePromise}) => {
+  const exitCode = await exitCodePromise;
   if (exitCode !== 0) {
-    throw new SetupError(`${command} exited with code ${exitCode}.`);
+    throw new SetupError(`${child.spawnfile} exited with code ${exitCode}.`);
   }
 };
 
@@ -43,7 +41,7 @@ const formatSize = filePath =>
 const buildBundle = async platform => {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
   const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
-  await runCommand('expo', [
+  const bundleArguments = [
     'export:embed',
     '--entry-file=index.js',
     `--platform=${platform}`,
@@ -51,15 +49,18 @@ const buildBundle = async platform => {
     `--sourcemap-output=${bundlePath}.map`,
     // The native builds also leave minification to hermesc.
     ...['--dev', 'false', '--minify', 'false'],
-  ]);
+  ];
+  await waitForSuccess(startExpo(bundleArguments, 'ignore'));
   assertProductionSources(`${bundlePath}.map`);
-  await runCommand(HERMESC_PATH, [
-    '-emit-binary',
-    '-O',
-    '-w',
-    `-out=${bytecodePath}`,
-    bundlePath,
-  ]);
+  await waitForSuccess(
+    startProcess(HERMESC_PATH, [
+      '-emit-binary',
+      '-O',
+      '-w',
+      `-out=${bytecodePath}`,
+      bundlePath,
+    ]),
+  );
   console.log(
     `${platform}: ${formatSize(bytecodePath)} of Hermes bytecode from ${formatSize(bundlePath)} of JavaScript, with nothing from dev/`,
   );

@@ -3,8 +3,9 @@ import {HOST} from '../environment.js';
 import {createDevContext} from '../functions/createDevContext.js';
 import {seedDemoData} from '../seed/index.js';
 import {ports, startBackend} from './lib/backend.js';
+import {startExpo} from './lib/expo.js';
 import {startPreview} from './lib/preview.js';
-import {addCleanup, runScript, startProcess} from './lib/processes.js';
+import {addCleanup, runScript} from './lib/processes.js';
 
 const SCHEDULE_INTERVAL_MS = 15000;
 
@@ -18,19 +19,15 @@ const startSchedules = context => {
   addCleanup(() => clearInterval(timer));
 };
 
-const startMetro = () =>
-  startProcess(
-    'expo',
+/** Returns the exit code. Through a pipe, Expo shows no keyboard menu. */
+const runMetro = () => {
+  const {child, exitCodePromise} = startExpo(
     ['start', '--dev-client', '--localhost', `--port=${ports.metro}`],
-    {
-      env: {
-        ...process.env,
-        // No keyboard menu, Bonjour announcement or debugger download.
-        EXPO_UNSTABLE_HEADLESS: '1',
-        EXPO_PUBLIC_PORT_OFFSET: process.env.EARSHOT_PORT_OFFSET ?? '0',
-      },
-    },
+    'pipe',
   );
+  child.stdout.pipe(process.stdout);
+  return exitCodePromise;
+};
 
 runScript(async () => {
   await startBackend();
@@ -40,6 +37,5 @@ runScript(async () => {
   startSchedules(context);
   await startPreview();
   console.log(`Preview: http://${HOST}:${ports.preview} (Ctrl-C stops it)`);
-  console.log(`Metro, for a debug build: http://${HOST}:${ports.metro}`);
-  return startMetro().exitCodePromise;
+  return runMetro();
 });

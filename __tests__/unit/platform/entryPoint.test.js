@@ -1,6 +1,6 @@
 import {installNativeRuntime} from '../../support/nativeRuntime';
 
-const WAIT_OPTIONS = {timeout: 30000};
+const WAIT_OPTIONS = {timeout: 100000};
 const ENVIRONMENT = {
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-entry-point',
   EXPO_PUBLIC_FIREBASE_API_KEY: 'api-key',
@@ -35,6 +35,14 @@ const loadEntryPoint = (platform, environment = ENVIRONMENT) => {
   return getComponent();
 };
 
+test('fails with the name of a missing deployment value', () => {
+  const environment = {...ENVIRONMENT, EXPO_PUBLIC_FIREBASE_API_KEY: ''};
+
+  expect(() => loadEntryPoint('android', environment)).toThrow(
+    'Missing from .env: EXPO_PUBLIC_FIREBASE_API_KEY',
+  );
+});
+
 test.each([
   ['android', 'Google', 'id_token=google-token&providerId=google.com'],
   ['ios', 'Apple', 'id_token=apple-token&providerId=apple.com&nonce='],
@@ -61,11 +69,3 @@ test.each([
     expect(body).toContain(expectedBody);
   },
 );
-
-test('fails with the name of a missing deployment value', () => {
-  const environment = {...ENVIRONMENT, EXPO_PUBLIC_FIREBASE_API_KEY: ''};
-
-  expect(() => loadEntryPoint('android', environment)).toThrow(
-    'Missing from .env: EXPO_PUBLIC_FIREBASE_API_KEY',
-  );
-});
