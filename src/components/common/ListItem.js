@@ -14,6 +14,7 @@ const ListItem = ({
   title,
   titleLineCount,
   subtitle,
+  subtitleLineCount,
   trailing,
   action,
   hasChevron = false,
@@ -36,7 +37,10 @@ const ListItem = ({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="metadata" color="secondaryText">
+          <AppText
+            variant="metadata"
+            color="secondaryText"
+            numberOfLines={subtitleLineCount}>
             {subtitle}
           </AppText>
         ) : null}

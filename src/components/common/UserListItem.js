@@ -11,6 +11,7 @@ const UserListItem = ({userId, ...props}) => {
       title={displayName}
       titleLineCount={1}
       subtitle={handle && `@${handle}`}
+      subtitleLineCount={props.subtitle ? undefined : 1}
       {...props}
     />
   );

@@ -8,8 +8,10 @@ import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import ScrollContent from '../../components/common/ScrollContent';
 import Section from '../../components/common/Section';
+import NavigationItem from '../../components/profile/NavigationItem';
 import {useServices} from '../../context/ServicesContext';
 import {useToast} from '../../hooks/common/useToast';
+import {ROUTES} from '../../navigation/routes';
 import {spacing} from '../../theme/tokens';
 
 const AboutScreen = () => {
@@ -41,6 +43,11 @@ const AboutScreen = () => {
             'Privacy policy',
             config.privacyUrl,
           )}
+          <NavigationItem
+            routeName={ROUTES.COMMUNITY_RULES}
+            icon="hand-heart-outline"
+            title="Community rules"
+          />
         </Section>
         <Footnote>
           Earshot needs an internet connection and doesn’t replace emergency
