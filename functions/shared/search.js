@@ -12,7 +12,7 @@ export const normalizeSearchText = text =>
   text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\p{Mn}\p{Cf}'’]/gu, '')
+    .replace(/[\p{Mn}\p{Cf}\p{Cs}'’]/gu, '')
     .replace(/[\p{P}\p{Z}\s]+/gu, ' ')
     .trim() || text.trim();
 
@@ -24,7 +24,8 @@ export const splitSearchWords = text =>
 const getPrefix = (word, length = PREFIX_LENGTH) =>
   [...word].slice(0, length).join('');
 
-const getExactKey = text => `=${normalizeSearchText(text)}`;
+const getExactKey = text =>
+  `=${getPrefix(normalizeSearchText(text), MAX_SEARCH_TEXT_LENGTH)}`;
 
 const getLeadingPrefixes = words =>
   words.slice(0, MAX_COMBINED_WORD_COUNT).map(word => getPrefix(word));
@@ -65,14 +66,17 @@ const getPhraseKeys = prefixes =>
     ? getDeletionVariants(prefixes.join('')).map(text => `^${text}`)
     : [];
 
-/** Returns the `searchKeys` field of a document that texts describe. */
+/**
+ * Returns the `searchKeys` field, `{key: true}`, of a document that texts
+ * describe. Equality filters on a map need no composite index.
+ */
 export const getSearchKeys = texts => {
   const words = splitSearchWords(texts.join(' ')).slice(
     0,
     MAX_INDEXED_WORD_COUNT,
   );
   const prefixes = getLeadingPrefixes(words);
-  return removeDuplicates([
+  const keys = [
     ...texts.map(getExactKey),
     ...getCombinations(prefixes).map(getCombinationKey),
     ...prefixes.flatMap((_, index) =>
@@ -80,7 +84,8 @@ export const getSearchKeys = texts => {
     ),
     ...words.flatMap(getTypoKeys),
     ...words.flatMap(word => [1, 2, 3].map(length => getPrefix(word, length))),
-  ]);
+  ];
+  return Object.fromEntries(keys.map(key => [key, true]));
 };
 
 /**

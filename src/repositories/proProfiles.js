@@ -1,4 +1,4 @@
-import {collection, doc, limit, query, where} from 'firebase/firestore';
+import {and, collection, doc, limit, query, where} from 'firebase/firestore';
 import {getCoveringCells} from '../../functions/shared/geo';
 import {
   getProProfileTexts,
@@ -10,7 +10,12 @@ import {removeDuplicateIds} from '../utils/collections';
 import {sortByDistance} from '../utils/distance';
 import {rankCandidates} from '../utils/searchRanking';
 import {subscribeToDocument} from './common/listeners';
-import {fetchPage, fetchQuery, fetchSearchCandidates} from './common/reads';
+import {
+  createSearchFilter,
+  fetchPage,
+  fetchQuery,
+  fetchSearchCandidates,
+} from './common/reads';
 
 const NEARBY_RADIUS_KM = 10;
 const MAX_NEARBY_COUNT = 40;
@@ -35,9 +40,9 @@ const fetchNearby = async (baseQuery, {center, searchText}) => {
     const prefixes = getSearchKeyGroups(searchText)
       .at(-1)
       .slice(0, maxKeyCount);
-    filters.push(where('searchKeys', 'array-contains-any', prefixes));
+    filters.push(createSearchFilter(prefixes));
   }
-  return fetchQuery(query(baseQuery, ...filters, limit(MAX_NEARBY_COUNT)));
+  return fetchQuery(query(baseQuery, and(...filters), limit(MAX_NEARBY_COUNT)));
 };
 
 const searchProfiles = async (baseQuery, criteria) => {

@@ -47,7 +47,7 @@ describe('search', () => {
   const searchNames = (names, searchText) => {
     const keys = getSearchKeyGroups(searchText).flat();
     const candidates = names.filter(name =>
-      getSearchKeys([name]).some(key => keys.includes(key)),
+      keys.some(key => getSearchKeys([name])[key]),
     );
     return rankCandidates(candidates, searchText, name => [name]);
   };

@@ -1,8 +1,10 @@
 import {
   documentId,
+  FieldPath,
   getDocFromServer,
   getDocsFromServer,
   limit,
+  or,
   orderBy,
   query,
   startAfter,
@@ -57,16 +59,15 @@ export const fetchPage = async (
   };
 };
 
+export const createSearchFilter = keys =>
+  or(...keys.map(key => where(new FieldPath('searchKeys', key), '==', true)));
+
 /** Fetches a bounded set of documents whose `searchKeys` match searchText. */
 export const fetchSearchCandidates = async (baseQuery, searchText) => {
   const candidateGroups = await Promise.all(
     getSearchKeyGroups(searchText).map(keys =>
       fetchQuery(
-        query(
-          baseQuery,
-          where('searchKeys', 'array-contains-any', keys),
-          limit(CANDIDATES_PER_QUERY),
-        ),
+        query(baseQuery, createSearchFilter(keys), limit(CANDIDATES_PER_QUERY)),
       ),
     ),
   );
