@@ -31,3 +31,6 @@ export const createChannelWithMember = async (backend, fields) => {
   const channel = await createChannel(owner, {...fields, members: [member]});
   return {...channel, owner, member};
 };
+
+export const getChannelTile = (phone, name) =>
+  phone.getButton(new RegExp(`^${name}, (Public|Private|Workplace),`));

@@ -1,6 +1,8 @@
+import {createEmitter} from '../../src/utils/emitter.js';
+
 /** Returns a PushService that records sends in memory and emits on demand. */
 export const createFakePushService = () => {
-  const callbacks = new Set();
+  const messages = createEmitter();
   let sends = [];
   let isRegistered = false;
 
@@ -14,10 +16,7 @@ export const createFakePushService = () => {
         isRegistered = false;
       };
     },
-    onMessage: callback => {
-      callbacks.add(callback);
-      return () => callbacks.delete(callback);
-    },
+    onMessage: messages.subscribe,
     send: async (userId, payload) => {
       const isNew = !getSentPayloads(userId).some(({id}) => id === payload.id);
       if (isNew) {
@@ -31,7 +30,6 @@ export const createFakePushService = () => {
       );
     },
     getSentPayloads,
-    emitMessage: message =>
-      isRegistered && callbacks.forEach(callback => callback(message)),
+    emitMessage: message => isRegistered && messages.emit(message),
   };
 };

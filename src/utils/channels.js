@@ -1,5 +1,3 @@
-import {createLinkUrl} from './links';
-
 export const CHANNEL_TYPES = {
   private: {
     label: 'Private',
@@ -21,11 +19,7 @@ export const CHANNEL_TYPES = {
   },
 };
 
-export const createInviteUrl = inviteCode =>
-  createLinkUrl(`join/${inviteCode}`);
-
-export const createInviteMessage = ({name, inviteCode}) =>
-  `Join “${name}” on Earshot with the code ${inviteCode}, or open ${createInviteUrl(inviteCode)}`;
+export const getInvitePath = ({inviteCode}) => `join/${inviteCode}`;
 
 /** Separates the characters, so that a screen reader does not read a word. */
 export const spellInviteCode = inviteCode => [...inviteCode].join(' ');

@@ -102,14 +102,17 @@ test.each([
   expect(getDisplayed()).toHaveLength(expectedCount);
 });
 
-test('displays an SOS after an attempt to disable its category', async () => {
-  const {dispatch, emitMessage, getDisplayed} = startDisplay();
-  dispatch(disableCategory('sos'));
+test.each(['sos', 'sosUpdates'])(
+  'ignores an attempt to disable %s',
+  async category => {
+    const {dispatch, emitMessage, getDisplayed} = startDisplay();
+    dispatch(disableCategory(category));
 
-  await emitMessage({category: 'sos'});
+    await emitMessage({category});
 
-  expect(getDisplayed()).toHaveLength(1);
-});
+    expect(getDisplayed()).toHaveLength(1);
+  },
+);
 
 test('cancels the notifications of the screen that opens', async () => {
   const {device, dispatch, emitMessage} = startDisplay();

@@ -5,7 +5,7 @@ import {createIfAbsent} from '../domain/common/documents.js';
  * The server half of PushService. `send` writes the recipient's inbox, to which
  * the app listens. A payload has:
  * - id: makes a repeated send a no-op
- * - category: `channels`, `chats`, `calls`, `sos`, `feed` or `live`
+ * - category: `channels`, `chats`, `calls`, `sos`, `sosUpdates`, `feed` or `live`
  * - title, body: the text to display
  * - link: the deep link path that a tap opens, such as `chats/abc`
  * - timeToLiveMs: how long the notification stays relevant

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {channelFormSchema} from '../../../functions/shared/channels';
 import {useOperation} from '../../hooks/common/useAction';
 import {useSchemaForm} from '../../hooks/common/useSchemaForm';
@@ -6,7 +6,7 @@ import {useToast} from '../../hooks/common/useToast';
 import Button from '../common/Button';
 import DiscardChangesDialog from '../common/DiscardChangesDialog';
 import Section from '../common/Section';
-import ChannelNameFields from './ChannelNameFields';
+import ChannelTextField from './ChannelTextField';
 import VideoSwitch from './VideoSwitch';
 
 /** The admin's controls. The names need a save, and video applies at once. */
@@ -24,6 +24,12 @@ const ChannelDetailsForm = ({channel}) => {
     },
   });
 
+  // Otherwise a later save would undo another admin's rename.
+  const resetIfUnedited = useEffectEvent(() => !isDirty && form.reset(channel));
+  useEffect(() => {
+    resetIfUnedited();
+  }, [channel.name, channel.org]);
+
   const handleVideoChange = value => {
     if (!isSwitching) {
       setIsVideoRequested(value);
@@ -33,7 +39,10 @@ const ChannelDetailsForm = ({channel}) => {
 
   return (
     <>
-      <ChannelNameFields control={form.control} type={type} />
+      <ChannelTextField control={form.control} name="name" />
+      {type === 'workplace' && (
+        <ChannelTextField control={form.control} name="org" />
+      )}
       {isDirty && (
         <Button
           label="Save changes"

@@ -5,11 +5,11 @@ import {ROUTES} from '../../navigation/routes';
 import {spacing} from '../../theme/tokens';
 import ActionTile from '../common/ActionTile';
 
-const ChannelListControls = ({hasChannels}) => {
+const ChannelListControls = ({hasChannels, style}) => {
   const navigation = useNavigation();
   const {isAllMuted, setAllMuted} = useRadioControls();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       <ActionTile
         icon="plus"
         label="Create"

@@ -1,10 +1,13 @@
 import {useServices} from '../../context/ServicesContext';
-import {createInviteMessage, createInviteUrl} from '../../utils/channels';
+import {getInvitePath} from '../../utils/channels';
+import {createLinkUrl} from '../../utils/links';
+import {useShareLink} from '../common/useShareLink';
 import {useToast} from '../common/useToast';
 
 export const useInviteSharing = channel => {
   const {sharing} = useServices();
   const {showToast, showError} = useToast();
+  const shareLink = useShareLink();
 
   const copyText = (text, message) =>
     sharing
@@ -14,8 +17,11 @@ export const useInviteSharing = channel => {
   return {
     copyCode: () => copyText(channel.inviteCode, 'Code copied'),
     copyLink: () =>
-      copyText(createInviteUrl(channel.inviteCode), 'Link copied'),
+      copyText(createLinkUrl(getInvitePath(channel)), 'Link copied'),
     shareInvite: () =>
-      sharing.shareText(createInviteMessage(channel)).catch(showError),
+      shareLink(
+        `Join “${channel.name}” on Earshot with the code ${channel.inviteCode}`,
+        getInvitePath(channel),
+      ),
   };
 };

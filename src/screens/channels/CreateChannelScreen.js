@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {channelFormSchema} from '../../../functions/shared/channels';
-import ChannelNameFields from '../../components/channels/ChannelNameFields';
+import ChannelTextField from '../../components/channels/ChannelTextField';
 import VideoSwitch from '../../components/channels/VideoSwitch';
 import Button from '../../components/common/Button';
 import DiscardChangesDialog from '../../components/common/DiscardChangesDialog';
@@ -44,7 +44,7 @@ const CreateChannelScreen = ({navigation}) => {
         />
       }>
       <ScrollContent>
-        <ChannelNameFields control={form.control} type={selectedType} />
+        <ChannelTextField control={form.control} name="name" />
         <Section title="Who can join">
           {Object.entries(CHANNEL_TYPES).map(([type, option]) => (
             <RadioListItem
@@ -57,6 +57,9 @@ const CreateChannelScreen = ({navigation}) => {
             />
           ))}
         </Section>
+        {selectedType === 'workplace' && (
+          <ChannelTextField control={form.control} name="org" />
+        )}
         <Section>
           <VideoSwitch
             value={videoEnabled}

@@ -1,7 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
-/** Every category except `sos`, which cannot be switched off. */
+/** Every category except `sos` and `sosUpdates`, which cannot be switched off. */
 const optionalCategorySchema = v.picklist([
   'channels',
   'chats',
