@@ -4,11 +4,12 @@ import {coordinatesSchema, createTextSchema, idSchema} from './schemas.js';
 
 export const MAX_SOS_CONTACT_COUNT = 5;
 
-/** What a contact can be told about an event. See getStage on the server. */
-export const SOS_STAGES = ['alert', 'located', 'ended', 'test'];
-
 export const getSosNotificationId = (eventId, stage) =>
   `sos-${eventId}-${stage}`;
+
+/** Returns the ids of the notifications that can quote an event's position. */
+export const getPositionNotificationIds = eventId =>
+  ['alert', 'located'].map(stage => getSosNotificationId(eventId, stage));
 
 export const isSosRecipient = contact =>
   contact.state === 'verified' && contact.isIncluded;

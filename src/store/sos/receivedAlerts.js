@@ -1,4 +1,4 @@
-import {getSosNotificationId} from '../../../functions/shared/sos';
+import {getPositionNotificationIds} from '../../../functions/shared/sos';
 import {ignoreError} from '../../utils/promises';
 import {observeListener, observeState} from '../common/observers';
 import {selectJobs} from '../common/outboxSlice';
@@ -69,12 +69,11 @@ export const observeReceivedEvents = (store, {services}) => {
     activeIds = events
       .filter(({state}) => state === 'active')
       .map(({id}) => id);
-    for (const id of previousIds.filter(other => !activeIds.includes(other))) {
-      for (const stage of ['alert', 'located']) {
-        services.notifications
-          .cancelNotification(getSosNotificationId(id, stage))
-          .catch(ignoreError);
-      }
-    }
+    previousIds
+      .filter(id => !activeIds.includes(id))
+      .flatMap(getPositionNotificationIds)
+      .forEach(id =>
+        services.notifications.cancelNotification(id).catch(ignoreError),
+      );
   });
 };

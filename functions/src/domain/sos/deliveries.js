@@ -4,7 +4,7 @@ import {MINUTE_MS, SECOND_MS} from '../../../shared/time.js';
 import {forEachSnapshot, readDocument, readQuery} from '../common/documents.js';
 import {compareAndSet} from './compareAndSet.js';
 import {getStage, sendStageMessage} from './messages.js';
-import {revokeDelivery} from './removal.js';
+import {retractNotifications, revokeDelivery} from './removal.js';
 
 export const RETRY_DELAY_MS = 5 * SECOND_MS;
 export const LEASE_DURATION_MS = MINUTE_MS;
@@ -26,16 +26,17 @@ export const readActiveEvents = ({db}, ownerId) =>
       .limit(10),
   );
 
-const needsMessage = async (context, event, delivery) => {
-  const stage = getStage(event);
-  if (stage === delivery.sentStage) {
-    return false;
+const updateContact = async (context, {event, delivery}) => {
+  const hasEnded = getStage(event) === 'ended';
+  if (hasEnded && delivery.channel === 'push') {
+    await retractNotifications(context, delivery);
   }
   // A late "is safe" must not follow the alert of a newer SOS.
-  return (
-    stage !== 'ended' ||
-    (await readActiveEvents(context, event.ownerId)).length === 0
-  );
+  const isSuperseded =
+    hasEnded && (await readActiveEvents(context, event.ownerId)).length > 0;
+  if (!isSuperseded) {
+    await sendStageMessage(context, event, delivery);
+  }
 };
 
 /**
@@ -63,7 +64,7 @@ const claimDelivery = async (context, reference) => {
       await revokeDelivery(context, delivery);
       return null;
     }
-    if (!event || !(await needsMessage(context, event, delivery))) {
+    if (!event || getStage(event) === delivery.sentStage) {
       return {nextAttemptAt: null};
     }
     claim = {delivery, event};
@@ -98,7 +99,7 @@ const dispatchDelivery = async (context, reference) => {
     return;
   }
   try {
-    await sendStageMessage(context, claim.event, claim.delivery);
+    await updateContact(context, claim);
   } catch (error) {
     logger.warn(`SOS delivery "${reference.id}": ${error.message}`);
     await recordFailure(context, reference);

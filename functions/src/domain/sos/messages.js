@@ -9,7 +9,6 @@ import {
 import {requireDocument} from '../common/documents.js';
 import {requireUser} from '../common/users.js';
 import {createPageLink} from './links.js';
-import {retractNotifications} from './removal.js';
 
 /**
  * Returns what every contact must have been told about event. `alert` has no
@@ -56,11 +55,8 @@ const composeMessage = ({event, delivery, displayName, nowMs}) => {
   };
 };
 
-const sendPush = async (context, event, delivery, {title, body}) => {
-  if (delivery.sentStage) {
-    await retractNotifications(context, delivery);
-  }
-  await context.push.send(delivery.contactUserId, {
+const sendPush = (context, event, delivery, {title, body}) =>
+  context.push.send(delivery.contactUserId, {
     id: getSosNotificationId(event.id, getStage(event)),
     category: 'sos',
     senderId: event.ownerId,
@@ -68,7 +64,6 @@ const sendPush = async (context, event, delivery, {title, body}) => {
     body,
     link: `sos/alerts/${event.id}`,
   });
-};
 
 const sendSms = async (context, event, {contactId}, {body, linkLabel}) => {
   const {id: eventId, expiresAt} = event;

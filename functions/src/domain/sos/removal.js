@@ -1,13 +1,13 @@
 import {FieldValue} from 'firebase-admin/firestore';
-import {getSosNotificationId, SOS_STAGES} from '../../../shared/sos.js';
+import {getPositionNotificationIds} from '../../../shared/sos.js';
 import {deleteMatches, forEachSnapshot} from '../common/documents.js';
 import {compareAndSet} from './compareAndSet.js';
 
-/** Removes an event's notifications from an inbox: they quote the position. */
+/** Removes the notifications that quote an event's position from an inbox. */
 export const retractNotifications = ({push}, {contactUserId, eventId}) =>
   Promise.all(
-    SOS_STAGES.map(stage =>
-      push.retract(contactUserId, getSosNotificationId(eventId, stage)),
+    getPositionNotificationIds(eventId).map(id =>
+      push.retract(contactUserId, id),
     ),
   );
 

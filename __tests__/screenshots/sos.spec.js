@@ -1,0 +1,114 @@
+import {addVerifiedUserContact} from '../../dev/seed/sos.js';
+import {captureScreen, expect, test} from '../support/screenshots.js';
+import {createSender, POSITION} from '../support/sos.js';
+import {
+  declareSafe,
+  loadContacts,
+  openSetup,
+  openSmsLink,
+  sendSosNow,
+} from '../support/sosPhones.js';
+
+const LONG_NAME = 'Maximiliana Featherstonehaugh von Bergen';
+const ARABIC_NAME = 'ليلى الحسيني';
+
+const captureWithText = async (phone, text, name) => {
+  await expect(phone.getText(text).first()).toBeVisible();
+  await captureScreen(phone, `sos/${name}`);
+};
+
+test('first setup', async ({backend, openPhone}) => {
+  const phone = await openPhone(await createSender(backend), {
+    deniedPermissions: ['notifications'],
+  });
+  await loadContacts(phone);
+  await phone.getButton('SOS').click();
+  await captureWithText(phone, 'No one to alert yet', 'no-contacts');
+  await phone.getButton('Set up SOS').click();
+  await captureWithText(phone, 'Choose who gets your SOS', 'setup-empty');
+  await phone.getButton('Pick from my contacts').click();
+  await captureWithText(phone, 'Lena Kim', 'phone-book');
+  await phone.getText('Lena Kim').click();
+  await phone.getButton('Save and send code').click();
+  await captureWithText(phone, /^Tick the box/, 'phone-form');
+  await phone.getButton('Country: United States').click();
+  await captureWithText(phone, 'Albania', 'countries');
+});
+
+test('setup with contacts', async ({backend, openPhone}) => {
+  const sender = await createSender(backend);
+  await addVerifiedUserContact(await sender.addUser(LONG_NAME), sender);
+  await sender.invitePhone(ARABIC_NAME);
+  await sender.addPhone();
+  await sender.startSos({isTest: true});
+  const inviter = await backend.createUser({displayName: 'Priya Shah'});
+  await inviter.call('addSosUserContact', {userId: sender.userId});
+  const phone = await openPhone(sender);
+  await openSetup(phone);
+  await captureWithText(phone, 'Priya Shah', 'setup');
+  await phone.getText(/^Delivery depends/).scrollIntoViewIfNeeded();
+  await captureWithText(phone, 'Sent', 'setup-test');
+});
+
+test('own alert', async ({backend, openPhone}) => {
+  const sender = await createSender(backend);
+  const contact = await sender.addUser();
+  await sender.addPhone();
+  const handset = await sender.addPhone('Jonas Reyes');
+  const phone = await openPhone(sender);
+  await loadContacts(phone);
+  await phone.setDevice({isOnline: false});
+  await sendSosNow(phone);
+  await captureWithText(phone, 'Not sent – no connection', 'unsent');
+
+  await handset.setGatewayMode('failing');
+  await phone.setDevice({isOnline: true});
+  await expect(phone.getText('retrying')).toBeVisible();
+  const [{id: eventId}] = await sender.readEvents();
+  await contact.call('acknowledgeSos', {eventId});
+  await captureWithText(phone, 'Seen', 'active');
+
+  await phone.setDevice({isOnline: false});
+  await declareSafe(phone);
+  await captureWithText(phone, 'Waiting for a connection', 'ending');
+  await phone.setDevice({isOnline: true});
+  await captureWithText(phone, 'Your SOS has ended', 'ended');
+});
+
+test('countdown', async ({backend, openPhone}) => {
+  const sender = await createSender(backend);
+  await sender.addUser();
+  const phone = await openPhone(sender);
+  await loadContacts(phone);
+  // Holds the countdown at its first second.
+  await phone.page.evaluate(() => {
+    window.setInterval = () => 0;
+  });
+  await phone.getButton('SOS').click();
+  await captureWithText(phone, 'SOS is about to be sent', 'countdown');
+});
+
+test('received alert', async ({backend, openPhone}) => {
+  const sender = await createSender(backend, LONG_NAME);
+  const phone = await openPhone(await sender.addUser());
+  const invitedHandset = await sender.invitePhone();
+  const handset = await sender.addPhone();
+  const eventId = await sender.startSos({position: null});
+  await captureWithText(phone, `SOS from ${LONG_NAME}`, 'received-no-location');
+  await sender.sendPosition(eventId, {...POSITION, accuracyM: 35});
+  await captureWithText(phone, 'Live location', 'received');
+  await phone.getButton('Back').click();
+  await captureScreen(phone, 'sos/received-dock');
+  await captureScreen(
+    {page: await openSmsLink(phone, handset)},
+    'sos/page-alert',
+  );
+  await captureScreen(
+    {page: await openSmsLink(phone, invitedHandset)},
+    'sos/page-invitation',
+  );
+
+  await phone.getButton(`SOS from ${LONG_NAME}`).click();
+  await sender.call('endSos', {eventId});
+  await captureWithText(phone, 'This SOS has ended', 'received-ended');
+});
