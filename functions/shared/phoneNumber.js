@@ -45,7 +45,7 @@ export const normalizePhoneNumber = (input, regionCode) => {
   }
   const country = regionCode?.toUpperCase();
   const defaultCountry = isSupportedCountry(country) ? country : undefined;
-  const text = normalizeDigits(input).replace(/[\s·•]+/g, ' ');
+  const text = normalizeDigits(input).replace(/[\s·•]+|;(?=\s*\d)/g, ' ');
   const phoneNumber = getCandidates(text)
     .map(candidate => parsePhoneNumberFromString(candidate, {defaultCountry}))
     .find(isSubscriberNumber);

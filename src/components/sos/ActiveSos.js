@@ -78,7 +78,7 @@ const ActiveSos = ({alert}) => {
       />
       {problem && <DeliveryProblem name={problem} />}
       <OwnLocationCard alert={alert} event={event} />
-      {rows.length > 0 && (
+      {rows.length > 0 && problem !== 'noRecipients' && (
         <Section>
           {rows.map(delivery => (
             <DeliveryRow key={delivery.contactId} delivery={delivery} />

@@ -1,0 +1,66 @@
+import {fireEventAsync, screen} from '@testing-library/react-native';
+import SosAddPhoneScreen from '../../../src/screens/sos/SosAddPhoneScreen';
+import SosPhoneContactsScreen from '../../../src/screens/sos/SosPhoneContactsScreen';
+import SosSetupScreen from '../../../src/screens/sos/SosSetupScreen';
+import {renderScreen} from '../../support/renderScreen';
+import {emitValue} from '../../support/testSession';
+
+const CONTACT = {id: 'lena', name: 'Lena', state: 'verified', isIncluded: true};
+
+const renderSetup = (contacts, {callOperation, deviceState} = {}) =>
+  renderScreen(SosSetupScreen, {
+    deviceState,
+    repositories: {
+      callOperation,
+      sos: {subscribeToContacts: emitValue(contacts)},
+    },
+  });
+
+test.each([
+  ['Add a text message contact', [{...CONTACT, contactUserId: 'maya'}]],
+  ['Needs a new code', [{...CONTACT, state: 'pending', codeExpiresAt: 1}]],
+  ['Your list is full', [...'abcde'].map(id => ({...CONTACT, id}))],
+])('shows "%s"', async (expectedText, contacts) => {
+  await renderSetup(contacts);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('warns that alerts cannot be received without notifications', async () => {
+  await renderSetup([], {deviceState: {deniedPermissions: ['notifications']}});
+
+  expect(await screen.findByText(/Notifications are off/)).toBeOnTheScreen();
+});
+
+test('excludes a contact from alerts', async () => {
+  const callOperation = jest.fn(() => new Promise(() => {}));
+  await renderSetup([CONTACT], {callOperation});
+
+  await fireEventAsync.press(
+    await screen.findByLabelText('Include Lena in alerts'),
+  );
+
+  expect(callOperation).toHaveBeenCalledWith('setSosContactInclusion', {
+    contactId: 'lena',
+    isIncluded: false,
+  });
+});
+
+test('shows the country of a pasted international number', async () => {
+  await renderScreen(SosAddPhoneScreen);
+
+  await fireEventAsync.changeText(
+    screen.getByLabelText('Mobile number'),
+    '0049 151 23456789',
+  );
+
+  expect(screen.getByText('Germany')).toBeOnTheScreen();
+});
+
+test('points to Settings when the phone’s contacts are denied', async () => {
+  await renderScreen(SosPhoneContactsScreen, {
+    deviceState: {deniedPermissions: ['contacts']},
+  });
+
+  expect(await screen.findByText('Open Settings')).toBeOnTheScreen();
+});

@@ -1,0 +1,100 @@
+import {fireEventAsync, screen} from '@testing-library/react-native';
+import SosButton from '../../../src/components/sos/SosButton';
+import SosTriggerScreen from '../../../src/screens/sos/SosTriggerScreen';
+import {selectSosPhase} from '../../../src/store/sos/sosSlice';
+import {renderScreen} from '../../support/renderScreen';
+import {emitValue} from '../../support/testSession';
+
+const CONTACT = {id: 'lena', name: 'Lena', state: 'verified', isIncluded: true};
+const EVENT = {id: 'event', state: 'active', startedAt: 1, lastLat: null};
+
+const pressButton = async name =>
+  fireEventAsync.press(await screen.findByRole('button', {name}));
+
+const renderWithContacts = (Screen, contacts, deviceState) =>
+  renderScreen(Screen, {
+    deviceState,
+    repositories: {sos: {subscribeToContacts: contacts && emitValue(contacts)}},
+  });
+
+const renderActiveAlert = deliveries =>
+  renderScreen(SosTriggerScreen, {
+    repositories: {
+      sos: {
+        subscribeToContacts: emitValue([CONTACT]),
+        subscribeToLatestEvent: emitValue({
+          ...EVENT,
+          deliveryCount: deliveries.length,
+        }),
+        subscribeToDeliveries: emitValue(deliveries),
+      },
+    },
+  });
+
+beforeEach(() =>
+  jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask']}),
+);
+
+test.each([
+  [[CONTACT], 'counting'],
+  [undefined, 'counting'],
+  [[{...CONTACT, state: 'pending'}], undefined],
+  [[{...CONTACT, isIncluded: false}], undefined],
+])(
+  'with the contacts %j the button leads to the phase %s',
+  async (contacts, expectedPhase) => {
+    const {store} = await renderWithContacts(SosButton, contacts);
+
+    await pressButton('SOS');
+
+    expect(selectSosPhase(store.getState())).toBe(expectedPhase);
+  },
+);
+
+test.each([
+  ['US', 'tel:911'],
+  ['DE', 'tel:112'],
+])(
+  'without contacts in %s, offers the dialer for %s',
+  async (regionCode, url) => {
+    const {device} = await renderWithContacts(SosTriggerScreen, [], {
+      regionCode,
+    });
+
+    await pressButton('Call emergency services');
+
+    expect(screen.getByText('No one to alert yet')).toBeOnTheScreen();
+    expect(device.getEvents('urlOpened')).toMatchObject([{url}]);
+  },
+);
+
+test('cancels the countdown and leaves the screen', async () => {
+  const {store, navigations} = await renderWithContacts(SosTriggerScreen, [
+    CONTACT,
+  ]);
+  await pressButton('Start SOS');
+
+  await pressButton('Cancel');
+
+  expect(selectSosPhase(store.getState())).toBeUndefined();
+  expect(navigations).toMatchObject([{name: 'GO_BACK'}]);
+});
+
+test.each([
+  [{state: 'queued'}, 'Queued'],
+  [{state: 'sent'}, 'not seen yet'],
+  [{state: 'failed', nextAttemptAt: 1}, 'retrying'],
+  [{state: 'seen'}, 'Seen'],
+  [{state: 'seen', isRevoked: true}, 'Opted out'],
+])('shows the delivery %j as "%s"', async (fields, expectedText) => {
+  await renderActiveAlert([{contactId: 'lena', name: 'Lena', ...fields}]);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('says so when the server found no one to alert', async () => {
+  await renderActiveAlert([]);
+
+  expect(await screen.findByText('No one was alerted')).toBeOnTheScreen();
+  expect(screen.queryByText('Queued')).toBeNull();
+});

@@ -1,0 +1,296 @@
+import {
+  createFakeStorage,
+  createMemoryStorage,
+} from '../../../dev/fakes/storage';
+import {DomainError} from '../../../functions/shared/errors';
+import {signOut} from '../../../src/store/auth/authThunks';
+import {foregroundChanged} from '../../../src/store/common/shellSlice';
+import {
+  alertEnded,
+  countdownCancelled,
+  countdownStarted,
+  selectSosAlert,
+  selectSosPhase,
+} from '../../../src/store/sos/sosSlice';
+import {addPhoneContact} from '../../../src/store/sos/sosThunks';
+import {createTestSession, emitValue} from '../../support/testSession';
+
+const POSITION = {lat: 1, lng: 2, accuracyM: 3};
+
+let callOperation;
+let webStorage;
+
+const advanceTime = durationMs => jest.advanceTimersByTimeAsync(durationMs);
+
+const answerRequests = () =>
+  callOperation.mockReset().mockImplementation(async name => ({
+    state: name === 'endSos' ? 'resolved' : 'active',
+  }));
+
+const failRequests = (code = 'unavailable') =>
+  callOperation.mockReset().mockRejectedValue(new DomainError(code, code));
+
+const getRequestNames = () => callOperation.mock.calls.map(([name]) => name);
+
+const getInputs = operationName =>
+  callOperation.mock.calls
+    .filter(([name]) => name === operationName)
+    .map(([, input]) => input);
+
+const startApp = async ({services, repositories, deviceState} = {}) => {
+  const session = await createTestSession({
+    deviceState,
+    services: {...createFakeStorage(webStorage, 'phone'), ...services},
+    repositories: {
+      callOperation: (name, input) =>
+        name.includes('Sos')
+          ? callOperation(name, input)
+          : new Promise(() => {}),
+      ...repositories,
+    },
+  });
+  await advanceTime(0);
+  return session;
+};
+
+const restartApp = ({stopSession}) => {
+  stopSession();
+  return startApp();
+};
+
+const pressSos = async (options, elapsedMs = 5000) => {
+  const session = await startApp(options);
+  session.store.dispatch(countdownStarted());
+  await advanceTime(elapsedMs);
+  return session;
+};
+
+beforeEach(() => {
+  jest.useFakeTimers({now: 0, doNotFake: ['nextTick', 'queueMicrotask']});
+  webStorage = createMemoryStorage();
+  callOperation = jest.fn();
+  answerRequests();
+});
+
+describe('the countdown', () => {
+  test('sends the alert after 5 s, with a haptic each second', async () => {
+    const {device} = await pressSos({}, 4999);
+    expect(getRequestNames()).toEqual([]);
+    expect(device.getEvents('haptic')).toHaveLength(5);
+
+    await advanceTime(1);
+
+    expect(getInputs('startSos')).toMatchObject([{position: {lat: 47.6062}}]);
+  });
+
+  test('sends nothing when it is cancelled', async () => {
+    const {store} = await pressSos({}, 4999);
+
+    store.dispatch(countdownCancelled());
+    await advanceTime(60000);
+
+    expect(getRequestNames()).toEqual([]);
+  });
+
+  test('runs again after the app was killed, and keeps the original time', async () => {
+    (await pressSos({}, 2000)).stopSession();
+    await advanceTime(60000);
+
+    const {store} = await startApp();
+    expect(selectSosPhase(store.getState())).toBe('counting');
+    await advanceTime(5000);
+
+    expect(getInputs('startSos')).toMatchObject([{startedAt: 5000}]);
+  });
+
+  test('ends at once when the screen locks', async () => {
+    const {store} = await pressSos({}, 1000);
+
+    store.dispatch(foregroundChanged(false));
+    await advanceTime(0);
+
+    expect(getInputs('startSos')).toHaveLength(1);
+  });
+
+  test('leaves the permission prompt until the alert is sent', async () => {
+    const permissions = {
+      checkPermission: async name =>
+        name === 'location' ? 'undetermined' : 'granted',
+      requestPermission: jest.fn(async () => 'granted'),
+    };
+    await pressSos({services: {permissions}}, 4999);
+    expect(permissions.requestPermission).not.toHaveBeenCalled();
+
+    await advanceTime(1);
+
+    expect(getRequestNames()).toEqual(['startSos', 'updateSosPosition']);
+  });
+});
+
+describe('an unsent alert', () => {
+  test('is retried every 10 s while offline, with the original time', async () => {
+    failRequests();
+
+    await pressSos({deviceState: {isOnline: false}}, 25000);
+
+    expect(getInputs('startSos')).toMatchObject(
+      [5000, 15000, 25000].map(sentAt => ({sentAt, startedAt: 5000})),
+    );
+  });
+
+  test.each(['unavailable', 'invalid-input'])(
+    'is still retried after 3 minutes of "%s"',
+    async code => {
+      failRequests(code);
+      const {store} = await pressSos({}, 180000);
+      expect(selectSosPhase(store.getState())).toBe('sending');
+
+      answerRequests();
+      await advanceTime(10000);
+
+      expect(selectSosPhase(store.getState())).toBe('active');
+    },
+  );
+
+  test('keeps its id and time across a restart', async () => {
+    failRequests();
+    const session = await pressSos({}, 8000);
+    const [{eventId}] = getInputs('startSos');
+    answerRequests();
+
+    await restartApp(session);
+
+    expect(getInputs('startSos')).toMatchObject([{eventId, startedAt: 5000}]);
+  });
+
+  test('is sent although the phone’s storage is full', async () => {
+    const keyValueStorage = {
+      setItem: () => Promise.reject(new Error('Disk full')),
+    };
+
+    await pressSos({services: {keyValueStorage}});
+
+    expect(getInputs('startSos')).toHaveLength(1);
+  });
+
+  test('is replaced by "I’m safe", also across a restart', async () => {
+    failRequests();
+    const session = await pressSos();
+    session.store.dispatch(alertEnded());
+    await advanceTime(0);
+    answerRequests();
+
+    await restartApp(session);
+    await advanceTime(30000);
+
+    expect(getRequestNames()).toEqual(['endSos']);
+  });
+
+  test('replaces an unsent "I’m safe" of the previous SOS', async () => {
+    const {store} = await pressSos();
+    failRequests();
+    store.dispatch(alertEnded());
+    store.dispatch(countdownStarted());
+    await advanceTime(5000);
+
+    answerRequests();
+    await advanceTime(10000);
+
+    expect(getRequestNames()).toEqual(['startSos', 'updateSosPosition']);
+  });
+
+  test('gets a last attempt at sign-out', async () => {
+    failRequests();
+    const {store} = await pressSos();
+    answerRequests();
+
+    store.dispatch(signOut());
+    await advanceTime(0);
+
+    expect(getRequestNames()).toEqual(['startSos']);
+  });
+});
+
+describe('location sharing', () => {
+  const getUploadTimes = () =>
+    getInputs('updateSosPosition').map(({sentAt}) => sentAt);
+
+  test('uses the last known position while the provider hangs', async () => {
+    const lastKnownPosition = {...POSITION, measuredAt: -600000};
+
+    await pressSos({deviceState: {position: null, lastKnownPosition}});
+
+    expect(getInputs('startSos')).toMatchObject([
+      {position: lastKnownPosition},
+    ]);
+  });
+
+  test('uploads every 30 s, however often the provider reports', async () => {
+    const {device} = await pressSos();
+
+    for (let lat = 0; lat < 12; lat += 1) {
+      device.setState({position: {...POSITION, lat}});
+      await advanceTime(5000);
+    }
+
+    expect(getUploadTimes()).toEqual([5000, 30000, 60000]);
+  });
+
+  test('continues after the phone’s clock is set back', async () => {
+    await pressSos();
+
+    jest.setSystemTime(-3600000);
+    await advanceTime(30000);
+
+    expect(getUploadTimes()).toHaveLength(2);
+  });
+
+  test('resumes after a restart', async () => {
+    const session = await pressSos();
+    answerRequests();
+
+    await restartApp(session);
+    await advanceTime(30000);
+
+    expect(getUploadTimes()).toEqual([5000, 35000]);
+  });
+
+  test('stops at "I’m safe", before the server has answered', async () => {
+    const {store, device} = await pressSos();
+    failRequests();
+    device.clearEvents();
+
+    store.dispatch(alertEnded());
+    await advanceTime(60000);
+
+    expect(getUploadTimes()).toEqual([]);
+    expect(device.getEvents('trackingStopped')).toHaveLength(1);
+  });
+
+  test('stays off for an SOS that another device started', async () => {
+    const event = {id: 'event', state: 'active', startedAt: 1};
+
+    const {store, device} = await startApp({
+      repositories: {sos: {subscribeToLatestEvent: emitValue(event)}},
+    });
+
+    expect(selectSosAlert(store.getState())).toMatchObject({id: 'event'});
+    expect(device.getEvents('trackingStarted')).toEqual([]);
+  });
+});
+
+test('keeps a contact’s number in the keychain until sign-out', async () => {
+  const {store, services} = await startApp();
+  const readSecret = () =>
+    services.keychain.getSecret('sos-phone-numbers.alex');
+  callOperation.mockResolvedValue({contactId: 'lena'});
+  await store.dispatch(
+    addPhoneContact({phoneNumber: '206 555 0142', regionCode: 'US'}),
+  );
+  expect(await readSecret()).toBe('{"lena":"+12065550142"}');
+
+  store.dispatch(signOut());
+  await advanceTime(0);
+
+  expect(await readSecret()).toBeNull();
+});
