@@ -111,4 +111,6 @@ test('received alert', async ({backend, openPhone}) => {
   await phone.getButton(`SOS from ${LONG_NAME}`).click();
   await sender.call('endSos', {eventId});
   await captureWithText(phone, 'This SOS has ended', 'received-ended');
+  await sender.startSos({isTest: true});
+  await captureWithText(phone, 'This is only a test', 'received-test');
 });

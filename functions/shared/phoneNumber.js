@@ -3,7 +3,7 @@ import {
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/max';
 
-const MAX_INPUT_LENGTH = 100;
+export const MAX_PHONE_INPUT_LENGTH = 100;
 
 const isDigit = codePoint => /\p{Nd}/u.test(String.fromCodePoint(codePoint));
 
@@ -40,7 +40,7 @@ const isSubscriberNumber = phoneNumber =>
  * regionCode (ISO 3166-1) applies to a number without a country calling code.
  */
 export const normalizePhoneNumber = (input, regionCode) => {
-  if (typeof input !== 'string' || input.length > MAX_INPUT_LENGTH) {
+  if (typeof input !== 'string' || input.length > MAX_PHONE_INPUT_LENGTH) {
     return null;
   }
   const country = regionCode?.toUpperCase();

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {normalizePhoneNumber} from './phoneNumber.js';
+import {MAX_PHONE_INPUT_LENGTH, normalizePhoneNumber} from './phoneNumber.js';
 import {coordinatesSchema, createTextSchema, idSchema} from './schemas.js';
 
 export const MAX_SOS_CONTACT_COUNT = 5;
@@ -26,7 +26,10 @@ export const phoneContactSchema = v.pipe(
       maxLength: 40,
       requiredMessage: 'Enter their name.',
     }),
-    phoneNumber: v.string(),
+    phoneNumber: v.pipe(
+      v.string(),
+      v.maxLength(MAX_PHONE_INPUT_LENGTH, 'Enter only the number.'),
+    ),
     regionCode: v.pipe(v.string(), v.length(2)),
     smsConsent: v.pipe(
       v.boolean(),
@@ -60,7 +63,7 @@ const deviceTimeSchema = v.pipe(
   v.maxValue(1e13),
 );
 
-const positionSchema = v.object({
+export const positionSchema = v.object({
   ...coordinatesSchema.entries,
   accuracyM: v.fallback(
     v.nullable(v.pipe(v.number(), v.minValue(0), v.finite())),
@@ -81,15 +84,19 @@ export const eventReferenceSchema = v.object({eventId: eventIdSchema});
 
 /**
  * Times are by the phone's clock, which read sentAt when it sent the request. An
- * invalid position or timeZone is replaced, because neither may stop an alert.
+ * unknown timeZone is replaced, because it must not stop an alert.
  */
 export const startSosSchema = v.object({
   eventId: eventIdSchema,
   isTest: v.optional(v.boolean(), false),
   startedAt: deviceTimeSchema,
   sentAt: deviceTimeSchema,
-  timeZone: v.fallback(v.pipe(v.string(), v.check(isKnownTimeZone)), 'UTC'),
-  position: v.fallback(v.nullable(positionSchema), null),
+  timeZone: v.pipe(
+    v.nullish(v.string(), 'UTC'),
+    v.maxLength(100),
+    v.transform(timeZone => (isKnownTimeZone(timeZone) ? timeZone : 'UTC')),
+  ),
+  position: v.nullish(positionSchema, null),
 });
 
 export const sosPositionSchema = v.object({

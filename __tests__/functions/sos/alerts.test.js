@@ -107,7 +107,7 @@ test.each([-400 * DAY_MS, 400 * DAY_MS])(
 
 test.each([
   [{timeZone: 'Mars/Olympus'}, '5:39 PM UTC'],
-  [{position: {lat: 200}}, 'location unavailable'],
+  [{timeZone: null}, '5:39 PM UTC'],
   [{position: {...POSITION, accuracyM: -1}}, ALERT_TEXT],
   [{startedAt: 0}, ALERT_TEXT],
 ])('sends the alert despite %j', async (fields, expectedText) => {

@@ -33,7 +33,7 @@ test('warns that alerts cannot be received without notifications', async () => {
 });
 
 test('excludes a contact from alerts', async () => {
-  const callOperation = jest.fn(() => new Promise(() => {}));
+  const callOperation = jest.fn(async () => null);
   await renderSetup([CONTACT], {callOperation});
 
   await fireEventAsync.press(

@@ -1,4 +1,4 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import SosButton from '../../../src/components/sos/SosButton';
 import SosTriggerScreen from '../../../src/screens/sos/SosTriggerScreen';
 import {selectSosPhase} from '../../../src/store/sos/sosSlice';
@@ -8,8 +8,10 @@ import {emitValue} from '../../support/testSession';
 const CONTACT = {id: 'lena', name: 'Lena', state: 'verified', isIncluded: true};
 const EVENT = {id: 'event', state: 'active', startedAt: 1, lastLat: null};
 
-const pressButton = async name =>
-  fireEventAsync.press(await screen.findByRole('button', {name}));
+const pressButton = async (name, delayMs = 1000) => {
+  await act(() => jest.advanceTimersByTimeAsync(delayMs));
+  await fireEventAsync.press(screen.getByRole('button', {name}));
+};
 
 const renderWithContacts = (Screen, contacts, deviceState) =>
   renderScreen(Screen, {
@@ -67,6 +69,15 @@ test.each([
     expect(device.getEvents('urlOpened')).toMatchObject([{url}]);
   },
 );
+
+test('is not cancelled by the second tap of a double tap', async () => {
+  const {store} = await renderWithContacts(SosTriggerScreen, [CONTACT]);
+  await pressButton('Start SOS');
+
+  await pressButton('Cancel', 200);
+
+  expect(selectSosPhase(store.getState())).toBe('counting');
+});
 
 test('cancels the countdown and leaves the screen', async () => {
   const {store, navigations} = await renderWithContacts(SosTriggerScreen, [

@@ -36,6 +36,12 @@ const getSentProblem = (isOnline, event, deliveries) => {
   return isOnline ? null : 'disconnected';
 };
 
+/** Returns a row for each contact, in the order that their deliveries will have. */
+const createQueuedRows = contacts =>
+  contacts
+    .map(contact => ({...contact, contactId: contact.id, state: 'queued'}))
+    .sort((a, b) => (a.id < b.id ? -1 : 1));
+
 const ActiveSos = ({alert}) => {
   const {endAlert} = useSosActions();
   const {isOnline} = useConnectivity();
@@ -51,13 +57,7 @@ const ActiveSos = ({alert}) => {
     ? getSentProblem(isOnline, event, deliveries)
     : getUnsentProblem(isOnline, requestError);
   const unsentTitle = problem ? 'SOS not sent yet' : 'Sending your SOS…';
-  const rows = deliveries?.length
-    ? deliveries
-    : recipients.map(contact => ({
-        ...contact,
-        contactId: contact.id,
-        state: 'queued',
-      }));
+  const rows = deliveries?.length ? deliveries : createQueuedRows(recipients);
 
   return (
     <SosLayout
@@ -70,7 +70,6 @@ const ActiveSos = ({alert}) => {
         />
       }>
       <SosHero
-        hasDetails
         color="danger"
         label="SOS"
         title={isSent ? 'Your SOS is active' : unsentTitle}

@@ -23,17 +23,19 @@ const PROBLEMS_BY_NAME = {
   disconnected: {
     tone: 'warning',
     icon: 'cloud-off-outline',
-    message:
-      'You’re offline. Your location and this list will update when you reconnect.',
+    message: 'You’re offline. Updates resume when you reconnect.',
   },
 };
 
 /** Names what holds an alert back, and offers the phone's own SMS instead. */
 const DeliveryProblem = ({name}) => {
   const [composeSms] = useComposeAlertSms();
-  return (
+  const problem = PROBLEMS_BY_NAME[name];
+  return problem.tone === 'warning' ? (
+    <Banner {...problem} actionLabel="Text them" onAction={composeSms} />
+  ) : (
     <>
-      <Banner tone="error" aria-live="assertive" {...PROBLEMS_BY_NAME[name]} />
+      <Banner tone="error" aria-live="assertive" {...problem} />
       <Button
         label="Text from my phone"
         icon="message-alert"

@@ -13,6 +13,8 @@ const SosDisclaimer = () => (
   </AppText>
 );
 
-const styles = StyleSheet.create({text: {fontWeight: '400'}});
+const styles = StyleSheet.create({
+  text: {maxWidth: 300, alignSelf: 'center', fontWeight: '400'},
+});
 
 export default SosDisclaimer;

@@ -1,45 +1,50 @@
+import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '../../theme/tokens';
 import AppText from '../common/AppText';
 import ConcentricRings from '../common/ConcentricRings';
 import Icon from '../common/Icon';
 
+const MIN_RINGS_SIZE = 56;
+const MAX_RINGS_SIZE = 240;
 const SHORT_WINDOW_HEIGHT = 700;
 
-/**
- * Rings around icon or label, above a title. Without details below it, the hero
- * fills the screen. With them, a short window leaves the rings out.
- */
-const SosHero = ({color, icon, label, title, message, hasDetails = false}) => {
+/** Rings around icon or label, sized to the free height, above a title. */
+const SosHero = ({color, icon, label, title, message}) => {
   const {height} = useWindowDimensions();
-  const isShort = height < SHORT_WINDOW_HEIGHT;
-  const size = Math.round(height * (hasDetails || isShort ? 0.18 : 0.28));
+  const [size, setSize] = useState(0);
 
   return (
-    <View style={[styles.hero, !hasDetails && styles.fill]}>
-      {!(hasDetails && isShort) && (
-        <ConcentricRings size={size} coreSize={size * 0.6} color={color}>
-          {icon ? (
-            <Icon name={icon} size={size * 0.3} color="onFill" />
-          ) : (
-            <AppText
-              variant="display"
-              color="onFill"
-              aria-live="polite"
-              allowFontScaling={false}
-              style={{
-                fontSize: size * (label.length > 1 ? 0.18 : 0.34),
-                lineHeight: size * 0.44,
-              }}>
-              {label}
-            </AppText>
-          )}
-        </ConcentricRings>
-      )}
+    <View style={styles.hero}>
+      <View
+        style={styles.ringsArea}
+        onLayout={({nativeEvent}) => setSize(nativeEvent.layout.height)}>
+        {size >= MIN_RINGS_SIZE && (
+          <View style={styles.rings}>
+            <ConcentricRings size={size} coreSize={size * 0.6} color={color}>
+              {icon ? (
+                <Icon name={icon} size={size * 0.3} color="onFill" />
+              ) : (
+                <AppText
+                  variant="display"
+                  color="onFill"
+                  aria-live="polite"
+                  allowFontScaling={false}
+                  style={{
+                    fontSize: size * (label.length > 1 ? 0.18 : 0.34),
+                    lineHeight: size * 0.44,
+                  }}>
+                  {label}
+                </AppText>
+              )}
+            </ConcentricRings>
+          </View>
+        )}
+      </View>
       <AppText
         role="heading"
         aria-live="polite"
-        variant={isShort ? 'heading' : 'title'}
+        variant={height < SHORT_WINDOW_HEIGHT ? 'heading' : 'title'}
         isCentered
         style={styles.title}>
         {title}
@@ -52,9 +57,14 @@ const SosHero = ({color, icon, label, title, message, hasDetails = false}) => {
 };
 
 const styles = StyleSheet.create({
-  hero: {alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.xs},
-  fill: {flexGrow: 1, justifyContent: 'center'},
-  title: {marginTop: spacing.sm, marginHorizontal: spacing.xxl},
+  hero: {flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.xs},
+  ringsArea: {flexGrow: 1, maxHeight: MAX_RINGS_SIZE},
+  rings: {position: 'absolute', alignSelf: 'center'},
+  title: {
+    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
+    marginHorizontal: spacing.xxl,
+  },
 });
 
 export default SosHero;

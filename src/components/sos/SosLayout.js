@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useOpenEmergencyDialer} from '../../hooks/sos/useSosAlert';
 import {spacing} from '../../theme/tokens';
@@ -8,12 +9,25 @@ import Screen from '../common/Screen';
 import ScrollContent from '../common/ScrollContent';
 import SosDisclaimer from './SosDisclaimer';
 
+const DOUBLE_TAP_WINDOW_MS = 500;
+
 /** Keeps action, the emergency dialer and the disclaimer below the content. */
 const SosLayout = ({action, hasBackButton = true, children}) => {
   const navigation = useNavigation();
   const [openEmergencyDialer] = useOpenEmergencyDialer();
+  const [isFooterLocked, setIsFooterLocked] = useState(true);
+
+  // The footer appears under the SOS button, where a second tap would hit Cancel.
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setIsFooterLocked(false),
+      DOUBLE_TAP_WINDOW_MS,
+    );
+    return () => clearTimeout(timer);
+  }, []);
+
   const footer = (
-    <View style={styles.footer}>
+    <View style={[styles.footer, isFooterLocked && styles.lockedFooter]}>
       {action}
       <Button
         label="Call emergency services"
@@ -51,6 +65,7 @@ const styles = StyleSheet.create({
   },
   content: {gap: spacing.md, paddingBottom: spacing.xs},
   footer: {gap: spacing.sm},
+  lockedFooter: {pointerEvents: 'box-only'},
 });
 
 export default SosLayout;

@@ -56,19 +56,22 @@ export const startJobSupervision = (store, extra) => {
   const {outbox} = extra;
   let timer = null;
 
-  const ensureJob = job => {
-    for (const {id, queueName, status} of outbox.getJobs()) {
-      if (queueName === QUEUE_NAME && id !== job.id) {
-        outbox.removeJob(id).catch(ignoreError);
-      } else if (id === job.id && status === 'failed') {
-        outbox.retryJob(id).catch(ignoreError);
-      }
-    }
-    outbox
-      .enqueueJob(job)
+  const queueJob = async job => {
+    const queuedJob = outbox.getJobs().find(({id}) => id === job.id);
+    if (!queuedJob) {
       // The outbox runs only what it could store, and storage can be full.
-      .catch(() => runRequiredJob(store, extra))
-      .catch(ignoreError);
+      await outbox.enqueueJob(job).catch(() => runRequiredJob(store, extra));
+    } else if (queuedJob.status === 'failed') {
+      await outbox.retryJob(job.id);
+    }
+  };
+
+  const ensureJob = job => {
+    outbox
+      .getJobs()
+      .filter(({id, queueName}) => queueName === QUEUE_NAME && id !== job.id)
+      .forEach(({id}) => outbox.removeJob(id).catch(ignoreError));
+    queueJob(job).catch(ignoreError);
   };
 
   const handleRequiredJob = job => {

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+import {positionSchema} from '../../../functions/shared/sos';
 import {createEmitter} from '../../utils/emitter';
 import {createSerialQueue, ignoreError} from '../../utils/promises';
 
@@ -15,7 +17,8 @@ export const createPositionTracker = ({services: {location}}) => {
   let isTracking = false;
 
   const handlePosition = nextPosition => {
-    if (timer !== null) {
+    // The server would refuse the whole alert for an invalid position.
+    if (timer !== null && v.is(positionSchema, nextPosition)) {
       position = nextPosition;
       changes.emit(position);
     }
@@ -48,10 +51,11 @@ export const createPositionTracker = ({services: {location}}) => {
     },
 
     stopTracker: () => {
-      handlePosition(null);
       clearInterval(timer);
       timer = null;
       isTracking = false;
+      position = null;
+      changes.emit(position);
       runInOrder(() => location.stopTracking()).catch(ignoreError);
     },
   };

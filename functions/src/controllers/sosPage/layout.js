@@ -14,11 +14,11 @@ const STYLES = `
 body {
   background: var(--background); color: var(--text); text-align: center;
   font: 16px/1.4 -apple-system, Roboto, Helvetica, Arial, sans-serif;
-  overflow-wrap: anywhere;
+  overflow-wrap: anywhere; text-wrap: balance;
 }
 main, form, .card { display: grid; gap: 12px; }
 main { max-width: 420px; margin: auto; padding: 16px 16px 32px; }
-h1 { font-size: 28px; line-height: 1.2; }
+h1 { font-size: clamp(20px, 3.5vh, 28px); line-height: 1.2; }
 p, label, summary, footer { color: var(--secondary); }
 footer { font-size: 13px; }
 summary { padding: 13px; cursor: pointer; }

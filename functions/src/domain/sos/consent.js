@@ -17,7 +17,7 @@ const notifyOwner = async (context, contact, state) => {
     : contact.name;
   await context.push.send(contact.ownerId, {
     id: `sos-${state}-${contact.id}-${contact.invitedAt}`,
-    category: 'sos',
+    category: 'sosUpdates',
     senderId: contactUserId,
     title: NOTICES_BY_STATE[state].title,
     body: `${name} ${NOTICES_BY_STATE[state].text}`,

@@ -60,7 +60,7 @@ export const sendInvitation = async (context, contact, phoneNumber) => {
   }
   await context.push.send(contact.contactUserId, {
     id: `sos-invited-${contact.id}-${contact.invitedAt}`,
-    category: 'sos',
+    category: 'sosUpdates',
     senderId: owner.id,
     title: 'SOS contact request',
     body: `${owner.displayName} asks you to be their SOS contact.`,

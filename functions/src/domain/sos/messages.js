@@ -58,7 +58,9 @@ const composeMessage = ({event, delivery, displayName, nowMs}) => {
 const sendPush = (context, event, delivery, {title, body}) =>
   context.push.send(delivery.contactUserId, {
     id: getSosNotificationId(event.id, getStage(event)),
-    category: 'sos',
+    // Only the first notice of an alert takes the full screen and the alarm sound.
+    category:
+      delivery.sentStage || getStage(event) === 'ended' ? 'sosUpdates' : 'sos',
     senderId: event.ownerId,
     title,
     body,

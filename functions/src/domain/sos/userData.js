@@ -9,7 +9,7 @@ import {deleteContact} from './removal.js';
 const notifyOfLostContact = ({push}, contact) =>
   push.send(contact.ownerId, {
     id: `sos-deleted-${contact.id}`,
-    category: 'sos',
+    category: 'sosUpdates',
     title: 'You lost an SOS contact',
     body: 'One of your SOS contacts deleted their account. Check your list.',
     link: 'sos/setup',
