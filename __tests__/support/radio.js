@@ -22,7 +22,7 @@ export const waitForEvent = async (
     [type, Object.entries(fields), count - 1],
     {polling: 20},
   );
-  return handle.jsonValue();
+  return handle.jsonValue().finally(() => handle.dispose());
 };
 
 /** Runs performAction, and resolves with the next matching event. */

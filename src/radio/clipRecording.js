@@ -1,5 +1,8 @@
 import {ignoreError} from '../utils/promises';
 
+// A shorter recording holds no word, and an encoder may leave it unplayable.
+const MIN_DURATION_MS = 250;
+
 /**
  * Records one transmission. A recorder failure surfaces only in finishRecording,
  * so that it never ends the live audio.
@@ -7,7 +10,7 @@ import {ignoreError} from '../utils/promises';
 export const createClipRecording = recorder => {
   let recording = null;
   let failure = null;
-  let isStarted = false;
+  let startedAt = Infinity;
 
   const prepared = recorder.prepareRecording({}).then(
     preparedRecording => {
@@ -22,7 +25,7 @@ export const createClipRecording = recorder => {
     prepared,
 
     startRecording: () => {
-      isStarted = true;
+      startedAt = Date.now();
       try {
         recording?.start();
       } catch (error) {
@@ -30,14 +33,15 @@ export const createClipRecording = recorder => {
       }
     },
 
-    /** Closes the microphone. Resolves with the file, or null if never started. */
+    /** Closes the microphone. Resolves with the file, or null if it is too short. */
     finishRecording: async () => {
+      const hasSpeech = Date.now() - startedAt >= MIN_DURATION_MS;
       await prepared;
-      if (isStarted && !failure) {
+      if (hasSpeech && !failure) {
         return recording.stop();
       }
       await recording?.cancel().catch(ignoreError);
-      return isStarted ? Promise.reject(failure) : null;
+      return hasSpeech ? Promise.reject(failure) : null;
     },
   };
 };

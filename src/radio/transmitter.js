@@ -5,7 +5,7 @@ import {createBroadcast} from './broadcast';
 import {createClipRecording} from './clipRecording';
 
 // People release the button during their last syllable.
-export const TAIL_MS = 250;
+export const TAIL_MS = 300;
 export const WARNING_LEAD_MS = 5000;
 
 /**

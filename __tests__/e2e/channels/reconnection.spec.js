@@ -8,6 +8,7 @@ import {
   waitForClips,
   waitForLiveListeners,
   waitForNextEvent,
+  waitForOneSecondOnAir,
 } from '../../support/radio.js';
 
 test('restores live audio after each network change of either phone', async ({
@@ -55,6 +56,7 @@ test('frees the floor of a speaker who vanishes', async ({
 }) => {
   const {alex, maya, channelId} = await openRadioPair({backend, openPhone});
   await startTalkingTo(alex, maya);
+  await waitForOneSecondOnAir(alex);
 
   await alex.setDevice({isOnline: false});
 

@@ -21,15 +21,22 @@ import {
 const delaySnapshots = async (phone, delayMs) => {
   await phone.page.addInitScript(timeoutMs => {
     const {fetch} = window;
-    const transform = async (chunk, controller) => {
-      await new Promise(resolve => setTimeout(resolve, timeoutMs));
-      controller.enqueue(chunk);
+    const waitForDelay = () =>
+      new Promise(resolve => setTimeout(resolve, timeoutMs));
+    const transformer = {
+      transform: (chunk, controller) => {
+        // The SDK can cancel the stream during the delay.
+        waitForDelay()
+          .then(() => controller.enqueue(chunk))
+          .catch(() => {});
+      },
+      flush: waitForDelay,
     };
     window.fetch = async (...args) => {
       const response = await fetch(...args);
       return /Listen\/channel.*RID=rpc/.test(response.url)
         ? new Response(
-            response.body.pipeThrough(new TransformStream({transform})),
+            response.body.pipeThrough(new TransformStream(transformer)),
             response,
           )
         : response;

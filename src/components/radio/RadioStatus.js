@@ -25,6 +25,9 @@ const RadioStatus = ({channelId, style}) => {
   );
 };
 
-const styles = StyleSheet.create({status: {paddingHorizontal: spacing.sm}});
+const styles = StyleSheet.create({
+  // The glow of the talk button extends under the text.
+  status: {zIndex: 1, paddingHorizontal: spacing.sm},
+});
 
 export default RadioStatus;

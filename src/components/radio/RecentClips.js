@@ -20,6 +20,13 @@ const RecentClips = ({channelId, rowCount}) => {
   const nowMs = useServerTime();
   const {data: items = [], isLoading, error} = useClips(channelId);
 
+  const getTitle = () => {
+    if (rowCount === 0 && items.some(({job}) => job?.error)) {
+      return 'Clip not sent yet';
+    }
+    return items.length > 0 || isLoading || error ? 'Recent' : 'No clips yet';
+  };
+
   const renderRows = () => {
     if (items.length > 0) {
       return items
@@ -43,9 +50,7 @@ const RecentClips = ({channelId, rowCount}) => {
     <Card isPadded={false} style={styles.card}>
       <View style={styles.header}>
         <CatchUpControls channelId={channelId}>
-          <AppText variant="bodyStrong">
-            {items.length > 0 || isLoading || error ? 'Recent' : 'No clips yet'}
-          </AppText>
+          <AppText variant="bodyStrong">{getTitle()}</AppText>
         </CatchUpControls>
         {items.length > 0 && (
           <PillButton

@@ -6,7 +6,7 @@ import IconButton from '../common/IconButton';
 import TalkButton from './TalkButton';
 
 const MIN_BUTTON_SIZE = 124;
-const MAX_BUTTON_SIZE = 256;
+const MAX_BUTTON_SIZE = 244;
 
 /** Gives the talk button the height that the rest of the screen leaves. */
 const TalkArea = ({channelId}) => {

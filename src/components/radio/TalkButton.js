@@ -70,7 +70,7 @@ const createStyles = colors =>
       justifyContent: 'center',
       borderRadius: radii.full,
     },
-    liveHalo: {boxShadow: `0 0 40px 12px ${colors.transmittingContainer}`},
+    liveHalo: {boxShadow: `0 0 32px 6px ${colors.transmittingContainer}`},
     busyHalo: {opacity: 0.6},
     busyFace: {borderWidth: 4, borderColor: colors.receiving},
     label: {marginTop: 4},

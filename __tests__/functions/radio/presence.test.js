@@ -1,0 +1,111 @@
+import {PRESENCE_TIMEOUT_MS} from '../../../functions/shared/radio.js';
+import {
+  deleteStaleSignals,
+  deleteUserRadioData,
+  SIGNAL_RETENTION_MS,
+} from '../../../functions/src/domain/radio/cleanup.js';
+import {deleteStalePresence} from '../../../functions/src/domain/radio/presence.js';
+import {createIsolatedBackend} from '../../support/backend.js';
+import {
+  createChannel,
+  createChannelWithMember,
+} from '../../support/channels.js';
+
+const backend = createIsolatedBackend();
+
+const setChannels = (user, channelIds) =>
+  user.call('updatePresence', {channelIds});
+
+const readSummary = channelId =>
+  backend.readDocument(`channels/${channelId}/state/presence`);
+
+const createOnlineChannel = async () => {
+  const channel = await createChannelWithMember(backend);
+  for (const user of [channel.member, channel.owner]) {
+    backend.clock.advance(1000);
+    await setChannels(user, [channel.channelId]);
+  }
+  return channel;
+};
+
+const expectOnline = async (channelId, users) =>
+  expect(await readSummary(channelId)).toMatchObject({
+    onlineCount: users.length,
+    liveMemberIds: users.map(({userId}) => userId),
+  });
+
+test('lists members in the order in which they came online', async () => {
+  const {channelId, owner, member} = await createOnlineChannel();
+
+  await expectOnline(channelId, [member, owner]);
+});
+
+test('leaves the summary untouched when nobody comes or goes', async () => {
+  const {channelId, member} = await createOnlineChannel();
+  const summary = await readSummary(channelId);
+
+  await setChannels(member, [channelId]);
+
+  expect(await readSummary(channelId)).toEqual(summary);
+});
+
+test('ignores a channel that the user is not a member of', async () => {
+  const {channelId, owner, member} = await createOnlineChannel();
+
+  await setChannels(await backend.createUser(), [channelId]);
+
+  await expectOnline(channelId, [member, owner]);
+});
+
+test('counts 27 simultaneous arrivals, of whom 25 are live', async () => {
+  const users = await Promise.all(
+    Array.from({length: 27}, () => backend.createUser()),
+  );
+  const {channelId} = await createChannel(users[0], {members: users.slice(1)});
+
+  await Promise.all(users.map(user => setChannels(user, [channelId])));
+
+  const {onlineCount, liveMemberIds} = await readSummary(channelId);
+  expect([onlineCount, liveMemberIds.length]).toEqual([27, 25]);
+});
+
+test.each([
+  ['stops listening', ({member}) => setChannels(member, [])],
+  ['leaves', ({member, channelId}) => member.call('leaveChannel', {channelId})],
+  [
+    'is deleted',
+    ({member}) => deleteUserRadioData(backend.context, member.userId),
+  ],
+])('removes a member who %s', async (_, removeMember) => {
+  const channel = await createOnlineChannel();
+
+  await removeMember(channel);
+
+  await expectOnline(channel.channelId, [channel.owner]);
+});
+
+test('removes only the members whose heartbeat has timed out', async () => {
+  const {channelId, owner, member} = await createOnlineChannel();
+  backend.clock.advance(PRESENCE_TIMEOUT_MS);
+
+  await deleteStalePresence(backend.context);
+
+  await expectOnline(channelId, [owner]);
+  expect(await backend.readDocument(`presence/${member.userId}`)).toBeNull();
+});
+
+test('deletes only stale signals', async () => {
+  for (const id of ['stale', 'recent']) {
+    backend.clock.advance(1);
+    await backend.db
+      .doc(`users/sam/signals/${id}`)
+      .set({updatedAt: new Date(backend.clock.now())});
+  }
+  backend.clock.advance(SIGNAL_RETENTION_MS);
+
+  await deleteStaleSignals(backend.context);
+
+  expect(await backend.readCollection('users/sam/signals')).toMatchObject([
+    {id: 'recent'},
+  ]);
+});

@@ -1,0 +1,136 @@
+import {createRadio} from '../../src/radio/createRadio';
+import {createFakeMedia, createFloor} from './radioFakes';
+
+export const advanceTime = (durationMs = 0) =>
+  jest.advanceTimersByTimeAsync(durationMs);
+
+export const createChannelInput = (id, remoteUserIds, fields) => ({
+  id,
+  type: 'private',
+  videoEnabled: false,
+  isAudible: true,
+  volume: 1,
+  floor: null,
+  liveMemberIds: ['alex', ...remoteUserIds],
+  onlineCount: remoteUserIds.length + 1,
+  ...fields,
+});
+
+const createFakePeer = options => {
+  const peer = {
+    options,
+    volume: 0,
+    messages: [],
+    outgoing: {},
+    packetCount: 100,
+    isClosed: false,
+    reconnectPeer: jest.fn(() => options.onStateChange('connecting')),
+    closePeer: () => Object.assign(peer, {isClosed: true}),
+    setVolume: volume => Object.assign(peer, {volume}),
+    sendMessage: message => peer.messages.push(message),
+    setOutgoingTrack: async (kind, track, encoding) => {
+      peer.outgoing[kind] = track && {track, encoding};
+    },
+    getStats: async () =>
+      new Map([
+        [
+          'in',
+          {
+            type: 'inbound-rtp',
+            kind: 'audio',
+            packetsReceived: peer.packetCount,
+          },
+        ],
+        [
+          'out',
+          {type: 'outbound-rtp', kind: 'audio', packetsSent: peer.packetCount},
+        ],
+      ]),
+  };
+  return peer;
+};
+
+/**
+ * Starts the engine as alex, connected to maya and theo on the active channel
+ * `crew` and to jonas on `gate`. It needs fake timers.
+ */
+export const createTestRadio = () => {
+  const media = createFakeMedia();
+  const peers = {};
+  const events = [];
+  const updateFloor = jest.fn(async () => ({
+    isGranted: true,
+    transmissionId: 'alex-1',
+  }));
+  const sendClip = jest.fn();
+  const radio = createRadio({
+    userId: 'alex',
+    services: media.services,
+    openPeer: options =>
+      (peers[options.remoteUserId] = createFakePeer(options)),
+    updateFloor,
+    sendClip,
+  });
+  let inputs = {
+    channels: [
+      createChannelInput('crew', ['maya', 'theo']),
+      createChannelInput('gate', ['jonas']),
+    ],
+    blockedUserIds: new Set(),
+    isOnline: true,
+    networkChangeCount: 0,
+    isPaused: false,
+    playbackRate: 1,
+  };
+
+  const updateInputs = changes => {
+    inputs = {...inputs, ...changes};
+    radio.setInputs(inputs);
+  };
+
+  const updateChannel = (channelId, changes) =>
+    updateInputs({
+      channels: inputs.channels.map(channel =>
+        channel.id === channelId ? {...channel, ...changes} : channel,
+      ),
+    });
+
+  const announce = (userId, fields) =>
+    peers[userId].options.onMessage({
+      channelId: 'crew',
+      transmissionId: `${userId}-1`,
+      isLate: false,
+      packetCount: 100,
+      ...fields,
+    });
+
+  const getPayloads = type =>
+    events.filter(event => event.type === type).map(({payload}) => payload);
+
+  radio.subscribe(event => events.push(event));
+  updateInputs({});
+  Object.values(peers).forEach(peer => peer.options.onStateChange('connected'));
+
+  return {
+    ...radio,
+    media,
+    peers,
+    updateFloor,
+    sendClip,
+    updateInputs,
+    updateChannel,
+    announce,
+    startSpeech: (userId, channelId = 'crew') => {
+      updateChannel(channelId, {floor: createFloor(userId)});
+      announce(userId, {type: 'start', channelId});
+    },
+    endSpeech: async (userId, fields) => {
+      announce(userId, {type: 'end', ...fields});
+      await advanceTime();
+    },
+    getFloorActions: () => updateFloor.mock.calls.map(([{action}]) => action),
+    getTones: () => media.services.player.playTone.mock.calls.flat(),
+    getHeardIds: () => getPayloads('heard').map(item => item.transmissionId),
+    getErrorCodes: () => getPayloads('error').map(({code}) => code),
+  };
+};

@@ -1,0 +1,102 @@
+import {
+  advanceTime,
+  createChannelInput,
+  createTestRadio,
+} from '../../support/testRadio';
+
+jest.useFakeTimers();
+
+const OPUS_SDP = 'm=audio 9\r\na=rtpmap:111 opus/48000/2\r\na=mid:0\r\n';
+
+let radio;
+
+const createIds = (prefix, count) =>
+  Array.from({length: count}, (_, index) => `${prefix}${index}`);
+
+const setChannels = (...channels) =>
+  radio.updateInputs({
+    channels: channels.map(args => createChannelInput(...args)),
+  });
+
+const getOpenIds = () =>
+  Object.keys(radio.peers).filter(id => !radio.peers[id].isClosed);
+
+beforeEach(() => {
+  radio = createTestRadio();
+});
+afterEach(() => radio.stopRadio());
+
+test('keeps one connection to a user who is in several channels', () => {
+  const peer = radio.peers.maya;
+
+  setChannels(['gate', ['maya']], ['crew', ['maya']]);
+
+  expect(getOpenIds()).toEqual(['maya']);
+  expect(radio.peers.maya).toBe(peer);
+});
+
+test('admits the active channel first, then the others that fit into 24', () => {
+  setChannels(
+    ['crew', createIds('a', 20)],
+    ['gate', createIds('b', 5)],
+    ['family', createIds('c', 4)],
+  );
+
+  expect(getOpenIds()).toEqual([...createIds('a', 20), ...createIds('c', 4)]);
+});
+
+test.each([
+  ['is muted', {isAudible: false}],
+  ['does not list the user as live', {liveMemberIds: ['maya', 'theo']}],
+])('holds no connection for a channel that %s', (_, changes) => {
+  radio.updateChannel('crew', changes);
+
+  expect(getOpenIds()).toEqual(['jonas']);
+});
+
+test('holds no connection to a blocked user', () => {
+  radio.updateInputs({blockedUserIds: new Set(['maya'])});
+
+  expect(getOpenIds()).toEqual(['theo', 'jonas']);
+});
+
+test('treats a user as a stranger only if every shared channel is public', () => {
+  setChannels(['town', ['maya', 'theo'], {type: 'public'}], ['crew', ['maya']]);
+
+  expect(radio.peers.maya.options.isStranger).toBe(false);
+  expect(radio.peers.theo.options.isStranger).toBe(true);
+});
+
+test('renegotiates every connection after a network change', () => {
+  radio.updateInputs({networkChangeCount: 1});
+
+  expect(radio.peers.maya.reconnectPeer).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [[9], false],
+  [[9, 10], true],
+  [[10, 6], true],
+  [[10, 5], false],
+])('after %j listeners, 40 ms packets are used: %s', (counts, expected) => {
+  counts.forEach(count => setChannels(['crew', createIds('a', count)]));
+
+  const sdp = radio.peers.a0.options.transformRemoteSdp?.(OPUS_SDP) ?? OPUS_SDP;
+
+  expect(sdp.includes('opus/48000/2\r\na=ptime:40\r\n')).toBe(expected);
+});
+
+test.each([
+  [9, undefined],
+  [24, 15000],
+])('with %i listeners, the bitrate limit is %s', async (count, maxBitrate) => {
+  setChannels(['crew', createIds('a', count)]);
+  getOpenIds().forEach(id =>
+    radio.peers[id].options.onStateChange('connected'),
+  );
+
+  radio.transmitter.startTransmission('crew');
+  await advanceTime();
+
+  expect(radio.peers.a0.outgoing.audio.encoding).toEqual({maxBitrate});
+});

@@ -1,0 +1,271 @@
+import {DomainError} from '../../../functions/shared/errors';
+import {CONFIRMATION_TIMEOUT_MS} from '../../../src/radio/floorLease';
+import {TAIL_MS} from '../../../src/radio/transmitter';
+import {createDeferred, RECORDED_FILE} from '../../support/radioFakes';
+import {advanceTime, createTestRadio} from '../../support/testRadio';
+
+jest.useFakeTimers();
+
+let radio;
+
+const pressButton = async (channelId = 'crew', durationMs = 500) => {
+  radio.transmitter.startTransmission(channelId);
+  await advanceTime(durationMs);
+};
+
+const releaseButton = async (durationMs = TAIL_MS) => {
+  radio.transmitter.releaseTransmission();
+  await advanceTime(durationMs);
+};
+
+const delayGrant = () => {
+  const grant = createDeferred();
+  radio.updateFloor.mockReturnValueOnce(grant.promise);
+  return async () => {
+    grant.resolve({isGranted: true, transmissionId: 'late'});
+    await advanceTime();
+  };
+};
+
+const getRecipientIds = () =>
+  Object.keys(radio.peers).filter(
+    id => radio.peers[id].outgoing.audio?.track.enabled,
+  );
+
+beforeEach(() => {
+  radio = createTestRadio();
+});
+afterEach(() => radio.stopRadio());
+
+test('opens the microphone during the request, but sends no speech', async () => {
+  delayGrant();
+
+  await pressButton();
+
+  expect(radio.media.isCapturing()).toBe(true);
+  expect(getRecipientIds()).toEqual([]);
+  expect(radio.peers.maya.messages).toEqual([]);
+});
+
+test('sends speech only to the members of its channel', async () => {
+  await pressButton();
+
+  expect(getRecipientIds()).toEqual(['maya', 'theo']);
+});
+
+test('plays the permit tone only once speech is sent and recorded', async () => {
+  let stateAtTone;
+  radio.media.services.player.playTone.mockImplementationOnce(() => {
+    stateAtTone = [
+      getRecipientIds().length,
+      radio.media.recordings[0].start.mock.calls.length,
+    ];
+  });
+
+  await pressButton();
+
+  expect(stateAtTone).toEqual([2, 1]);
+});
+
+test('keeps sending during the tail', async () => {
+  await pressButton();
+
+  await releaseButton(TAIL_MS - 1);
+
+  expect(getRecipientIds()).toEqual(['maya', 'theo']);
+});
+
+test('closes the microphone, frees the floor and saves the clip after the tail', async () => {
+  await pressButton('crew', 2000);
+
+  await releaseButton();
+
+  expect(radio.media.isCapturing()).toBe(false);
+  expect(radio.getFloorActions()).toEqual([
+    'request',
+    'heartbeat',
+    'heartbeat',
+    'release',
+  ]);
+  expect(radio.sendClip.mock.calls).toEqual([
+    [{channelId: 'crew', transmissionId: 'alex-1', file: RECORDED_FILE}],
+  ]);
+});
+
+test('announces the start, and the end with its packet count', async () => {
+  await pressButton();
+
+  await releaseButton();
+
+  expect(radio.peers.maya.messages).toMatchObject([
+    {type: 'start', channelId: 'crew', transmissionId: 'alex-1', isLate: false},
+    {type: 'end', transmissionId: 'alex-1', packetCount: 100},
+  ]);
+});
+
+test('continues the transmission on a press during the tail', async () => {
+  await pressButton();
+  await releaseButton(TAIL_MS - 1);
+
+  await pressButton();
+
+  expect(radio.getTones()).toEqual(['granted']);
+  expect(getRecipientIds()).toEqual(['maya', 'theo']);
+});
+
+test('frees a floor that is granted after the release', async () => {
+  const deliverGrant = delayGrant();
+  await pressButton();
+  await releaseButton(0);
+
+  await deliverGrant();
+  await advanceTime(5000);
+
+  expect(radio.getFloorActions()).toEqual(['request', 'release']);
+  expect(radio.media.isCapturing()).toBe(false);
+  expect(radio.sendClip).not.toHaveBeenCalled();
+});
+
+test('closes a microphone that opens after the release', async () => {
+  radio.transmitter.startTransmission('crew');
+
+  await releaseButton(0);
+
+  expect(radio.media.tracks).toMatchObject([{isOpen: false}]);
+  expect(radio.peers.maya.outgoing.audio).toBeUndefined();
+});
+
+test('sends nothing to a channel whose grant arrives after a switch', async () => {
+  const deliverGrant = delayGrant();
+  await pressButton('crew');
+  await pressButton('gate');
+
+  await deliverGrant();
+
+  expect(getRecipientIds()).toEqual(['jonas']);
+});
+
+test('signals busy and closes the microphone when the floor is denied', async () => {
+  radio.updateFloor.mockResolvedValueOnce({isGranted: false, holderId: 'maya'});
+
+  await pressButton();
+
+  expect(radio.getTones()).toEqual(['busy']);
+  expect(radio.media.services.haptics.triggerFeedback).toHaveBeenCalledWith(
+    'error',
+  );
+  expect(radio.media.isCapturing()).toBe(false);
+});
+
+test.each([
+  [54999, ['granted']],
+  [59999, ['granted', 'warning']],
+  [60000, ['granted', 'warning', 'ended']],
+])('after holding for %i ms, has played %j', async (durationMs, expected) => {
+  await pressButton('crew', durationMs);
+
+  expect(radio.getTones()).toEqual(expected);
+  expect(radio.media.isCapturing()).toBe(durationMs < 60000);
+});
+
+test.each([
+  ['refused', async () => ({isGranted: false}), 1001],
+  ['unanswered', () => new Promise(() => {}), CONFIRMATION_TIMEOUT_MS],
+])(
+  'ends and keeps the clip when heartbeats are %s',
+  async (_, respond, delayMs) => {
+    await pressButton('crew', 0);
+    radio.updateFloor.mockImplementation(respond);
+
+    await advanceTime(delayMs);
+
+    expect(radio.getErrorCodes()).toEqual(['transmission-interrupted']);
+    expect(radio.media.isCapturing()).toBe(false);
+    expect(radio.sendClip).toHaveBeenCalledTimes(1);
+  },
+);
+
+test('frees the floor when the microphone fails', async () => {
+  const error = new DomainError('capture-failed', 'The device is busy');
+  radio.media.services.webrtc.openMicrophone.mockRejectedValueOnce(error);
+
+  await pressButton();
+
+  expect(radio.getErrorCodes()).toEqual(['capture-failed']);
+  expect(radio.getFloorActions()).toEqual(['request', 'release']);
+});
+
+test('stays on air when the recorder fails, and reports it afterwards', async () => {
+  radio.media.services.recorder.prepareRecording.mockRejectedValueOnce(
+    new Error('The recorder is busy'),
+  );
+  await pressButton();
+  expect(getRecipientIds()).toEqual(['maya', 'theo']);
+
+  await releaseButton();
+
+  expect(radio.getErrorCodes()).toEqual(['clip-not-recorded']);
+});
+
+test('stops sending to a removed member who shares another channel', async () => {
+  radio.updateChannel('gate', {liveMemberIds: ['alex', 'maya']});
+  await pressButton();
+
+  radio.updateChannel('crew', {liveMemberIds: ['alex', 'theo']});
+
+  expect(getRecipientIds()).toEqual(['theo']);
+  expect(radio.peers.maya.isClosed).toBe(false);
+});
+
+test('resumes sending to a listener who reconnects, and marks the start late', async () => {
+  await pressButton();
+
+  radio.peers.maya.options.onStateChange('connecting');
+  await advanceTime();
+  radio.peers.maya.options.onStateChange('connected');
+
+  expect(getRecipientIds()).toContain('maya');
+  expect(radio.peers.maya.messages.at(-1)).toMatchObject({
+    type: 'start',
+    isLate: true,
+  });
+});
+
+describe('with the camera on', () => {
+  beforeEach(() =>
+    radio.transmitter.setCamera({isCameraOn: true, facingMode: 'user'}),
+  );
+
+  test('opens it only on air', async () => {
+    await advanceTime();
+    expect(radio.media.isCapturing()).toBe(false);
+    await pressButton();
+    expect(radio.peers.maya.outgoing.video.track).toBe(
+      radio.getVideoTrack('crew'),
+    );
+
+    await releaseButton();
+
+    expect(radio.media.isCapturing()).toBe(false);
+  });
+
+  test('flips it during a transmission', async () => {
+    await pressButton();
+
+    radio.transmitter.setCamera({isCameraOn: true, facingMode: 'environment'});
+    await advanceTime();
+
+    expect(radio.peers.maya.outgoing.video.track.facingMode).toBe(
+      'environment',
+    );
+  });
+
+  test('keeps the voice when the camera fails', async () => {
+    const error = new DomainError('capture-failed', 'The device is busy');
+    radio.media.services.webrtc.openCamera.mockRejectedValueOnce(error);
+
+    await pressButton();
+
+    expect(getRecipientIds()).toEqual(['maya', 'theo']);
+  });
+});
