@@ -70,7 +70,7 @@ test('own alert', async ({backend, openPhone}) => {
 
   await phone.setDevice({isOnline: false});
   await declareSafe(phone);
-  await captureWithText(phone, 'Waiting for a connection', 'ending');
+  await captureWithText(phone, 'No connection yet', 'ending');
   await phone.setDevice({isOnline: true});
   await captureWithText(phone, 'Your SOS has ended', 'ended');
 });
@@ -85,7 +85,7 @@ test('countdown', async ({backend, openPhone}) => {
     window.setInterval = () => 0;
   });
   await phone.getButton('SOS').click();
-  await captureWithText(phone, 'SOS is about to be sent', 'countdown');
+  await captureWithText(phone, 'About to send SOS', 'countdown');
 });
 
 test('received alert', async ({backend, openPhone}) => {

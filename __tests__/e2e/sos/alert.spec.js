@@ -1,6 +1,16 @@
-import {expect, test} from '../../support/phones.js';
+import {expect, test as phoneTest} from '../../support/phones.js';
 import {createSender, MAP_URL, POSITION} from '../../support/sos.js';
 import {declareSafe, openSmsLink, sendSosNow} from '../../support/sosPhones.js';
+
+/** `openSenderPhone(deviceState)` starts the app of a user with one SMS contact. */
+const test = phoneTest.extend({
+  openSenderPhone: ({backend, openPhone}, provide) =>
+    provide(async deviceState => {
+      const sender = await createSender(backend);
+      const handset = await sender.addPhone();
+      return {handset, phone: await openPhone(sender, deviceState)};
+    }),
+});
 
 const expectAlertTexts = (handset, fragments) =>
   expect
@@ -10,10 +20,8 @@ const expectAlertTexts = (handset, fragments) =>
 test(
   'sends a map link to the verified contact after the countdown',
   {tag: '@acceptance'},
-  async ({backend, openPhone}) => {
-    const sender = await createSender(backend);
-    const handset = await sender.addPhone();
-    const phone = await openPhone(sender);
+  async ({openSenderPhone}) => {
+    const {phone, handset} = await openSenderPhone();
 
     await phone.getButton('SOS').click();
 
@@ -25,10 +33,10 @@ test(
 test(
   'sends a "location unavailable" note when location is denied',
   {tag: '@acceptance'},
-  async ({backend, openPhone}) => {
-    const sender = await createSender(backend);
-    const handset = await sender.addPhone();
-    const phone = await openPhone(sender, {deniedPermissions: ['location']});
+  async ({openSenderPhone}) => {
+    const {phone, handset} = await openSenderPhone({
+      deniedPermissions: ['location'],
+    });
 
     await sendSosNow(phone);
 
@@ -38,12 +46,9 @@ test(
 );
 
 test('does not wait for a hanging location provider, and sends the position after a restart', async ({
-  backend,
-  openPhone,
+  openSenderPhone,
 }) => {
-  const sender = await createSender(backend);
-  const handset = await sender.addPhone();
-  const phone = await openPhone(sender, {position: null});
+  const {phone, handset} = await openSenderPhone({position: null});
   await sendSosNow(phone);
   await expect(phone.getText('Sent')).toBeVisible();
 
@@ -55,12 +60,9 @@ test('does not wait for a hanging location provider, and sends the position afte
 });
 
 test('sends an offline alert after a restart and a reconnection', async ({
-  backend,
-  openPhone,
+  openSenderPhone,
 }) => {
-  const sender = await createSender(backend);
-  const handset = await sender.addPhone();
-  const phone = await openPhone(sender);
+  const {phone, handset} = await openSenderPhone();
   await phone.getButton('SOS').waitFor();
   await phone.setDevice({isOnline: false});
   await sendSosNow(phone);
@@ -74,12 +76,9 @@ test('sends an offline alert after a restart and a reconnection', async ({
 });
 
 test('alerts no one twice when the response is lost', async ({
-  backend,
-  openPhone,
+  openSenderPhone,
 }) => {
-  const sender = await createSender(backend);
-  const handset = await sender.addPhone();
-  const phone = await openPhone(sender);
+  const {phone, handset} = await openSenderPhone();
   const isStartRequest = request =>
     Boolean(request.postData()?.includes('"startSos"'));
   let hasDroppedResponse = false;

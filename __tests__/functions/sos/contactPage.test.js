@@ -123,6 +123,13 @@ describe('an alert link', () => {
 
   test.each([
     ['ended', () => sender.call('endSos', {eventId})],
+    [
+      'superseded',
+      () => {
+        backend.clock.advance(1000);
+        return sender.startSos();
+      },
+    ],
     ['revoked', () => submitForm('revoke')],
     ['linkExpired', () => backend.clock.advance(ALERT_LINK_LIFETIME_MS)],
     [

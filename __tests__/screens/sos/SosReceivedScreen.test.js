@@ -20,13 +20,19 @@ const EVENT = {
 const pressButton = async name =>
   fireEventAsync.press(await screen.findByRole('button', {name}));
 
-const renderAlert = async (subscribeToEvent = emitValue(EVENT)) => {
+const renderAlert = async (
+  subscribeToEvent = emitValue(EVENT),
+  receivedEvents = [],
+) => {
   const callOperation = jest.fn(() => new Promise(() => {}));
   const session = await renderScreen(SosReceivedScreen, {
     params: {eventId: 'event'},
     repositories: {
       callOperation,
-      sos: {subscribeToEvent},
+      sos: {
+        subscribeToEvent,
+        subscribeToReceivedEvents: emitValue(receivedEvents),
+      },
       serverClock: {now: () => NOW_MS},
     },
   });
@@ -62,6 +68,14 @@ test('does not call an old position live', async () => {
   expect(
     screen.getByText('Updated 10 min ago · accurate to 8 m'),
   ).toBeOnTheScreen();
+});
+
+test('does not present a replaced SOS as ended', async () => {
+  await renderAlert(emitValue({...EVENT, state: 'resolved'}), [
+    {...EVENT, id: 'newer'},
+  ]);
+
+  expect(await screen.findByText('A newer SOS is active')).toBeOnTheScreen();
 });
 
 test('explains an alert that is no longer readable', async () => {

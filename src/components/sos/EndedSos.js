@@ -15,7 +15,7 @@ const HEROES_BY_STATE = {
   delayed: {
     color: 'privateBadge',
     icon: 'cloud-off-outline',
-    title: 'Waiting for a connection',
+    title: 'No connection yet',
     message:
       'Anyone who was alerted doesn’t know yet that you’re safe. Keep Earshot open so that it can tell them.',
   },

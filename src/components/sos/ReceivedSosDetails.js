@@ -2,6 +2,7 @@ import {format} from 'date-fns/format';
 import {StyleSheet} from 'react-native';
 import {getEventPosition} from '../../../functions/shared/sos';
 import {useUser} from '../../hooks/auth/useUser';
+import {useActiveReceivedEvents} from '../../hooks/sos/useReceivedSos';
 import {spacing} from '../../theme/tokens';
 import ScrollContent from '../common/ScrollContent';
 import SenderLocationCard from './SenderLocationCard';
@@ -11,6 +12,9 @@ import SosHero from './SosHero';
 const ReceivedSosDetails = ({event}) => {
   const name = useUser(event.ownerId).displayName || 'Your contact';
   const time = format(event.startedAt, "p 'on' MMM d");
+  const hasActiveSos = useActiveReceivedEvents().some(
+    ({id, ownerId}) => ownerId === event.ownerId && id !== event.id,
+  );
 
   const renderContent = () => {
     if (event.isTest) {
@@ -20,6 +24,16 @@ const ReceivedSosDetails = ({event}) => {
           label="TEST"
           title="This is only a test"
           message={`There is no emergency. ${name} tested their SOS alerts at ${time}.`}
+        />
+      );
+    }
+    if (event.state !== 'active' && hasActiveSos) {
+      return (
+        <SosHero
+          color="danger"
+          label="SOS"
+          title="A newer SOS is active"
+          message={`${name} still needs help. Their new alert replaces the one sent at ${time}.`}
         />
       );
     }

@@ -31,7 +31,7 @@ const SosCountdown = ({onCancel}) => {
       <SosHero
         color="danger"
         label={String(remainingSeconds)}
-        title="SOS is about to be sent"
+        title="About to send SOS"
         message={`${audience} will be alerted unless you cancel.`}
       />
       <Button

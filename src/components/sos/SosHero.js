@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {spacing} from '../../theme/tokens';
+import {MIN_TOUCH_SIZE, spacing} from '../../theme/tokens';
 import AppText from '../common/AppText';
 import ConcentricRings from '../common/ConcentricRings';
 import Icon from '../common/Icon';
 
-const MIN_RINGS_SIZE = 56;
+const MIN_RINGS_SIZE = 64;
 const MAX_RINGS_SIZE = 240;
 const SHORT_WINDOW_HEIGHT = 700;
 
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   title: {
     marginTop: spacing.sm,
     marginBottom: spacing.xs,
-    marginHorizontal: spacing.xxl,
+    marginHorizontal: MIN_TOUCH_SIZE - spacing.sm,
   },
 });
 

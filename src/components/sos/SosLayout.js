@@ -45,6 +45,7 @@ const SosLayout = ({action, hasBackButton = true, children}) => {
         <IconButton
           icon="arrow-left"
           label="Back"
+          variant="secondary"
           onPress={navigation.goBack}
           style={styles.backButton}
         />
@@ -60,7 +61,7 @@ const styles = StyleSheet.create({
   backButton: {
     position: 'absolute',
     top: spacing.xs,
-    left: spacing.xs,
+    left: spacing.sm,
     zIndex: 1,
   },
   content: {gap: spacing.md, paddingBottom: spacing.xs},

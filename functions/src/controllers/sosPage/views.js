@@ -113,6 +113,13 @@ const PAGES_BY_NAME = {
       <p>${view.sender} ended the SOS sent at ${renderStartTime(view)}. Its location is no longer shared.</p>
       ${renderRevocation(view.sender)}`,
   }),
+  superseded: ({sender}) => ({
+    tone: 'danger',
+    title: `${sender} sent a newer SOS`,
+    content: `
+      <p>They still need help. Open the link in the latest text message.</p>
+      ${renderRevocation(sender)}`,
+  }),
   linkExpired: ({sender}) => ({
     tone: 'neutral',
     title: 'This link has expired',

@@ -2,6 +2,7 @@ import {getEventPosition} from '../../../shared/sos.js';
 import {DAY_MS} from '../../../shared/time.js';
 import {readDocument} from '../common/documents.js';
 import {revokeContact} from './consent.js';
+import {readActiveEvents} from './deliveries.js';
 import {markDeliverySeen} from './events.js';
 import {readPageLink} from './links.js';
 import {hasValidCode, submitCode} from './verification.js';
@@ -16,7 +17,8 @@ const getInvitationView = (context, contact) => {
   return {name: hasValidCode(context, contact) ? 'invitation' : 'codeExpired'};
 };
 
-const readAlertView = async ({db, clock}, {eventId, contactId}) => {
+const readAlertView = async (context, {eventId, contactId}) => {
+  const {db, clock} = context;
   const [event, delivery] = await Promise.all([
     readDocument(db.doc(`sosEvents/${eventId}`)),
     readDocument(db.doc(`sosDeliveries/${eventId}_${contactId}`)),
@@ -32,9 +34,19 @@ const readAlertView = async ({db, clock}, {eventId, contactId}) => {
   }
   const {startedAt, timeZone} = event;
   const details = {startedAt, timeZone, isSeen: delivery.state === 'seen'};
-  return event.state === 'active'
-    ? {...details, name: 'alert', position: getEventPosition(event), nowMs}
-    : {...details, name: event.isTest ? 'test' : 'ended'};
+  if (event.isTest) {
+    return {...details, name: 'test'};
+  }
+  if (event.state === 'active') {
+    return {
+      ...details,
+      name: 'alert',
+      position: getEventPosition(event),
+      nowMs,
+    };
+  }
+  const newerEvents = await readActiveEvents(context, event.ownerId);
+  return {...details, name: newerEvents.length > 0 ? 'superseded' : 'ended'};
 };
 
 const readLinkedContact = async (context, token) => {
