@@ -16,7 +16,11 @@ const createUserKeyring = ({db}, user) =>
   createKeyring({
     userId: user.userId,
     keychain: {getSecret: async () => getTestRecoveryCode(user.handle)},
-    cache: {readEntry: async () => null, writeEntry: async () => {}},
+    cache: {
+      readEntry: async () => null,
+      writeEntry: () => {},
+      removeEntry: () => {},
+    },
     repository: {
       fetchKeyRecord: (chatId, keyVersion) =>
         readDocument(db.doc(`chats/${chatId}/keys/${keyVersion}`)),

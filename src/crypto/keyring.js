@@ -38,12 +38,17 @@ export const createKeyring = ({userId, keychain, cache, repository}) => {
         (await cache.readEntry(path)) ??
         (await repository.fetchKeyRecord(chatId, keyVersion)) ??
         (await createRecord());
-      cache.writeEntry(path, record);
+
       const chatKey = await unwrapChatKey(
         {...record, chatId, keyVersion},
         userId,
         await loadIdentity(),
-      );
+      ).catch(error => {
+        // A corrupt copy must not hide the server's record.
+        cache.removeEntry(path);
+        throw error;
+      });
+      cache.writeEntry(path, record);
       chatKeysByPath.set(path, chatKey);
     }
     return chatKeysByPath.get(path);

@@ -57,7 +57,11 @@ const createTestKeyring = ({repositories}, userId) =>
   createKeyring({
     userId,
     keychain: {getSecret: async () => getTestRecoveryCode(userId)},
-    cache: {readEntry: async () => null, writeEntry: async () => {}},
+    cache: {
+      readEntry: async () => null,
+      writeEntry: () => {},
+      removeEntry: () => {},
+    },
     repository: repositories.chatKeys,
   });
 

@@ -38,7 +38,10 @@ export const repairChatIdentities = (store, {userId}) =>
     if (
       identityKey &&
       identityKey === selectPublishedKey(store.getState()) &&
-      chats.some(chat => chat.identityKeys[userId] !== identityKey)
+      chats.some(
+        chat =>
+          !chat.deletedMemberId && chat.identityKeys[userId] !== identityKey,
+      )
     ) {
       store
         .dispatch(enqueueIdentityPublication(identityKey))
