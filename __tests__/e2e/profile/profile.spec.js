@@ -60,6 +60,17 @@ test('turns on Plus after a purchase', async ({backend, openPhone}) => {
   await expect(phone.getText('You have Plus')).toBeVisible();
 });
 
+test('warns about an unsaved recovery code at sign-out', async ({
+  backend,
+  openPhone,
+}) => {
+  const phone = await openPhone(await backend.createUser());
+
+  await openProfileItem(phone, 'Sign out');
+
+  await expect(phone.getText(/haven’t saved your recovery code/)).toBeVisible();
+});
+
 test('leaves nothing of the account in storage after sign-out', async ({
   backend,
   openPhone,

@@ -20,5 +20,9 @@ export const useProviderLink = () => {
   return {isLinked, linkAccount, isLinking};
 };
 
+/** Publishing the chat identity is not something that the user sent. */
 export const useUnsentItemCount = () =>
-  useSelector(state => selectJobs(state).length);
+  useSelector(
+    state =>
+      selectJobs(state).filter(({type}) => type !== 'publishIdentity').length,
+  );

@@ -5,10 +5,12 @@ import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import ScrollContent from '../../components/common/ScrollContent';
 import Section from '../../components/common/Section';
+import ActiveSosDialog from '../../components/profile/ActiveSosDialog';
 import ProviderLinkSection from '../../components/profile/ProviderLinkSection';
 import {useServices} from '../../context/ServicesContext';
 import {useCurrentUser} from '../../hooks/auth/useUser';
 import {useDeleteAccount} from '../../hooks/profile/useAccount';
+import {useSosAlert} from '../../hooks/sos/useSosAlert';
 
 const DELETION_NOTE =
   'Your profile, posts, clips and files are erased. Channels, groups and communities that you own pass to another member, and anyone who has you as an SOS contact is told. Messages that you sent stay with their recipients.';
@@ -18,6 +20,7 @@ const AccountScreen = () => {
   const {handle, plan} = useCurrentUser();
   const [deleteAccount, isDeleting] = useDeleteAccount();
   const [isConfirming, setIsConfirming] = useState(false);
+  const Dialog = useSosAlert() ? ActiveSosDialog : ConfirmDialog;
   const planWarning =
     plan === 'plus'
       ? ' Cancel Plus in your app store to stop its payments.'
@@ -43,7 +46,7 @@ const AccountScreen = () => {
           />
         </Section>
       </ScrollContent>
-      <ConfirmDialog
+      <Dialog
         isVisible={isConfirming}
         title={`Delete @${handle}?`}
         message={`This erases your account and can’t be undone.${planWarning}`}
