@@ -1,5 +1,5 @@
 import {createDemoVideo} from '../../../dev/seed/pictures.js';
-import {publishPost} from '../../../dev/seed/posts.js';
+import {publishPost, uploadPicture} from '../../../dev/seed/posts.js';
 import {createAuthorWithReader, openFeed} from '../../support/feed.js';
 import {createPhotoFile, pickFiles} from '../../support/media.js';
 import {expect, test} from '../../support/phones.js';
@@ -48,7 +48,24 @@ test('publishes photos once a failing upload recovers', async ({
 
   await phone.setDevice({uploadMode: 'normal'});
 
-  await phone.getButton('Open photo 2').click();
+  await expect(phone.getButton('Open photo 2')).toBeVisible();
+});
+
+test('swipes to the next photo in the viewer', async ({backend, openPhone}) => {
+  const author = await backend.createUser();
+  const media = [await uploadPicture(author), await uploadPicture(author)];
+  await publishPost(author, {media});
+  const phone = await openFeed(openPhone, author);
+  const {mouse} = phone.page;
+  await phone.getButton('Open photo 1').click();
+  await expect(phone.getText('1 of 2')).toBeVisible();
+  await expect(phone.getByRole('progressbar', 'Loading')).toBeHidden();
+
+  await mouse.move(300, 300);
+  await mouse.down();
+  await mouse.move(60, 300, {steps: 8});
+  await mouse.up();
+
   await expect(phone.getText('2 of 2')).toBeVisible();
 });
 

@@ -4,15 +4,18 @@ import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {applyZoom, INITIAL_ZOOM} from '../../utils/zoom';
 
 const DOUBLE_TAP_SCALE = 2.5;
+const MIN_SWIPE_DISTANCE = 60;
 
-const createZoomController = () => {
+const createZoomController = onSwipe => {
   const offset = new Animated.ValueXY();
   const scale = new Animated.Value(1);
   let frame = {width: 0, height: 0};
   let zoom = INITIAL_ZOOM;
+  let hasZoomedDuringPan = false;
 
   const updateZoom = change => {
     zoom = applyZoom(zoom, frame, change);
+    hasZoomedDuringPan ||= zoom.scale > 1;
     offset.setValue(zoom);
     scale.setValue(zoom.scale);
   };
@@ -24,11 +27,26 @@ const createZoomController = () => {
       focalY: y,
     });
 
+  const handlePanEnd = ({translationX}) => {
+    if (!hasZoomedDuringPan && Math.abs(translationX) > MIN_SWIPE_DISTANCE) {
+      onSwipe?.(-Math.sign(translationX));
+    }
+  };
+
+  const handlePanBegin = () => {
+    hasZoomedDuringPan = zoom.scale > 1;
+  };
+
   return {
     transform: [...offset.getTranslateTransform(), {scale}],
     gesture: Gesture.Simultaneous(
       Gesture.Pinch().runOnJS(true).onChange(updateZoom),
-      Gesture.Pan().runOnJS(true).averageTouches(true).onChange(updateZoom),
+      Gesture.Pan()
+        .runOnJS(true)
+        .averageTouches(true)
+        .onBegin(handlePanBegin)
+        .onChange(updateZoom)
+        .onEnd(handlePanEnd),
       Gesture.Tap()
         .runOnJS(true)
         .numberOfTaps(2)
@@ -41,9 +59,14 @@ const createZoomController = () => {
   };
 };
 
-/** An image that fills its parent, and zooms with a pinch or a double tap. */
-const ZoomableImage = ({uri, label, onError}) => {
-  const [{transform, gesture, handleLayout}] = useState(createZoomController);
+/**
+ * An image that fills its parent, and zooms with a pinch or a double tap. A swipe
+ * without zoom calls the onSwipe of the first render with 1 (next) or -1.
+ */
+const ZoomableImage = ({uri, label, onLoad, onError, onSwipe}) => {
+  const [{transform, gesture, handleLayout}] = useState(() =>
+    createZoomController(onSwipe),
+  );
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} onLayout={handleLayout} style={styles.frame}>
@@ -52,6 +75,7 @@ const ZoomableImage = ({uri, label, onError}) => {
           aria-label={label}
           source={{uri}}
           resizeMode="contain"
+          onLoad={onLoad}
           onError={onError}
           style={[styles.image, {transform}]}
         />

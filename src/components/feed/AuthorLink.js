@@ -37,7 +37,7 @@ const AuthorLink = ({content, detailText, isOnMedia = false}) => {
             style={styles.prefix}>
             {prefix}
           </AppText>
-          <AppText variant="metadata" color={color}>
+          <AppText variant="metadata" color={color} style={styles.age}>
             {`${prefix ? ' · ' : ''}${age}${editedAt ? ' · Edited' : ''}`}
           </AppText>
         </View>
@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
   text: {flex: 1},
   details: {flexDirection: 'row'},
   prefix: {flexShrink: 1},
+  age: {flexShrink: 0},
 });
 
 export default AuthorLink;

@@ -1,15 +1,25 @@
 import {useCallback, useEffect, useState} from 'react';
-import {Image, StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useServices} from '../../context/ServicesContext';
 import {useAudioFocus} from '../../hooks/common/useAudioFocus';
 import {useIsScreenVisible} from '../../hooks/feed/useIsScreenVisible';
+import ZoomableImage from '../common/ZoomableImage';
 import MediaStatus from './MediaStatus';
 
 /**
  * Fills its parent with a whole photo or a playing video. onLoad is called once
- * either is displayed, and videoProps go to the VideoPlayer.
+ * either is displayed, and videoProps go to the VideoPlayer. hasControls enables
+ * the controls of a video, and the zoom and swipe of a photo.
  */
-const FullMedia = ({type, uri, isPaused = false, onLoad, ...videoProps}) => {
+const FullMedia = ({
+  type,
+  uri,
+  isPaused = false,
+  hasControls = false,
+  onLoad,
+  onSwipe,
+  ...videoProps
+}) => {
   const {VideoPlayer} = useServices().views;
   const isScreenVisible = useIsScreenVisible();
   const [status, setStatus] = useState('loading');
@@ -37,33 +47,28 @@ const FullMedia = ({type, uri, isPaused = false, onLoad, ...videoProps}) => {
     );
   }
 
-  const sharedProps = {
-    onLoad: handleLoad,
-    onError: handleError,
-    style: StyleSheet.absoluteFill,
-  };
+  const loadProps = {uri, onLoad: handleLoad, onError: handleError};
   return (
     <>
-      {isVideo ? (
-        <VideoPlayer
-          uri={uri}
-          fit="contain"
-          isPaused={isPaused || !isScreenVisible}
-          {...sharedProps}
-          {...videoProps}
-        />
-      ) : (
-        <Image
-          accessible
-          aria-label="Photo"
-          source={{uri}}
-          resizeMode="contain"
-          {...sharedProps}
-        />
-      )}
+      <View style={[StyleSheet.absoluteFill, !hasControls && styles.inert]}>
+        {isVideo ? (
+          <VideoPlayer
+            fit="contain"
+            hasControls={hasControls}
+            isPaused={isPaused || !isScreenVisible}
+            style={StyleSheet.absoluteFill}
+            {...loadProps}
+            {...videoProps}
+          />
+        ) : (
+          <ZoomableImage label="Photo" onSwipe={onSwipe} {...loadProps} />
+        )}
+      </View>
       {status === 'loading' && <MediaStatus />}
     </>
   );
 };
+
+const styles = StyleSheet.create({inert: {pointerEvents: 'none'}});
 
 export default FullMedia;

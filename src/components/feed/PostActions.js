@@ -32,7 +32,6 @@ const PostActions = ({post, onCommentPress}) => {
         count={post.commentCount}
         onPress={onCommentPress ?? handleOpen}
       />
-      <View style={styles.spacer} />
       <PostActionButton
         icon="share-variant-outline"
         label="Share post"
@@ -44,7 +43,6 @@ const PostActions = ({post, onCommentPress}) => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
-  spacer: {flex: 1},
 });
 
 export default PostActions;

@@ -86,7 +86,7 @@ const StoryPage = ({entry, authorEntries, onNext, onPrevious, onClose}) => {
         {reason ? (
           <Button
             label="Skip"
-            variant="overlay"
+            variant="onFill"
             isCompact
             onPress={onNext}
             style={styles.skipButton}

@@ -1,5 +1,5 @@
-import {useRef, useState} from 'react';
-import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/common/AppText';
 import IconButton from '../../components/common/IconButton';
 import ConcealedMedia from '../../components/feed/ConcealedMedia';
@@ -11,31 +11,19 @@ import {spacing} from '../../theme/tokens';
 const PostMediaScreen = ({navigation, route}) => {
   const {media, initialIndex, isOwn, revealedUrls} = route.params;
   const {getReason, revealItem} = useMediaConcealment(isOwn, revealedUrls);
-  const {width} = useWindowDimensions();
-  const [currentIndex, setCurrentIndex] = useState(initialIndex);
-  const listRef = useRef(null);
+  const [index, setIndex] = useState(initialIndex);
+  const item = media[index];
+  const reason = getReason(item);
 
-  const renderItem = ({item}) => (
-    <View style={[styles.page, {width}]}>
-      {getReason(item) ? (
-        <ConcealedMedia
-          item={item}
-          reason={getReason(item)}
-          onReveal={() => revealItem(item)}
-        />
-      ) : (
-        <FullMedia type={item.type} uri={item.url} hasControls />
-      )}
-    </View>
-  );
+  const handleStep = step => media[index + step] && setIndex(index + step);
 
-  const renderStepButton = (icon, label, index) => (
+  const renderStepButton = (icon, label, step) => (
     <IconButton
       icon={icon}
       label={label}
       color="onFill"
-      isDisabled={!media[index]}
-      onPress={() => listRef.current.scrollToIndex({index, animated: false})}
+      isDisabled={!media[index + step]}
+      onPress={() => handleStep(step)}
     />
   );
 
@@ -51,37 +39,30 @@ const PostMediaScreen = ({navigation, route}) => {
         />
         {media.length > 1 && (
           <>
-            {renderStepButton(
-              'chevron-left',
-              'Previous photo',
-              currentIndex - 1,
-            )}
+            {renderStepButton('chevron-left', 'Previous photo', -1)}
             <AppText variant="bodyStrong" color="onFill">
-              {`${currentIndex + 1} of ${media.length}`}
+              {`${index + 1} of ${media.length}`}
             </AppText>
-            {renderStepButton('chevron-right', 'Next photo', currentIndex + 1)}
+            {renderStepButton('chevron-right', 'Next photo', 1)}
           </>
         )}
       </View>
-      <FlatList
-        ref={listRef}
-        data={media}
-        keyExtractor={({url}) => url}
-        renderItem={renderItem}
-        horizontal
-        pagingEnabled
-        scrollEnabled={media.length > 1}
-        showsHorizontalScrollIndicator={false}
-        initialScrollIndex={initialIndex}
-        getItemLayout={(_, index) => ({
-          index,
-          length: width,
-          offset: index * width,
-        })}
-        onScroll={({nativeEvent}) =>
-          setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))
-        }
-      />
+      <View key={item.url} style={styles.page}>
+        {reason ? (
+          <ConcealedMedia
+            item={item}
+            reason={reason}
+            onReveal={() => revealItem(item)}
+          />
+        ) : (
+          <FullMedia
+            type={item.type}
+            uri={item.url}
+            hasControls
+            onSwipe={handleStep}
+          />
+        )}
+      </View>
     </ViewerFrame>
   );
 };
@@ -89,7 +70,7 @@ const PostMediaScreen = ({navigation, route}) => {
 const styles = StyleSheet.create({
   header: {flexDirection: 'row', alignItems: 'center', padding: spacing.xs},
   closeButton: {marginRight: 'auto'},
-  page: {height: '100%'},
+  page: {flex: 1},
 });
 
 export default PostMediaScreen;
