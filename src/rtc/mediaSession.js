@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {createEmitter} from '../utils/emitter';
+import {ignoreError} from '../utils/promises';
 import {CLOSED_CAPTURE_SETTINGS, createLocalCapture} from './localCapture';
 import {createPeer} from './peer';
 import {getEncodings} from './uploadBudget';
@@ -43,7 +44,12 @@ export const createMediaSession = rtc => {
 
   const updateRemote = (userId, changes) => {
     const {remotesByUserId} = state;
-    const remote = {...INITIAL_REMOTE, ...remotesByUserId[userId], ...changes};
+    const remote = {
+      ...INITIAL_REMOTE,
+      userId,
+      ...remotesByUserId[userId],
+      ...changes,
+    };
     setState({remotesByUserId: {...remotesByUserId, [userId]: remote}});
   };
 
@@ -122,6 +128,9 @@ export const createMediaSession = rtc => {
     subscribe: stateChanges.subscribe,
     updateCapture: localCapture.updateCapture,
     setPeers,
+
+    /** Fetches the relay credentials while another request is pending. */
+    prepareConnections: () => rtc.getIceConfiguration().catch(ignoreError),
 
     setQuality: quality => {
       setState({quality});

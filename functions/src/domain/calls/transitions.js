@@ -47,6 +47,7 @@ export const createRingingCall = (
   isGroup: chat.kind === 'group',
   kind,
   state: 'ringing',
+  revision: 1,
   isBusy: false,
   callerId,
   memberIds: [callerId, ...calleeIds],
@@ -103,6 +104,19 @@ export const removeParticipants = (call, userIds, nowMs) => {
   );
   return closeIfFinished({...call, participantIds, heartbeatsByUserId}, nowMs);
 };
+
+/** Removes users who may no longer take part in the call or read it. */
+export const removeMembers = (call, userIds, nowMs) =>
+  removeParticipants(
+    {
+      ...call,
+      memberIds: excludeIds(call.memberIds, userIds),
+      ringingIds: excludeIds(call.ringingIds, userIds),
+      missedIds: excludeIds(call.missedIds, userIds),
+    },
+    userIds,
+    nowMs,
+  );
 
 export const recordDecline = (call, userId, nowMs) =>
   closeIfFinished(

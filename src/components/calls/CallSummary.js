@@ -1,0 +1,72 @@
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {useUser} from '../../hooks/auth/useUser';
+import {spacing} from '../../theme/tokens';
+import {getFirstName} from '../../utils/names';
+import AppText from '../common/AppText';
+import Avatar from '../common/Avatar';
+import Footnote from '../common/Footnote';
+import ScrollContent from '../common/ScrollContent';
+import UserAvatar from '../common/UserAvatar';
+import CallStatus from './CallStatus';
+import PulsingRings from './PulsingRings';
+
+const AVATAR_HEIGHT_FRACTION = 0.16;
+
+const getRingColor = ({phase, status}) => {
+  if (phase === 'ended') {
+    return 'outline';
+  }
+  return ['incoming', 'active'].includes(status) ? 'receiving' : 'primary';
+};
+
+/** The avatar, name and status of a call without video. */
+const CallSummary = ({call, party}) => {
+  const {height} = useWindowDimensions();
+  const caller = useUser(call.callerId);
+  const avatarSize = Math.round(height * AVATAR_HEIGHT_FRACTION);
+
+  return (
+    <ScrollContent contentContainerStyle={styles.content}>
+      <PulsingRings
+        isPulsing={['incoming', 'dialing', 'ringing'].includes(call.status)}
+        size={avatarSize * 2}
+        coreSize={avatarSize + spacing.sm}
+        ringCount={3}
+        color={getRingColor(call)}>
+        {party.isGroup ? (
+          <Avatar
+            colorKey={call.target.chatId}
+            icon="account-group"
+            size={avatarSize}
+          />
+        ) : (
+          <UserAvatar userId={party.remoteUserId} size={avatarSize} />
+        )}
+      </PulsingRings>
+      <AppText
+        role="heading"
+        variant="title"
+        isCentered
+        numberOfLines={3}
+        style={styles.title}>
+        {party.title}
+      </AppText>
+      <CallStatus call={call} variant="bodyStrong" isCentered />
+      {party.isGroup && call.status === 'incoming' && (
+        <Footnote>From {caller.displayName}</Footnote>
+      )}
+      {call.remotes[0]?.isMicrophoneOn === false && (
+        <Footnote icon="microphone-off">
+          {getFirstName(party.title)} is muted
+        </Footnote>
+      )}
+    </ScrollContent>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {alignItems: 'center', justifyContent: 'center', gap: spacing.sm},
+  title: {marginTop: spacing.sm},
+});
+
+export default CallSummary;

@@ -1,0 +1,73 @@
+import {useMemo} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {
+  endedCallDismissed,
+  selectCallSession,
+  selectOngoingSession,
+  speakerChanged,
+} from '../../store/calls/callSlice';
+import {
+  answerCall,
+  getCallMedia,
+  startCall,
+  stopCall,
+} from '../../store/calls/callThunks';
+import {getCallStatus} from '../../utils/callStatus';
+import {useUser, useUserId} from '../auth/useUser';
+import {useChat} from '../chats/useChat';
+import {useConnectivity} from '../common/useConnectivity';
+import {useMediaState} from './useMediaSession';
+
+export const useIsInCall = () =>
+  useSelector(state => selectOngoingSession(state) !== null);
+
+/** Returns what the screens show of the current call, or null without one. */
+export const useCall = () => {
+  const dispatch = useDispatch();
+  const userId = useUserId();
+  const {isOnline} = useConnectivity();
+  const session = useSelector(selectCallSession);
+  const mediaSession = dispatch(getCallMedia());
+  const {capture, remotesByUserId} = useMediaState(mediaSession);
+  if (!session) {
+    return null;
+  }
+  const {call, ...fields} = session;
+  const remotes = Object.values(remotesByUserId);
+  return {
+    ...fields,
+    kind: session.target.kind,
+    status: getCallStatus(session, {userId, remotes, isOnline}),
+    callerId: call?.callerId,
+    answeredAt: call?.answeredAt,
+    mediaSession,
+    capture,
+    remotes,
+  };
+};
+
+/** Returns `{title, remoteUserId}`. A group has no remoteUserId. */
+export const useCallParty = target => {
+  const userId = useUserId();
+  const {data: chat} = useChat(target.chatId);
+  const isGroup = chat?.kind === 'group';
+  const remoteUserId = isGroup
+    ? undefined
+    : (target.userId ?? chat?.memberIds.find(id => id !== userId));
+  const {displayName} = useUser(remoteUserId);
+  return {title: isGroup ? chat.title : displayName, isGroup, remoteUserId};
+};
+
+export const useCallActions = () => {
+  const dispatch = useDispatch();
+  return useMemo(
+    () => ({
+      startCall: target => dispatch(startCall(target)),
+      answerCall: () => dispatch(answerCall()),
+      stopCall: () => dispatch(stopCall()),
+      dismissEndedCall: () => dispatch(endedCallDismissed()),
+      setSpeaker: isSpeakerOn => dispatch(speakerChanged(isSpeakerOn)),
+    }),
+    [dispatch],
+  );
+};
