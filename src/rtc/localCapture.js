@@ -6,9 +6,16 @@ export const CLOSED_CAPTURE_SETTINGS = {
   isMicrophoneOn: false,
   isCameraOn: false,
   facingMode: 'user',
-  // Closes both devices, and reopens those that are on when it is reset.
-  isSuspended: false,
+  // A suspended device is closed, and keeps the user's choice for later.
+  isMicrophoneSuspended: false,
+  isCameraSuspended: false,
 };
+
+/** Returns which devices capture, as the remote users are told. */
+export const getDeviceStatus = settings => ({
+  isMicrophoneOn: settings.isMicrophoneOn && !settings.isMicrophoneSuspended,
+  isCameraOn: settings.isCameraOn && !settings.isCameraSuspended,
+});
 
 /**
  * Returns a function that keeps one track open with the result of
@@ -54,8 +61,7 @@ export const createLocalCapture = (webrtc, onChange) => {
 
   const updateMicrophone = createTrackUpdater({
     webrtc,
-    getConstraints: () =>
-      state.isMicrophoneOn && !state.isSuspended ? {} : null,
+    getConstraints: () => (getDeviceStatus(state).isMicrophoneOn ? {} : null),
     openTrack: () => webrtc.openMicrophone(),
     onTrack: audioTrack => setState({audioTrack}),
   });
@@ -63,7 +69,7 @@ export const createLocalCapture = (webrtc, onChange) => {
   const updateCamera = createTrackUpdater({
     webrtc,
     getConstraints: () =>
-      state.isCameraOn && !state.isSuspended
+      getDeviceStatus(state).isCameraOn
         ? {...CAMERA_FORMAT, facingMode: state.facingMode}
         : null,
     openTrack: constraints => webrtc.openCamera(constraints),

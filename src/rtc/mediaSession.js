@@ -1,7 +1,11 @@
 import * as v from 'valibot';
 import {createEmitter} from '../utils/emitter';
 import {ignoreError} from '../utils/promises';
-import {CLOSED_CAPTURE_SETTINGS, createLocalCapture} from './localCapture';
+import {
+  CLOSED_CAPTURE_SETTINGS,
+  createLocalCapture,
+  getDeviceStatus,
+} from './localCapture';
 import {createPeer} from './peer';
 import {getEncodings} from './uploadBudget';
 
@@ -53,13 +57,8 @@ export const createMediaSession = rtc => {
     setState({remotesByUserId: {...remotesByUserId, [userId]: remote}});
   };
 
-  const sendDeviceStatus = peer => {
-    const {isMicrophoneOn, isCameraOn, isSuspended} = state.capture;
-    peer.sendMessage({
-      isMicrophoneOn: isMicrophoneOn && !isSuspended,
-      isCameraOn: isCameraOn && !isSuspended,
-    });
-  };
+  const sendDeviceStatus = peer =>
+    peer.sendMessage(getDeviceStatus(state.capture));
 
   const updatePeers = () => {
     const peers = [...peersByUserId.values()];

@@ -7,6 +7,7 @@ import {isTransientError} from '../../utils/errors';
 import {observeEffect} from '../common/observeEffect';
 import {observeListener, observeState} from '../common/observers';
 import {callOperation} from '../common/requestEndpoints';
+import {errorReported, selectIsForeground} from '../common/shellSlice';
 import {getCall} from './callEndpoints';
 import {
   callUpdated,
@@ -33,9 +34,7 @@ const startHeartbeats = (store, {userId, callMedia}, callId) => {
 
   const failCall = () => {
     const message = `No connection for ${CALL_HEARTBEAT_TIMEOUT_MS} ms`;
-    store.dispatch(
-      stopCall(new DomainError('call-connection-failed', message)),
-    );
+    store.dispatch(stopCall(new DomainError('connection-failed', message)));
   };
 
   const restartFailureTimer = () => {
@@ -98,6 +97,14 @@ const reportVideo = (store, {capture, remotesByUserId}) => {
   }
 };
 
+/** Both systems stop a background app's camera, which would freeze the video. */
+const suspendCameraInBackground = (store, callMedia) =>
+  observeState(store, selectIsForeground, isForeground =>
+    callMedia
+      .updateCapture({isCameraSuspended: !isForeground})
+      .catch(error => store.dispatch(errorReported(error))),
+  );
+
 export const connectCallMedia = (store, {userId, callMedia}) =>
   observeEffect(
     store,
@@ -107,6 +114,7 @@ export const connectCallMedia = (store, {userId, callMedia}) =>
       const stopFunctions = [
         callMedia.subscribe(mediaState => reportVideo(store, mediaState)),
         reconnectOnNetworkChange(store, callMedia),
+        suspendCameraInBackground(store, callMedia),
         observeState(
           store,
           state => selectSessionInPhase(state, 'joined')?.call,

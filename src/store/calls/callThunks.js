@@ -32,7 +32,7 @@ const sendLeave = callId => dispatch =>
 /** Declines, cancels or leaves the current call. error is why it failed. */
 export const stopCall =
   (error = null) =>
-  async (dispatch, getState) => {
+  async (dispatch, getState, {runCallRequest}) => {
     const session = selectOpenSession(getState());
     if (!session) {
       return;
@@ -40,16 +40,16 @@ export const stopCall =
     dispatch(callStopped(error && serializeError(error)));
     if (session.call) {
       const {id} = session.call;
-      await dispatch(
-        session.phase === 'joined' ? sendLeave(id) : sendDecline(id, false),
-      );
+      const request =
+        session.phase === 'joined' ? sendLeave(id) : sendDecline(id, false);
+      await runCallRequest(() => dispatch(request));
     }
   };
 
 /** Opens the devices while the server runs operationName for the session. */
 const joinCall =
   operationName =>
-  async (dispatch, getState, {callMedia}) => {
+  async (dispatch, getState, {callMedia, runCallRequest}) => {
     const {id, target} = selectOngoingSession(getState());
     const isCurrent = () => selectOngoingSession(getState())?.id === id;
 
@@ -60,19 +60,19 @@ const joinCall =
         target.kind === 'video' &&
         (await dispatch(requestCapturePermission('camera')));
       if (!isCurrent()) {
-        return null;
+        return;
       }
       callMedia
         .updateCapture({isMicrophoneOn: true, isCameraOn})
         .catch(error => dispatch(errorReported(error)));
-      return dispatch(callOperation(operationName, {...target, callId: id}));
+      const call = await dispatch(
+        callOperation(operationName, {...target, callId: id}),
+      );
+      await dispatch(isCurrent() ? callJoined(call) : sendLeave(call.id));
     };
 
     try {
-      const call = await requestJoin();
-      if (call) {
-        dispatch(isCurrent() ? callJoined(call) : sendLeave(call.id));
-      }
+      await runCallRequest(requestJoin);
     } catch (error) {
       if (isCurrent()) {
         dispatch(stopCall(error));

@@ -1,5 +1,6 @@
 import {createCallRepository} from '../../repositories/calls';
 import {createMediaSession} from '../../rtc/mediaSession';
+import {createSerialQueue} from '../../utils/promises';
 import {holdAudioFocus, playRingback, playRingtone} from './callAudio';
 import {
   connectCallMedia,
@@ -17,7 +18,11 @@ import {
 export default {
   slices: [callSlice],
   repositories: {calls: createCallRepository},
-  dependencies: {callMedia: ({rtc}) => createMediaSession(rtc)},
+  dependencies: {
+    callMedia: ({rtc}) => createMediaSession(rtc),
+    // Keeps a late hang-up from ending the next call in the same chat.
+    runCallRequest: createSerialQueue,
+  },
   tasks: [
     listenForCalls,
     handleIncomingCalls,

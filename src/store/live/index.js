@@ -1,1 +1,3 @@
-export default {};
+import {createLiveStreamRepository} from '../../repositories/liveStreams';
+
+export default {repositories: {liveStreams: createLiveStreamRepository}};

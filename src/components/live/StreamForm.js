@@ -1,0 +1,92 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {streamFormSchema} from '../../../functions/shared/live';
+import {useOperation} from '../../hooks/common/useAction';
+import {useSchemaForm} from '../../hooks/common/useSchemaForm';
+import {useRulesGate} from '../../hooks/moderation/useRulesGate';
+import {ROUTES} from '../../navigation/routes';
+import {getErrorMessage} from '../../utils/errorMessages';
+import {createId} from '../../utils/ids';
+import Button from '../common/Button';
+import DiscardChangesDialog from '../common/DiscardChangesDialog';
+import FormField from '../common/FormField';
+import Screen from '../common/Screen';
+import ScreenHeader from '../common/ScreenHeader';
+import ScrollContent from '../common/ScrollContent';
+import CommunityRulesSheet from '../moderation/CommunityRulesSheet';
+import AudienceField from './AudienceField';
+import ScheduleField from './ScheduleField';
+
+const TIME_ERROR_CODES = ['stream-time-past', 'stream-time-too-far'];
+
+const getDefaultValues = ({
+  title = '',
+  audience = 'public',
+  communityId = null,
+  scheduledAt = null,
+  reminder = true,
+} = {}) => ({title, audience, communityId, scheduledAt, reminder});
+
+/** Edits a scheduled stream, or creates one if stream is undefined. */
+const StreamForm = ({stream}) => {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const rulesGate = useRulesGate();
+  const [streamId] = useState(() => stream?.id ?? createId());
+  const form = useSchemaForm(streamFormSchema, getDefaultValues(stream));
+  const [saveStream, isSaving] = useOperation(
+    stream ? 'updateStream' : 'scheduleStream',
+    {
+      onSuccess: () => navigation.goBack(),
+      // The toast shows too, because the field can be scrolled out of view.
+      onError: error => {
+        if (TIME_ERROR_CODES.includes(error.code)) {
+          form.setError('scheduledAt', {message: getErrorMessage(error)});
+        }
+      },
+    },
+  );
+  const isImmediate = form.watch('scheduledAt') === null;
+  const saveLabel = stream ? 'Save changes' : 'Schedule stream';
+
+  const handleSubmit = form.handleSubmit(details =>
+    rulesGate.runAfterAcceptance(() =>
+      isImmediate
+        ? navigation.navigate(ROUTES.LIVE_STREAM, {
+            streamId: createId(),
+            details,
+          })
+        : saveStream({streamId, ...details}),
+    ),
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={stream ? 'Edit stream' : 'New stream'} />}
+      footer={
+        <Button
+          label={isImmediate ? 'Preview camera' : saveLabel}
+          isLoading={isSaving}
+          onPress={handleSubmit}
+        />
+      }>
+      <ScrollContent>
+        <FormField
+          control={form.control}
+          name="title"
+          label="Title"
+          placeholder="What’s happening?"
+          returnKeyType="done"
+        />
+        <AudienceField control={form.control} />
+        <ScheduleField control={form.control} isOptional={!stream} />
+      </ScrollContent>
+      <CommunityRulesSheet gate={rulesGate} />
+      <DiscardChangesDialog
+        hasChanges={form.formState.isDirty && isFocused && !isSaving}
+      />
+    </Screen>
+  );
+};
+
+export default StreamForm;

@@ -1,0 +1,114 @@
+import {usePreventRemove} from '@react-navigation/native';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useUserId} from '../../hooks/auth/useUser';
+import {useMediaState} from '../../hooks/calls/useMediaSession';
+import {useOperation} from '../../hooks/common/useAction';
+import {usePermission} from '../../hooks/common/usePermission';
+import {useLocateDevice} from '../../hooks/neighborhood/useCoarseLocation';
+import {spacing} from '../../theme/tokens';
+import {getErrorMessage} from '../../utils/errorMessages';
+import {AUDIENCES} from '../../utils/streamLabels';
+import CaptureControls from '../calls/CaptureControls';
+import VideoTile from '../calls/VideoTile';
+import ActionTile from '../common/ActionTile';
+import Badge from '../common/Badge';
+import Banner from '../common/Banner';
+import Button from '../common/Button';
+import Screen from '../common/Screen';
+import ScreenHeader from '../common/ScreenHeader';
+
+/** Shows the camera, and then starts stream or creates one from details. */
+const StreamPreview = ({
+  streamId,
+  stream,
+  details,
+  mediaSession,
+  onStarted,
+}) => {
+  const userId = useUserId();
+  const {capture} = useMediaState(mediaSession);
+  const permissions = {
+    camera: usePermission('camera'),
+    microphone: usePermission('microphone'),
+  };
+  const [isResuming] = useState(stream?.state === 'live');
+  const [location, setLocation] = useState(stream?.location ?? null);
+  const [locateDevice, isLocating] = useLocateDevice({
+    onSuccess: coordinates => setLocation(coordinates),
+  });
+  const [startStream, isStarting] = useOperation('startStream', {
+    onSuccess: onStarted,
+  });
+  usePreventRemove(isStarting, () => {});
+
+  const {title, audience} = stream ?? details;
+  const permission = Object.keys(permissions).find(
+    name => permissions[name].status === 'denied',
+  );
+
+  const footer = (
+    <>
+      <CaptureControls mediaSession={mediaSession}>
+        <ActionTile
+          icon={location ? 'map-marker' : 'map-marker-off-outline'}
+          label="Nearby"
+          isSelected={location !== null}
+          isDisabled={isLocating}
+          onPress={() => (location ? setLocation(null) : locateDevice())}
+        />
+      </CaptureControls>
+      <Button
+        label={isResuming ? 'Resume stream' : 'Go live'}
+        icon="broadcast"
+        variant="danger"
+        isDisabled={isLocating || !(capture.videoTrack || capture.audioTrack)}
+        isLoading={isStarting}
+        onPress={() => startStream({streamId, details, location})}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={title} subtitle={AUDIENCES[audience].label} />
+      }
+      footer={footer}>
+      <VideoTile userId={userId} source={capture} style={styles.tile}>
+        <View style={styles.overlay}>
+          <Badge
+            text="Only you can see this"
+            fill="scrim"
+            style={styles.badge}
+          />
+          {permission && (
+            <Banner
+              tone="warning"
+              message={getErrorMessage({
+                code: 'permission-denied',
+                details: {permission},
+              })}
+              actionLabel="Settings"
+              onAction={permissions[permission].openSettings}
+            />
+          )}
+          {location && (
+            <Banner
+              icon="map-marker-radius-outline"
+              message="People nearby see your stream first. Your audience gets your location, rounded to about 100 m."
+            />
+          )}
+        </View>
+      </VideoTile>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  tile: {flex: 1, marginHorizontal: spacing.sm},
+  overlay: {flex: 1, gap: spacing.sm, padding: spacing.sm},
+  badge: {alignSelf: 'center', marginBottom: 'auto'},
+});
+
+export default StreamPreview;

@@ -1,0 +1,35 @@
+import ErrorState from '../common/ErrorState';
+import Skeleton from '../common/Skeleton';
+import StreamNotice from './StreamNotice';
+
+/** Explains why listener, a result of useStream, has no stream to show. */
+const StreamUnavailable = ({listener: {isLoading, error, retry}}) => {
+  if (error?.code === 'not-allowed') {
+    return (
+      <StreamNotice
+        icon="lock-outline"
+        title="You can’t watch this stream"
+        message="It’s only for the audience that the host chose."
+      />
+    );
+  }
+  if (isLoading || error) {
+    return (
+      <StreamNotice>
+        {error ? (
+          <ErrorState error={error} onRetry={retry} />
+        ) : (
+          <Skeleton rowCount={3} />
+        )}
+      </StreamNotice>
+    );
+  }
+  return (
+    <StreamNotice
+      icon="broadcast-off"
+      message="This stream is no longer available."
+    />
+  );
+};
+
+export default StreamUnavailable;
