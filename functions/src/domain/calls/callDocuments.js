@@ -5,7 +5,7 @@ import {DAY_MS} from '../../../shared/time.js';
 import {
   readWithPrecondition,
   retryOnConflict,
-} from '../channels/compareAndSet.js';
+} from '../common/compareAndSet.js';
 import {appendCallEntry} from '../chats/callEntries.js';
 import {readDocument} from '../common/documents.js';
 import {applyTimeouts} from './transitions.js';

@@ -1,6 +1,6 @@
 import {isCallOpen} from '../../../shared/calls.js';
 import {DomainError} from '../../../shared/errors.js';
-import {retryOnConflict} from '../channels/compareAndSet.js';
+import {retryOnConflict} from '../common/compareAndSet.js';
 import {requireCallees} from '../chats/callEntries.js';
 import {requireChat} from '../chats/chatDocuments.js';
 import {assertPeerReachable, openDirectChat} from '../chats/directChats.js';
