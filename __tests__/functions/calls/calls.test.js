@@ -1,4 +1,3 @@
-import {createFakePushService} from '../../../dev/fakes/push.js';
 import {
   CALL_HEARTBEAT_TIMEOUT_MS,
   RING_TIMEOUT_MS,
@@ -10,10 +9,10 @@ import {createCallChat, dialChat} from '../../support/calls.js';
 const backend = createIsolatedBackend();
 const {clock, context} = backend;
 
-beforeEach(() => {
-  clock.setTime(Date.now());
-  context.push = createFakePushService();
-});
+beforeEach(() => clock.setTime(Date.now()));
+
+const readNotifications = ({userId}) =>
+  backend.readCollection(`users/${userId}/notifications`);
 
 const closeExpiredCalls = () =>
   controller.schedules.closeExpiredCalls.handler(context);
@@ -124,9 +123,9 @@ describe('ending', () => {
       const call = await callee.call('declineCall', {callId, isBusy});
 
       expect(call).toMatchObject({state, isBusy});
-      expect(
-        context.push.getSentPayloads(callee.userId).map(({body}) => body),
-      ).toEqual(bodies);
+      expect((await readNotifications(callee)).map(({body}) => body)).toEqual(
+        bodies,
+      );
     },
   );
 
@@ -182,7 +181,7 @@ describe('ending', () => {
 
     await closeExpiredCalls();
 
-    expect(push.getSentPayloads(callee.userId)).toHaveLength(1);
+    expect(await readNotifications(callee)).toHaveLength(1);
   });
 });
 

@@ -1,4 +1,4 @@
-import {createFakePushService} from '../../../dev/fakes/push.js';
+import {createCommunity} from '../../../dev/seed/communities.js';
 import {
   MAX_SCHEDULE_AHEAD_MS,
   MAX_SCHEDULED_STREAM_COUNT,
@@ -16,7 +16,6 @@ let host;
 
 beforeEach(async () => {
   clock.setTime(Date.now());
-  context.push = createFakePushService();
   host = await createStreamUser(backend, {displayName: 'Priya', plan: 'plus'});
 });
 
@@ -146,13 +145,15 @@ describe('reminders', () => {
       scheduledAt - REMINDER_LEAD_MS + offsetMs,
     );
 
-  const getReminders = ({userId} = follower) =>
-    context.push.getSentPayloads(userId);
+  const readReminders = async ({userId} = follower) =>
+    (await backend.readCollection(`users/${userId}/notifications`)).filter(
+      ({category}) => category === 'live',
+    );
 
   test('are not sent earlier than 10 minutes before the start', async () => {
     await sendReminders(await scheduleStream(host), -1);
 
-    expect(getReminders()).toEqual([]);
+    expect(await readReminders()).toEqual([]);
   });
 
   test('are sent once, also by overlapping runs', async () => {
@@ -160,7 +161,7 @@ describe('reminders', () => {
 
     await Promise.all([sendReminders(input), sendReminders(input)]);
 
-    expect(getReminders()).toMatchObject([
+    expect(await readReminders()).toMatchObject([
       {title: 'Priya goes live in 10 min', link: `live/${input.streamId}`},
     ]);
   });
@@ -173,7 +174,7 @@ describe('reminders', () => {
     await sendReminders(input);
     await sendReminders({scheduledAt});
 
-    expect(getReminders()).toMatchObject([
+    expect(await readReminders()).toMatchObject([
       {title: 'Priya goes live in 10 min', body: 'Encore'},
     ]);
   });
@@ -186,7 +187,7 @@ describe('reminders', () => {
 
     await sendReminders(input, MINUTE_MS);
 
-    expect(getReminders()).toHaveLength(1);
+    expect(await readReminders()).toHaveLength(1);
   });
 
   test.each(['cancelStream', 'startStream', 'updateStream'])(
@@ -197,27 +198,20 @@ describe('reminders', () => {
 
       await sendReminders(input);
 
-      expect(getReminders()).toEqual([]);
+      expect(await readReminders()).toEqual([]);
     },
   );
 
   test('reach only the followers who are in the community', async () => {
-    const communityId = createUniqueId();
     const member = await backend.createUser();
-    await host.call('createCommunity', {
-      communityId,
-      name: 'Crew',
-      description: '',
-    });
-    await member.call('joinCommunity', {communityId});
+    const communityId = await createCommunity(host, {members: [member]});
     await member.call('followUser', {userId: host.userId});
 
     await sendReminders(
       await scheduleStream(host, {audience: 'community', communityId}),
     );
 
-    expect([getReminders(member).length, getReminders().length]).toEqual([
-      1, 0,
-    ]);
+    expect(await readReminders(member)).toHaveLength(1);
+    expect(await readReminders(follower)).toEqual([]);
   });
 });

@@ -1,9 +1,10 @@
+import {createCommunity} from '../../../dev/seed/communities.js';
 import {
   MAX_VIEWER_COUNT,
   STREAM_HEARTBEAT_TIMEOUT_MS,
 } from '../../../functions/shared/live.js';
 import controller from '../../../functions/src/controllers/live.js';
-import {createIsolatedBackend, createUniqueId} from '../../support/backend.js';
+import {createIsolatedBackend} from '../../support/backend.js';
 import {addViewers, createStreamUser, startStream} from '../../support/live.js';
 
 const backend = createIsolatedBackend();
@@ -36,16 +37,6 @@ const startWatchedStream = async () => {
   const streamId = await startStream(host);
   await joinStream(streamId);
   return streamId;
-};
-
-const createCommunity = async owner => {
-  const communityId = createUniqueId();
-  await owner.call('createCommunity', {
-    communityId,
-    name: 'Crew',
-    description: '',
-  });
-  return communityId;
 };
 
 describe.each([

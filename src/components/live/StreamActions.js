@@ -1,20 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
+import {getStreamLink} from '../../../functions/shared/live';
 import {useUserId} from '../../hooks/auth/useUser';
-import {useShareStream} from '../../hooks/live/useStream';
+import {useShareLink} from '../../hooks/common/useShareLink';
 import {ROUTES} from '../../navigation/routes';
 import IconButton from '../common/IconButton';
 
 /** The share and report buttons of a stream's header. */
 const StreamActions = ({stream}) => {
   const navigation = useNavigation();
-  const shareStream = useShareStream(stream);
+  const shareLink = useShareLink();
   const isHost = stream.hostId === useUserId();
   return (
     <>
       <IconButton
         icon="share-variant-outline"
         label="Share"
-        onPress={shareStream}
+        onPress={() => shareLink(stream.title, getStreamLink(stream.id))}
       />
       {!isHost && (
         <IconButton

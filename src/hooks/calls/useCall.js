@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
+import {selectCallRoute} from '../../store/calls/callAudio';
 import {
   endedCallDismissed,
   selectCallSession,
@@ -27,6 +28,7 @@ export const useCall = () => {
   const userId = useUserId();
   const {isOnline} = useConnectivity();
   const session = useSelector(selectCallSession);
+  const isSpeakerOn = useSelector(selectCallRoute) === 'speaker';
   const mediaSession = dispatch(getCallMedia());
   const {capture, remotesByUserId} = useMediaState(mediaSession);
   if (!session) {
@@ -40,6 +42,7 @@ export const useCall = () => {
     status: getCallStatus(session, {userId, remotes, isOnline}),
     callerId: call?.callerId,
     answeredAt: call?.answeredAt,
+    isSpeakerOn,
     mediaSession,
     capture,
     remotes,

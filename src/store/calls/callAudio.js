@@ -6,6 +6,7 @@ import {
 import {observeEffect} from '../common/observeEffect';
 import {observeState} from '../common/observers';
 import {selectIsForeground} from '../common/shellSlice';
+import {selectActivity} from '../radio/activitySlice';
 import {selectOngoingSession, selectSessionInPhase} from './callSlice';
 
 const HOLDER_ID = 'call';
@@ -36,6 +37,17 @@ export const playRingback = (store, {services}) =>
     () => services.player.playTone('ringback'),
   );
 
+/** Without a headset, video uses the speaker, since the phone leaves the ear. */
+export const selectCallRoute = state => {
+  const {speakerChoice, hasVideo} = selectOngoingSession(state) ?? {};
+  const hasHeadset =
+    selectActivity(state).availableRoutes.includes('bluetooth');
+  if (speakerChoice ?? (hasVideo && !hasHeadset)) {
+    return 'speaker';
+  }
+  return hasHeadset ? 'bluetooth' : 'earpiece';
+};
+
 const selectHolder = state => {
   const session = selectOngoingSession(state);
   return (
@@ -43,7 +55,7 @@ const selectHolder = state => {
       id: HOLDER_ID,
       kind: 'call',
       title: 'Call in progress',
-      route: session.isSpeakerOn ? 'speaker' : 'earpiece',
+      route: selectCallRoute(state),
       keepsScreenOn: session.hasVideo,
     }
   );

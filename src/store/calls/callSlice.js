@@ -7,6 +7,7 @@ const MAX_HANDLED_CALL_COUNT = 20;
  * A session is this phone's part in a call.
  * - phase: `incoming`, `joining` (a request is pending), `joined` or `ended`
  * - target: `{chatId, kind}` or `{userId, kind}`
+ * - speakerChoice: null until the user presses the speaker control
  * - call: the server's document, or null before the first response
  */
 const createCallSession = ({id, phase, target, call = null}) => ({
@@ -14,7 +15,7 @@ const createCallSession = ({id, phase, target, call = null}) => ({
   phase,
   target,
   call,
-  isSpeakerOn: target.kind === 'video',
+  speakerChoice: null,
   hasVideo: false,
   error: null,
 });
@@ -83,14 +84,12 @@ const callSlice = createSlice({
         state.session = null;
       }
     },
-    /** Video moves the sound to the speaker, since the phone leaves the ear. */
     videoChanged: ({session}, {payload: hasVideo}) => {
       session.hasVideo = hasVideo;
-      session.isSpeakerOn ||= hasVideo;
     },
     speakerChanged: ({session}, {payload: isSpeakerOn}) => {
       if (session) {
-        session.isSpeakerOn = isSpeakerOn;
+        session.speakerChoice = isSpeakerOn;
       }
     },
   },
