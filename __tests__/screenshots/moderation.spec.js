@@ -23,9 +23,8 @@ test('report form, blocked people and rules', async ({backend, openPhone}) => {
   }
   await captureScreen(phone, 'moderation/blocked');
 
-  await phone.getButton('Back').click();
-  await phone.getButton('About').click();
-  await phone.getButton('Community rules').click();
+  await phone.openLink('rules');
+  await expect(phone.getText('Be respectful')).toBeVisible();
   await captureScreen(phone, 'moderation/rules');
 
   await phone.openLink(`people/${otherUser.userId}`);

@@ -9,6 +9,7 @@ import {CASE_PAGE_SIZE} from '../../../functions/src/domain/moderation/cases.js'
 import {readTargetContent} from '../../../functions/src/domain/moderation/targets.js';
 import {createIsolatedBackend, createUniqueId} from '../../support/backend.js';
 import {createChannel} from '../../support/channels.js';
+import {publishProProfile} from '../../support/neighborhood.js';
 import {
   createModerator,
   createUsers,
@@ -175,6 +176,23 @@ test('refuses a post from a suspended user who is still signed in', async () => 
   await expect(publishPost(author, {text: 'Hi'})).rejects.toMatchObject({
     code: 'account-disabled',
   });
+});
+
+test('shows the professional profile of a reported account', async () => {
+  const {author} = await createCase('user');
+
+  await publishProProfile(author, {headline: 'Cheap loans'});
+
+  expect((await listCases()).items[0].content.title).toBe('Cheap loans');
+});
+
+test('deletes the professional profile of a suspended user', async () => {
+  const {author, target} = await createCase('user');
+  await publishProProfile(author);
+
+  await moderator.call('removeReportedContent', target);
+
+  expect(await backend.readDocument(`proProfiles/${author.userId}`)).toBeNull();
 });
 
 test('refuses to suspend another moderator', async () => {

@@ -1,4 +1,4 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {fireEvent, fireEventAsync, screen} from '@testing-library/react-native';
 import {ROUTES} from '../../../src/navigation/routes';
 import UserProfileScreen from '../../../src/screens/people/UserProfileScreen';
 import {renderScreen} from '../../support/renderScreen';
@@ -26,8 +26,8 @@ test('sends one request for a double tap on the follow button', async () => {
     disabled: false,
   });
 
-  await fireEventAsync.press(button);
-  await fireEventAsync.press(button);
+  fireEvent.press(button);
+  fireEvent.press(button);
 
   expect(
     callOperation.mock.calls.filter(([name]) => name === 'followUser'),

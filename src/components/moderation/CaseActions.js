@@ -13,7 +13,7 @@ const REMOVAL_TEXT = {
 const SUSPENSION_TEXT = {
   verb: 'Suspend',
   message:
-    'Their name and photo are removed, and they can no longer sign in or post.',
+    'Their name, photo and professional profile are removed, and they can no longer sign in or post.',
 };
 
 const CaseActions = ({moderationCase, onResolved}) => {

@@ -7,5 +7,7 @@ export const useShareLink = () => {
   const {sharing} = useServices();
   const {showError} = useToast();
   return (text, path) =>
-    sharing.shareText(`${text}\n${createLinkUrl(path)}`).catch(showError);
+    sharing
+      .shareText(`${text}\n${createLinkUrl(path)}`.trim())
+      .catch(showError);
 };

@@ -7,7 +7,11 @@ import {ROUTES} from '../routes';
 export default {
   screens: [
     {name: ROUTES.REPORT, component: ReportScreen},
-    {name: ROUTES.COMMUNITY_RULES, component: CommunityRulesScreen},
+    {
+      name: ROUTES.COMMUNITY_RULES,
+      component: CommunityRulesScreen,
+      path: 'rules',
+    },
     {name: ROUTES.MODERATION_QUEUE, component: ModerationQueueScreen},
     {name: ROUTES.BLOCKED_USERS, component: BlockedUsersScreen},
   ],

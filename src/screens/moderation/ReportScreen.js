@@ -88,6 +88,7 @@ const ReportScreen = ({navigation, route}) => {
       {BLOCK_LABELS[targetType] && (
         <SwitchListItem
           title={BLOCK_LABELS[targetType]}
+          subtitle="Ends follows and SOS alerts too"
           value={shouldBlockAuthor}
           onChange={value => form.setValue('shouldBlockAuthor', value)}
         />

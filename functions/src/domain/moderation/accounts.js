@@ -2,6 +2,7 @@ import {FieldValue} from 'firebase-admin/firestore';
 import {DomainError} from '../../../shared/errors.js';
 import {updateProfile} from '../auth/profiles.js';
 import {requireUser} from '../common/users.js';
+import {deleteProProfile} from '../neighborhood/proProfiles.js';
 
 const MODERATOR_ROLE = 'moderator';
 
@@ -20,7 +21,7 @@ export const grantModeratorRole = ({db}, userId) =>
 export const revokeModeratorRole = ({db}, userId) =>
   db.doc(`users/${userId}`).update({role: FieldValue.delete()});
 
-/** Disables sign-in, and removes the display name and the avatar. Idempotent. */
+/** Disables sign-in, and removes the name, avatar and professional profile. */
 export const suspendUser = async (context, userId) => {
   const {role, isSuspended} = await requireUser(context, userId);
   if (role === MODERATOR_ROLE) {
@@ -33,6 +34,7 @@ export const suspendUser = async (context, userId) => {
     return;
   }
   await context.auth.updateUser(userId, {disabled: true});
+  await deleteProProfile(context, userId);
   await updateProfile(context, userId, {
     displayName: 'Suspended account',
     avatarUrl: null,

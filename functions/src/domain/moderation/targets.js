@@ -9,6 +9,17 @@ import {removeStory} from '../feed/stories.js';
 import {closeStream} from '../live/lifecycle.js';
 import {suspendUser} from './accounts.js';
 
+const readAccountContent = async ({id}, {db}) => {
+  const profile = await readDocument(db.doc(`proProfiles/${id}`));
+  return {
+    authorId: id,
+    ...(profile && {
+      title: profile.headline,
+      text: `${profile.skills.join(', ')}\n${profile.description}`.trim(),
+    }),
+  };
+};
+
 const TARGET_TYPES = {
   post: {
     getPath: ({targetId}) => `posts/${targetId}`,
@@ -56,17 +67,22 @@ const TARGET_TYPES = {
   },
   user: {
     getPath: ({targetId}) => `users/${targetId}`,
-    getContent: ({id}) => ({authorId: id}),
+    getContent: readAccountContent,
     removeTarget: (context, {targetId}) => suspendUser(context, targetId),
   },
 };
 
 /** Returns `{authorId, title, text, media}`, or null if target does not exist. */
-export const readTargetContent = async ({db}, target) => {
+export const readTargetContent = async (context, target) => {
   const {getPath, getContent} = TARGET_TYPES[target.targetType];
-  const document = await readDocument(db.doc(getPath(target)));
+  const document = await readDocument(context.db.doc(getPath(target)));
   return (
-    document && {title: null, text: null, media: [], ...getContent(document)}
+    document && {
+      title: null,
+      text: null,
+      media: [],
+      ...(await getContent(document, context)),
+    }
   );
 };
 
