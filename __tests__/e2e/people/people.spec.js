@@ -10,7 +10,7 @@ test('finds and follows a person, whose post then shows in the feed', async ({
   await publishPost(maya, {text: 'Gates open at six'});
   const phone = await openPhone(alex);
   await phone.openTab('Feed');
-  await phone.openLink('people');
+  await phone.getButton('Find people').first().click();
 
   await phone
     .getField('Search by handle or name')

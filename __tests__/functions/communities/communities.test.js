@@ -1,5 +1,6 @@
 import {createCommunity} from '../../../dev/seed/communities.js';
 import {publishPost} from '../../../dev/seed/posts.js';
+import {getSearchKeys} from '../../../functions/shared/search.js';
 import {resumeCommunityDeletions} from '../../../functions/src/domain/communities/deletion.js';
 import {createIsolatedBackend} from '../../support/backend.js';
 import {createCommunityWithMember} from '../../support/communities.js';
@@ -43,7 +44,7 @@ test('indexes an edited community under its new name', async () => {
 
   expect(await readCommunity(communityId)).toMatchObject({
     ...DETAILS,
-    searchKeys: expect.arrayContaining(['=beekeepers']),
+    searchKeys: getSearchKeys([DETAILS.name]),
   });
 });
 

@@ -178,6 +178,15 @@ test('refuses a post from a suspended user who is still signed in', async () => 
   });
 });
 
+test('refuses a new name from a suspended user', async () => {
+  const {author, target} = await createCase('user');
+  await moderator.call('removeReportedContent', target);
+
+  const request = author.call('updateProfile', {displayName: 'Sam'});
+
+  await expect(request).rejects.toMatchObject({code: 'account-disabled'});
+});
+
 test('shows the professional profile of a reported account', async () => {
   const {author} = await createCase('user');
 

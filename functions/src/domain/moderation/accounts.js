@@ -41,7 +41,7 @@ export const suspendUser = async (context, userId) => {
   });
   await context.db
     .doc(`users/${userId}`)
-    .update({isSuspended: true, searchKeys: []});
+    .update({isSuspended: true, searchKeys: {}});
 };
 
 /** Reverts a suspension. The handle serves as the display name until it is edited. */
