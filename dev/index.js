@@ -7,6 +7,7 @@ import {createEmulatedFirebase} from './emulatedFirebase.js';
 import {DEV_CONFIG, getPorts} from './environment.js';
 import {createFakeBilling} from './fakes/billing.js';
 import {createDevice} from './fakes/device.js';
+import {addSyncedRecoveryCodes} from './fakes/recoveryCodes.js';
 import {createTestSignIn} from './fakes/testLogins.js';
 import {DEMO_USERS} from './seed/demoUsers.js';
 
@@ -40,6 +41,7 @@ registerApp({
   config: DEV_CONFIG,
   signIn: createTestSignIn(chooseLogin),
   linkedSignIn: null,
+  keychain: addSyncedRecoveryCodes(services.keychain),
   billing: createFakeBilling(device),
   firebase: createEmulatedFirebase({
     ports: getPorts(process.env.EXPO_PUBLIC_PORT_OFFSET),

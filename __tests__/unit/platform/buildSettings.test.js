@@ -23,7 +23,7 @@ const runBuildSettings = (args, {envFile, environment = {}}) => {
 const createEnvFileWithout = name =>
   fs
     .readFileSync('.env.example', 'utf8')
-    .replace(/=$/gm, '=value')
+    .replace(/[=]$/gm, '=value')
     .replace(`${name}=value`, '');
 
 test('prints the settings, preferring the environment to .env', () => {

@@ -12,8 +12,12 @@ const ENVIRONMENT = {
   EXPO_PUBLIC_USE_RN_FETCH: '1',
 };
 
-/** Runs index.js as a release build, and returns the component that it registers. */
-const loadEntryPoint = (platform, environment = ENVIRONMENT) => {
+/** Runs an entry point, and returns the component that it registers. */
+const loadEntryPoint = ({
+  platform,
+  path = 'index',
+  environment = ENVIRONMENT,
+}) => {
   jest.resetModules();
   jest.replaceProperty(process, 'env', {...process.env, ...environment});
   global.__DEV__ = false;
@@ -27,7 +31,7 @@ const loadEntryPoint = (platform, environment = ENVIRONMENT) => {
     'registerComponent',
   );
 
-  require('../../../index');
+  require(`../../../${path}`);
 
   const [, getComponent] = registerComponent.mock.calls.findLast(
     ([name]) => name === 'main',
@@ -35,10 +39,27 @@ const loadEntryPoint = (platform, environment = ENVIRONMENT) => {
   return getComponent();
 };
 
+/** Mounts Root, presses the sign-in button and returns the arguments of fetch. */
+const captureSignInRequest = async (Root, providerName) => {
+  const {createElement} = require('react');
+  const {
+    fireEvent,
+    render,
+    waitFor,
+  } = require('@testing-library/react-native/pure');
+  const view = render(createElement(Root));
+  fireEvent.press(
+    await view.findByText(`Continue with ${providerName}`, {}, WAIT_OPTIONS),
+  );
+  await waitFor(() => expect(fetch).toHaveBeenCalled(), WAIT_OPTIONS);
+  view.unmount();
+  return fetch.mock.lastCall;
+};
+
 test('fails with the name of a missing deployment value', () => {
   const environment = {...ENVIRONMENT, EXPO_PUBLIC_FIREBASE_API_KEY: ''};
 
-  expect(() => loadEntryPoint('android', environment)).toThrow(
+  expect(() => loadEntryPoint({platform: 'android', environment})).toThrow(
     'Missing from .env: EXPO_PUBLIC_FIREBASE_API_KEY',
   );
 });
@@ -49,23 +70,26 @@ test.each([
 ])(
   'on %s, mounts and sends the %s credential to Firebase',
   async (platform, providerName, expectedBody) => {
-    const Root = loadEntryPoint(platform);
-    const {createElement} = require('react');
-    const {
-      fireEvent,
-      render,
-      waitFor,
-    } = require('@testing-library/react-native/pure');
-    const view = render(createElement(Root));
-
-    fireEvent.press(
-      await view.findByText(`Continue with ${providerName}`, {}, WAIT_OPTIONS),
+    const [url, {body}] = await captureSignInRequest(
+      loadEntryPoint({platform}),
+      providerName,
     );
-    await waitFor(() => expect(fetch).toHaveBeenCalled(), WAIT_OPTIONS);
-    view.unmount();
 
-    const [url, {body}] = fetch.mock.lastCall;
     expect(url).toContain('accounts:signInWithIdp?key=api-key');
     expect(body).toContain(expectedBody);
   },
 );
+
+test('the debug entry point sends the chosen test login to the emulator', async () => {
+  const Root = loadEntryPoint({platform: 'android', path: 'dev/index'});
+  jest
+    .spyOn(require('react-native').Alert, 'alert')
+    .mockImplementation((title, message, buttons) =>
+      buttons.find(({text}) => text === 'Alex Kim').onPress(),
+    );
+
+  const [url, {body}] = await captureSignInRequest(Root, 'Google');
+
+  expect(url).toMatch(/^http:\/\/127\.0\.0\.1:9099\//);
+  expect(body).toContain('alex');
+});
