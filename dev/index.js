@@ -14,8 +14,8 @@ import {DEMO_USERS} from './seed/demoUsers.js';
 // An Android alert holds at most three buttons.
 const LABELS_BY_LOGIN = {
   phone: 'New account',
-  maya: DEMO_USERS.maya.displayName,
-  alex: DEMO_USERS.alex.displayName,
+  [DEMO_USERS.maya.handle]: DEMO_USERS.maya.displayName,
+  [DEMO_USERS.alex.handle]: DEMO_USERS.alex.displayName,
 };
 
 const device = createDevice();
