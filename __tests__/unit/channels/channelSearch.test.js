@@ -7,7 +7,9 @@ import {CHANNEL_NAMES} from '../../support/channelNames';
 jest.mock('firebase/firestore', () => ({
   collection: () => ({}),
   query: (...constraints) => Object.assign({}, ...constraints),
-  where: (field, _, value) => ({[field]: value}),
+  FieldPath: jest.fn((_, key) => ({key})),
+  where: field => ({field}),
+  or: (...filters) => ({searchKeys: filters.map(({field}) => field.key)}),
   limit: maxCount => ({maxCount}),
   getDocsFromServer: jest.fn(),
 }));
@@ -19,6 +21,8 @@ const {searchChannels} = createChannelRepository({});
 const channelsByKey = new Map();
 let readCount = 0;
 
+const compareIds = (a, b) => (a.id < b.id ? -1 : 1);
+
 /** Answers as Firestore does: the first maxCount matches in id order. */
 const runQuery = async ({searchKeys, maxCount}) => {
   const matches = new Set(
@@ -29,8 +33,6 @@ const runQuery = async ({searchKeys, maxCount}) => {
   return {docs};
 };
 
-const compareIds = (a, b) => (a.id < b.id ? -1 : 1);
-
 beforeAll(() => {
   const channels = CHANNEL_NAMES.map(name => ({
     id: createHash('sha256').update(name).digest('hex'),
@@ -38,7 +40,7 @@ beforeAll(() => {
     data: () => ({name}),
   }));
   for (const channel of channels.sort(compareIds)) {
-    for (const key of getSearchKeys([channel.data().name])) {
+    for (const key of Object.keys(getSearchKeys([channel.data().name]))) {
       channelsByKey.set(key, channelsByKey.get(key) ?? []);
       channelsByKey.get(key).push(channel);
     }

@@ -24,7 +24,7 @@ const deriveChannelId = (userId, input) =>
     .slice(0, 24);
 
 const getChannelSearchKeys = ({name, type}) =>
-  type === 'public' ? getSearchKeys([name]) : [];
+  type === 'public' ? getSearchKeys([name]) : {};
 
 export const createChannel = async (context, userId, input) => {
   const {name, type, org = null, videoEnabled} = input;
