@@ -1,6 +1,7 @@
 import {MAX_DISJUNCTION_COUNT} from './documents.js';
 
 const PREFIX_LENGTH = 3;
+const PHRASE_PREFIX_LENGTH = 4;
 const STEM_LENGTH = 6;
 const MAX_COMBINED_WORD_COUNT = 6;
 const MAX_INDEXED_WORD_COUNT = 60;
@@ -27,8 +28,8 @@ const getPrefix = (word, length = PREFIX_LENGTH) =>
 const getExactKey = text =>
   `=${getPrefix(normalizeSearchText(text), MAX_SEARCH_TEXT_LENGTH)}`;
 
-const getLeadingPrefixes = words =>
-  words.slice(0, MAX_COMBINED_WORD_COUNT).map(word => getPrefix(word));
+const getLeadingPrefixes = (words, length) =>
+  words.slice(0, MAX_COMBINED_WORD_COUNT).map(word => getPrefix(word, length));
 
 /** Returns every subset of values that has at least two elements. */
 const getCombinations = values =>
@@ -61,10 +62,12 @@ const getTypoKeys = word => {
 };
 
 /** Matches a sequence of words with one typo, even if each word is common. */
-const getPhraseKeys = prefixes =>
-  prefixes.length > 1
-    ? getDeletionVariants(prefixes.join('')).map(text => `^${text}`)
+const getPhraseKeys = words => {
+  const phrase = getLeadingPrefixes(words, PHRASE_PREFIX_LENGTH).join('');
+  return words.length > 1
+    ? getDeletionVariants(phrase).map(text => `^${text}`)
     : [];
+};
 
 /**
  * Returns the `searchKeys` field, `{key: true}`, of a document that texts
@@ -79,9 +82,7 @@ export const getSearchKeys = texts => {
   const keys = [
     ...texts.map(getExactKey),
     ...getCombinations(prefixes).map(getCombinationKey),
-    ...prefixes.flatMap((_, index) =>
-      getPhraseKeys(prefixes.slice(0, index + 1)),
-    ),
+    ...prefixes.flatMap((_, index) => getPhraseKeys(words.slice(0, index + 1))),
     ...words.flatMap(getTypoKeys),
     ...words.flatMap(word => [1, 2, 3].map(length => getPrefix(word, length))),
   ];
@@ -98,7 +99,7 @@ export const getSearchKeyGroups = searchText => {
   return [
     [getExactKey(searchText)],
     prefixes.length > 2 ? [getCombinationKey(prefixes)] : [],
-    getPhraseKeys(prefixes),
+    getPhraseKeys(words),
     getPairKeys(words),
     words.flatMap(getTypoKeys),
     words.map(word => getPrefix(word)),
