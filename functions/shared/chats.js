@@ -40,7 +40,9 @@ export const messageTextSchema = createTextSchema({
   isMultiline: true,
 });
 
-export const chatIdSchema = v.object({chatId: idSchema});
+const createChatSchema = entries => v.object({chatId: idSchema, ...entries});
+
+export const chatIdSchema = createChatSchema({});
 
 export const groupTitleSchema = v.object({title: titleSchema});
 
@@ -53,33 +55,22 @@ export const createGroupSchema = v.object({
   memberIds: memberIdsSchema,
 });
 
-export const renameGroupSchema = v.object({
-  chatId: idSchema,
-  title: titleSchema,
-});
+export const renameGroupSchema = createChatSchema({title: titleSchema});
 
-export const addGroupMembersSchema = v.object({
-  chatId: idSchema,
+export const addGroupMembersSchema = createChatSchema({
   memberIds: memberIdsSchema,
 });
 
-export const removeGroupMemberSchema = v.object({
-  chatId: idSchema,
-  memberId: idSchema,
-});
+export const removeGroupMemberSchema = createChatSchema({memberId: idSchema});
 
-export const messageReferenceSchema = v.object({
-  chatId: idSchema,
-  messageId: idSchema,
-});
+export const messageReferenceSchema = createChatSchema({messageId: idSchema});
 
 export const publishIdentitySchema = v.object({
   identityKey: identityKeySchema,
   previousIdentityKey: v.nullable(identityKeySchema),
 });
 
-export const publishChatKeySchema = v.object({
-  chatId: idSchema,
+export const publishChatKeySchema = createChatSchema({
   keyVersion: createIntegerSchema(1, Number.MAX_SAFE_INTEGER),
   wrappedKeys: v.pipe(
     v.record(idSchema, createBase64Schema(81)),

@@ -81,7 +81,7 @@ const createStyles = colors =>
   StyleSheet.create({
     bubble: {
       flexShrink: 1,
-      maxWidth: '82%',
+      maxWidth: '86%',
       borderRadius: 18,
       overflow: 'hidden',
     },

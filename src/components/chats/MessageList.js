@@ -85,7 +85,9 @@ const MessageList = ({chat, range, listRef, onSelect}) => {
         onScrollToIndexFailed={({index, averageItemLength}) =>
           listRef.current.scrollToOffset({offset: index * averageItemLength})
         }
-        ListHeaderComponent={<TypingIndicator chatId={chat.id} />}
+        ListHeaderComponent={
+          <TypingIndicator chatId={chat.id} messages={messages} />
+        }
         ListFooterComponent={<ThreadStart thread={thread} />}
         contentContainerStyle={styles.content}
       />

@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  text: {flexShrink: 1, maxWidth: '100%', fontSize: 16, lineHeight: 22},
+  text: {flexShrink: 1, maxWidth: '100%'},
   time: {marginLeft: 'auto', paddingBottom: 1},
 });
 

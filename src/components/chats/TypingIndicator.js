@@ -5,8 +5,8 @@ import {spacing} from '../../theme/tokens';
 import {getFirstName} from '../../utils/names';
 import SummaryLine from './SummaryLine';
 
-const TypingIndicator = ({chatId}) => {
-  const memberIds = useTypingMemberIds(chatId);
+const TypingIndicator = ({chatId, messages}) => {
+  const memberIds = useTypingMemberIds(chatId, messages);
   const {displayName} = useUser(memberIds[0]);
   const subject =
     memberIds.length > 1

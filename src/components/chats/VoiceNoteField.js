@@ -1,11 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {MIN_TOUCH_SIZE, spacing} from '../../theme/tokens';
-import {formatDuration} from '../../utils/format';
-import AppText from '../common/AppText';
 import AudioPlayer from '../common/AudioPlayer';
-import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
-import Waveform from '../common/Waveform';
+import RecordingMeter from '../common/RecordingMeter';
 
 /** The running or unsent recording of a useVoiceNote result. */
 const VoiceNoteField = ({
@@ -27,29 +23,11 @@ const VoiceNoteField = ({
         />
       </View>
     ) : (
-      <View accessible role="timer" aria-label="Recording" style={styles.meter}>
-        <Icon name="microphone" size={18} color="transmittingText" />
-        <AppText variant="label">{formatDuration(recorder.elapsedMs)}</AppText>
-        <Waveform
-          levels={recorder.recentLevels}
-          color="transmitting"
-          style={styles.fill}
-        />
-      </View>
+      <RecordingMeter recorder={recorder} />
     )}
   </>
 );
 
-const styles = StyleSheet.create({
-  fill: {flex: 1},
-  meter: {
-    flex: 1,
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingRight: spacing.lg,
-  },
-});
+const styles = StyleSheet.create({fill: {flex: 1}});
 
 export default VoiceNoteField;

@@ -16,7 +16,7 @@ import {useTypingReporter} from './useTyping';
 export const useComposer = (destination, onSent) => {
   const {chatId, replyToId} = destination;
   const [text, setText] = useDraft(chatId);
-  const setTyping = useTypingReporter(chatId);
+  const {setTyping, resetTyping} = useTypingReporter(chatId);
   const {success: canSend, output} = v.safeParse(messageTextSchema, text);
 
   const [enqueueText] = useAction(
@@ -32,7 +32,7 @@ export const useComposer = (destination, onSent) => {
     },
     {
       onSuccess: () => {
-        setTyping(false);
+        resetTyping();
         onSent();
       },
     },

@@ -10,7 +10,10 @@ import {useListener} from '../common/useListener';
 const REPORT_INTERVAL_MS = 5000;
 const TYPING_TIMEOUT_MS = 10000;
 
-/** Returns a function that takes isTyping, and reports it at a limited rate. */
+/**
+ * setTyping(isTyping) reports at a limited rate. resetTyping follows a send and
+ * writes nothing, since the message itself ends the indicator.
+ */
 export const useTypingReporter = chatId => {
   const dispatch = useDispatch();
   const reportedAtRef = useRef(0);
@@ -28,11 +31,16 @@ export const useTypingReporter = chatId => {
   const handleUnmount = useEffectEvent(() => setTyping(false));
   useEffect(() => () => handleUnmount(), []);
 
-  return setTyping;
+  return {
+    setTyping,
+    resetTyping: () => {
+      reportedAtRef.current = 0;
+    },
+  };
 };
 
-/** Returns the ids of the other members who are typing. */
-export const useTypingMemberIds = chatId => {
+/** Returns the ids of the other members who have typed since their last message. */
+export const useTypingMemberIds = (chatId, messages) => {
   const dispatch = useDispatch();
   const userId = useUserId();
   const blockedUserIds = useBlockedUserIds();
@@ -43,7 +51,10 @@ export const useTypingMemberIds = chatId => {
     ({id, updatedAt}) =>
       id !== userId &&
       !blockedUserIds.has(id) &&
-      updatedAt + TYPING_TIMEOUT_MS > nowMs,
+      updatedAt + TYPING_TIMEOUT_MS > nowMs &&
+      !messages.some(
+        ({senderId, sentAt}) => senderId === id && sentAt >= updatedAt,
+      ),
   );
   const nextExpiryMs =
     Math.min(...members.map(({updatedAt}) => updatedAt)) + TYPING_TIMEOUT_MS;
