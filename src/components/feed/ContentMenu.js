@@ -1,40 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useUserId} from '../../hooks/auth/useUser';
-import {useOperation} from '../../hooks/common/useAction';
+import {useContentDeletion} from '../../hooks/feed/useContentDeletion';
 import {ROUTES} from '../../navigation/routes';
 import BottomSheet from '../common/BottomSheet';
 import ConfirmDialog from '../common/ConfirmDialog';
 import ListItem from '../common/ListItem';
 import BlockUserDialog from '../moderation/BlockUserDialog';
 
-const TARGETS = {
-  post: {
-    title: 'Post',
-    deleteOperation: 'deletePost',
-    getDeleteInput: ({id}) => ({postId: id}),
-  },
-  comment: {
-    title: 'Comment',
-    deleteOperation: 'deleteComment',
-    getDeleteInput: ({id, postId}) => ({postId, commentId: id}),
-  },
-  story: {
-    title: 'Story',
-    deleteOperation: 'deleteStory',
-    getDeleteInput: ({id}) => ({storyId: id}),
-  },
-};
+const TITLES = {post: 'Post', comment: 'Comment', story: 'Story'};
 
 /** Edit, report, block and delete. The author can always delete content. */
 const ContentMenu = ({targetType, content, canDelete, onEdit, onClose}) => {
   const navigation = useNavigation();
   const isOwn = useUserId() === content.authorId;
   const [step, setStep] = useState('menu');
-  const {title, deleteOperation, getDeleteInput} = TARGETS[targetType];
-  const [deleteContent, isDeleting] = useOperation(deleteOperation, {
-    onSuccess: onClose,
-  });
+  const [deleteContent, isDeleting] = useContentDeletion(targetType, onClose);
 
   const handleEdit = () => {
     onClose();
@@ -54,7 +35,7 @@ const ContentMenu = ({targetType, content, canDelete, onEdit, onClose}) => {
     <>
       <BottomSheet
         isVisible={step === 'menu'}
-        title={title}
+        title={TITLES[targetType]}
         onDismiss={onClose}>
         {isOwn && onEdit && (
           <ListItem icon="pencil-outline" title="Edit" onPress={handleEdit} />
@@ -93,7 +74,7 @@ const ContentMenu = ({targetType, content, canDelete, onEdit, onClose}) => {
         message="It’s removed for everyone. This can’t be undone."
         confirmLabel={`Delete ${targetType}`}
         isPending={isDeleting}
-        onConfirm={() => deleteContent(getDeleteInput(content))}
+        onConfirm={() => deleteContent(content)}
         onCancel={onClose}
       />
     </>

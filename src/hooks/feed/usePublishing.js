@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {callOperation} from '../../store/common/requestEndpoints';
+import {callPostOperation} from '../../store/feed/postEndpoints';
 import {
   enqueuePost,
   enqueueStory,
@@ -46,7 +46,7 @@ const useDraftSubmission = createThunk => {
 export const usePostSubmission = (destination, editedPost) =>
   useDraftSubmission(({media, ...fields}, postId) =>
     editedPost
-      ? callOperation('updatePost', {...fields, postId: editedPost.id})
+      ? callPostOperation('updatePost', {...fields, postId: editedPost.id})
       : enqueuePost({...destination, ...fields, media, postId}),
   );
 

@@ -1,6 +1,6 @@
 import {api} from '../common/api';
 import {createListenerEndpoint} from '../common/listenerEndpoint';
-import {createPagedEndpoint} from '../common/requestEndpoints';
+import {callOperation, createPagedEndpoint} from '../common/requestEndpoints';
 
 const taggedApi = api.enhanceEndpoints({addTagTypes: ['Posts', 'Comments']});
 
@@ -9,6 +9,12 @@ export const createPostListEndpoint = options =>
   createPagedEndpoint({...options, providesTags: ['Posts']});
 
 export const refetchPostLists = () => api.util.invalidateTags(['Posts']);
+
+/** Runs an operation that changes a post, then updates the cached lists. */
+export const callPostOperation = (name, input) => async dispatch => {
+  await dispatch(callOperation(name, input));
+  dispatch(refetchPostLists());
+};
 
 export const refetchComments = postId =>
   api.util.invalidateTags([{type: 'Comments', id: postId}]);

@@ -1,0 +1,14 @@
+import {callOperation} from '../../store/common/requestEndpoints';
+import {callPostOperation} from '../../store/feed/postEndpoints';
+import {useAction} from '../common/useAction';
+
+const THUNKS_BY_TARGET_TYPE = {
+  post: ({id}) => callPostOperation('deletePost', {postId: id}),
+  comment: ({id, postId}) =>
+    callOperation('deleteComment', {postId, commentId: id}),
+  story: ({id}) => callOperation('deleteStory', {storyId: id}),
+};
+
+/** Returns `[deleteContent(content), isDeleting]`. */
+export const useContentDeletion = (targetType, onSuccess) =>
+  useAction(THUNKS_BY_TARGET_TYPE[targetType], {onSuccess});
