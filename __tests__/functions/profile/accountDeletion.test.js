@@ -67,8 +67,8 @@ describe('after the deletion of a user with data in every area', () => {
   let mediaBefore;
   let documents;
 
-  const findPaths = pattern =>
-    documents
+  const findPaths = (candidates, pattern) =>
+    candidates
       .filter(document => pattern.test(JSON.stringify(document)))
       .map(({path}) => path);
 
@@ -83,17 +83,16 @@ describe('after the deletion of a user with data in every area', () => {
   });
 
   test('no document holds the name or the handle', () => {
-    expect(findPaths(/okafor|(?<!uid-)maya_o/i)).toEqual([]);
+    expect(findPaths(documents, /okafor|(?<!uid-)maya_o/i)).toEqual([]);
   });
 
   test('only chats and expiring records hold the user id', () => {
-    const paths = findPaths(new RegExp(userId));
+    const permanentDocuments = documents.filter(
+      ({path, fields}) =>
+        !fields.expiresAt && !(fields.attachedTo ?? path).startsWith('chats/'),
+    );
 
-    expect(
-      paths.filter(
-        path => !/^(chats|rateLimits|accountDeletions)\//.test(path),
-      ),
-    ).toEqual([]);
+    expect(findPaths(permanentDocuments, new RegExp(userId))).toEqual([]);
   });
 
   test('only chat attachments remain in the media store', async () => {
