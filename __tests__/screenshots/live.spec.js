@@ -1,6 +1,7 @@
 import {createCommunity} from '../../dev/seed/communities.js';
 import {DEMO_USERS} from '../../dev/seed/demoUsers.js';
 import {MAX_VIEWER_COUNT} from '../../functions/shared/live.js';
+import {deleteMatches} from '../../functions/src/domain/common/documents.js';
 import {createUniqueId} from '../support/backend.js';
 import {
   addViewers,
@@ -30,6 +31,7 @@ test('stream list and details', async ({backend, openPhone}) => {
   const [alex, max, layla] = await Promise.all(
     ['alex', 'max', 'layla'].map(name => createDemoUser(backend, name)),
   );
+  await deleteMatches(backend.db.collection('liveStreams'));
   const phone = await openPhone(alex);
   await openLiveSection(phone);
   await phone.getButton('Start a stream').waitFor();

@@ -202,6 +202,15 @@ describe('reminders', () => {
     },
   );
 
+  test('are retracted by a later cancellation', async () => {
+    const input = await scheduleStream(host);
+    await sendReminders(input);
+
+    await host.call('cancelStream', input);
+
+    expect(await readReminders()).toEqual([]);
+  });
+
   test('reach only the followers who are in the community', async () => {
     const member = await backend.createUser();
     const communityId = await createCommunity(host, {members: [member]});

@@ -2,11 +2,10 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useUser} from '../../hooks/auth/useUser';
 import {spacing} from '../../theme/tokens';
 import {getFirstName} from '../../utils/names';
+import ChatAvatar from '../chats/ChatAvatar';
 import AppText from '../common/AppText';
-import Avatar from '../common/Avatar';
 import Footnote from '../common/Footnote';
 import ScrollContent from '../common/ScrollContent';
-import UserAvatar from '../common/UserAvatar';
 import CallStatus from './CallStatus';
 import PulsingRings from './PulsingRings';
 
@@ -33,15 +32,7 @@ const CallSummary = ({call, party}) => {
         coreSize={avatarSize + spacing.sm}
         ringCount={3}
         color={getRingColor(call)}>
-        {party.isGroup ? (
-          <Avatar
-            colorKey={call.target.chatId}
-            icon="account-group"
-            size={avatarSize}
-          />
-        ) : (
-          <UserAvatar userId={party.remoteUserId} size={avatarSize} />
-        )}
+        <ChatAvatar chat={party.chat} size={avatarSize} />
       </PulsingRings>
       <AppText
         role="heading"

@@ -14,8 +14,8 @@ import {
   stopCall,
 } from '../../store/calls/callThunks';
 import {getCallStatus} from '../../utils/callStatus';
-import {useUser, useUserId} from '../auth/useUser';
-import {useChat} from '../chats/useChat';
+import {useUserId} from '../auth/useUser';
+import {useChat, useChatProfile} from '../chats/useChat';
 import {useConnectivity} from '../common/useConnectivity';
 import {useMediaState} from './useMediaSession';
 
@@ -49,16 +49,11 @@ export const useCall = () => {
   };
 };
 
-/** Returns `{title, remoteUserId}`. A group has no remoteUserId. */
-export const useCallParty = target => {
-  const userId = useUserId();
-  const {data: chat} = useChat(target.chatId);
-  const isGroup = chat?.kind === 'group';
-  const remoteUserId = isGroup
-    ? undefined
-    : (target.userId ?? chat?.memberIds.find(id => id !== userId));
-  const {displayName} = useUser(remoteUserId);
-  return {title: isGroup ? chat.title : displayName, isGroup, remoteUserId};
+/** Returns `{chat, title, isGroup}`, also before a direct chat exists. */
+export const useCallParty = ({chatId, userId}) => {
+  const chat = useChat(chatId).data ?? {kind: 'direct', memberIds: [userId]};
+  const {title} = useChatProfile(chat);
+  return {chat, title, isGroup: chat.kind === 'group'};
 };
 
 export const useCallActions = () => {

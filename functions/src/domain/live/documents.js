@@ -48,7 +48,7 @@ export const createInitialFields = (hostId, nowMs) => ({
   scheduledAt: null,
   reminder: false,
   remindAt: null,
-  hasReminded: false,
+  sentReminderId: null,
   location: null,
   areaCell: null,
   viewerIds: [],

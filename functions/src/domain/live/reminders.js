@@ -9,6 +9,15 @@ import {
 import {canWatchStream} from './audience.js';
 import {getStreamReference, requireStream} from './documents.js';
 
+const getReminderId = ({id, scheduledAt}) =>
+  `stream-reminder-${id}-${scheduledAt}`;
+
+const forEachFollower = ({db}, hostId, handleFollowerId) =>
+  forEachSnapshot(
+    db.collection('follows').where('followeeId', '==', hostId),
+    follow => handleFollowerId(follow.get('followerId')),
+  );
+
 const notifyFollowers = async (context, stream) => {
   const {db, clock, push} = context;
   const remainingMs = stream.scheduledAt - clock.now();
@@ -17,7 +26,7 @@ const notifyFollowers = async (context, stream) => {
     return;
   }
   const payload = {
-    id: `stream-reminder-${stream.id}-${stream.scheduledAt}`,
+    id: getReminderId(stream),
     category: 'live',
     senderId: host.id,
     title: `${host.displayName} goes live in ${Math.ceil(remainingMs / MINUTE_MS)} min`,
@@ -25,24 +34,20 @@ const notifyFollowers = async (context, stream) => {
     link: getStreamLink(stream.id),
     timeToLiveMs: remainingMs,
   };
-  await forEachSnapshot(
-    db.collection('follows').where('followeeId', '==', host.id),
-    async follow => {
-      const followerId = follow.get('followerId');
-      if (await canWatchStream(context, followerId, stream)) {
-        await push.send(followerId, payload);
-      }
-    },
-  );
+  await forEachFollower(context, host.id, async followerId => {
+    if (await canWatchStream(context, followerId, stream)) {
+      await push.send(followerId, payload);
+    }
+  });
 };
 
 /** Keeps a reminder that an edit postponed while this one was being sent. */
-const markReminded = (context, streamId) =>
+const markReminded = (context, streamId, sentReminderId) =>
   retryOnConflict(async () => {
     const {remindAt, precondition} = await requireStream(context, streamId);
     const isPostponed = remindAt > context.clock.now();
     await getStreamReference(context, streamId).update(
-      {hasReminded: true, ...(!isPostponed && {remindAt: null})},
+      {sentReminderId, ...(!isPostponed && {remindAt: null})},
       precondition,
     );
   });
@@ -54,7 +59,17 @@ export const sendStreamReminders = context =>
       .collection('liveStreams')
       .where('remindAt', '<=', new Date(context.clock.now())),
     async snapshot => {
-      await notifyFollowers(context, convertSnapshot(snapshot));
-      await markReminded(context, snapshot.id);
+      const stream = convertSnapshot(snapshot);
+      await notifyFollowers(context, stream);
+      await markReminded(context, stream.id, getReminderId(stream));
     },
   );
+
+/** Keeps a sent reminder from reaching a phone that comes online later. */
+export const retractReminder = async (context, {hostId, sentReminderId}) => {
+  if (sentReminderId) {
+    await forEachFollower(context, hostId, followerId =>
+      context.push.retract(followerId, sentReminderId),
+    );
+  }
+};

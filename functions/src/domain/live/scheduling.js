@@ -16,6 +16,7 @@ import {
   requireOwnStream,
 } from './documents.js';
 import {commitClosure, queryHostedStreams} from './lifecycle.js';
+import {retractReminder} from './reminders.js';
 
 const assertScheduleTime = (scheduledAt, nowMs) => {
   if (scheduledAt <= nowMs) {
@@ -54,9 +55,9 @@ const assertCanSchedule = async (context, userId, streamId) => {
 };
 
 /** A second reminder is sent only for a start that was postponed beyond it. */
-const getScheduleFields = ({scheduledAt, reminder, hasReminded}, nowMs) => {
+const getScheduleFields = ({scheduledAt, reminder, sentReminderId}, nowMs) => {
   const remindAtMs = scheduledAt - REMINDER_LEAD_MS;
-  const needsReminder = reminder && (!hasReminded || remindAtMs > nowMs);
+  const needsReminder = reminder && (!sentReminderId || remindAtMs > nowMs);
   return {
     scheduledAt: new Date(scheduledAt),
     startsAt: new Date(scheduledAt),
@@ -109,4 +110,5 @@ export const cancelStream = (context, userId, {streamId}) =>
       assertStreamState(stream, 'scheduled');
       await commitClosure(context, stream);
     }
+    await retractReminder(context, stream);
   });
