@@ -47,12 +47,20 @@ test('reads a chunk that was written at an offset, up to the end of the file', a
   expect(await files.readChunk(uri, 1, 10)).toEqual(Uint8Array.of(2, 3, 4));
 });
 
-test('moves a persisted file and keeps its extension', async () => {
+test('moves a persisted file and keeps its name', async () => {
   const key = await files.persistFile(await files.createFile('my clip.m4a'));
 
-  expect(key).toMatch(/^\w+\.m4a$/);
-  expect(listFileNames()).toEqual([key]);
+  expect(listFileNames()).toEqual(['my clip.m4a']);
   expect(await files.getSize(files.getPersistedUri(key))).toBe(0);
+});
+
+test('removes one of two persisted files that have the same name', async () => {
+  const key = await files.persistFile(await files.createFile('photo.jpg'));
+  await files.persistFile(await files.createFile('photo.jpg'));
+
+  await files.removeFile(files.getPersistedUri(key));
+
+  expect(listFileNames()).toEqual(['photo.jpg']);
 });
 
 test('ignores the removal of a missing file', async () => {

@@ -1,11 +1,6 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import {createId} from '../../utils/ids';
-import {
-  convertPathToUri,
-  convertUriToPath,
-  getExtension,
-  sanitizeFileName,
-} from './paths';
+import {convertPathToUri, convertUriToPath, sanitizeFileName} from './paths';
 
 const TEMPORARY_DIRECTORY = `${fs.CachesDirectoryPath}/files`;
 const PERSISTENT_DIRECTORY = `${fs.DocumentDirectoryPath}/files`;
@@ -20,7 +15,7 @@ const FILE_NAMES_BY_CONTENT_TYPE = {
   'video/quicktime': 'video.mov',
 };
 
-/** Each temporary file has its own directory, so that it can keep its name. */
+/** Each file has its own directory, so that it can keep its name. */
 const createTemporaryPath = async name => {
   const directory = `${TEMPORARY_DIRECTORY}/${createId()}`;
   await fs.mkdir(directory);
@@ -58,10 +53,11 @@ export const importFile = async (
 
 export const removeFile = async uri => {
   const path = convertUriToPath(uri);
+  const hasOwnDirectory = [TEMPORARY_DIRECTORY, PERSISTENT_DIRECTORY].some(
+    directory => path.startsWith(`${directory}/`),
+  );
   await removePath(
-    path.startsWith(`${TEMPORARY_DIRECTORY}/`)
-      ? path.slice(0, path.lastIndexOf('/'))
-      : path,
+    hasOwnDirectory ? path.slice(0, path.lastIndexOf('/')) : path,
   );
 };
 
@@ -74,9 +70,13 @@ export const getPersistedUri = key =>
   convertPathToUri(`${PERSISTENT_DIRECTORY}/${key}`);
 
 export const persistFile = async uri => {
-  const key = createId() + getExtension(uri);
-  await fs.mkdir(PERSISTENT_DIRECTORY, {NSURLIsExcludedFromBackupKey: true});
-  await fs.moveFile(convertUriToPath(uri), `${PERSISTENT_DIRECTORY}/${key}`);
+  const sourcePath = convertUriToPath(uri);
+  const directoryName = createId();
+  const key = `${directoryName}/${sourcePath.split('/').at(-1)}`;
+  await fs.mkdir(`${PERSISTENT_DIRECTORY}/${directoryName}`, {
+    NSURLIsExcludedFromBackupKey: true,
+  });
+  await fs.moveFile(sourcePath, `${PERSISTENT_DIRECTORY}/${key}`);
   await removeFile(uri);
   return key;
 };

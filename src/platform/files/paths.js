@@ -15,6 +15,3 @@ export const sanitizeFileName = name =>
     .slice(-MAX_NAME_LENGTH)
     .join('')
     .replace(/^\.*$/, 'file');
-
-/** Returns the extension of path with its dot, or an empty string. */
-export const getExtension = path => path.match(/\.\w{1,10}$/)?.[0] ?? '';

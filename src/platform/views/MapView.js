@@ -5,15 +5,18 @@ import {useTheme} from 'react-native-paper';
 
 const METERS_PER_DEGREE = 111320;
 const MARGIN_FACTOR = 1.1;
+// A region that is wider than the world wraps around to a narrow one.
+const MAX_SPAN_DEGREES = 160;
 
 const convertPoint = ({lat, lng}) => ({latitude: lat, longitude: lng});
 
 const getRegion = (center, radiusM) => {
-  const latitudeDelta = (2 * radiusM * MARGIN_FACTOR) / METERS_PER_DEGREE;
+  const spanDegrees = (2 * radiusM * MARGIN_FACTOR) / METERS_PER_DEGREE;
+  const longitudeScale = Math.cos((center.lat * Math.PI) / 180);
   return {
     ...convertPoint(center),
-    latitudeDelta,
-    longitudeDelta: latitudeDelta / Math.cos((center.lat * Math.PI) / 180),
+    latitudeDelta: Math.min(spanDegrees, MAX_SPAN_DEGREES),
+    longitudeDelta: Math.min(spanDegrees / longitudeScale, MAX_SPAN_DEGREES),
   };
 };
 
