@@ -15,9 +15,19 @@ export const getAudioEncoding = listenerCount => ({
   maxBitrate: isCompactProfile(listenerCount) ? COMPACT_BITRATE_BPS : undefined,
 });
 
-/** Halves the packet rate of the side that receives sdp. */
-export const applyCompactPacketTime = sdp =>
-  sdp.replace(
-    /^a=rtpmap:\d+ opus\/.*\r\n/m,
-    `$&a=ptime:${COMPACT_PACKET_TIME_MS}\r\n`,
-  );
+const compactAudioSection = section =>
+  section
+    .replace(/^a=extmap:(?!.*sdes:mid).*\r\n/gm, '')
+    .concat(`a=ptime:${COMPACT_PACKET_TIME_MS}\r\n`);
+
+/**
+ * Makes the side that receives sdp send half as many audio packets, without
+ * optional header extensions. Headers are half of the default bitrate.
+ */
+export const compactAudioPackets = sdp =>
+  sdp
+    .split(/^(?=m=)/m)
+    .map(section =>
+      section.startsWith('m=audio') ? compactAudioSection(section) : section,
+    )
+    .join('');

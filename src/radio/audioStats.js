@@ -4,6 +4,8 @@ const STATS_TIMEOUT_MS = 3000;
 // Opus conceals scattered loss. More than this is likely to have removed words.
 const MAX_LOSS_FRACTION = 0.1;
 const MAX_LOST_PACKET_COUNT = 50;
+// Statistics are cached for 50 ms, so they can lack the last packets.
+const UNCOUNTED_PACKET_COUNT = 5;
 
 /** Returns the audio entry of statsType, or undefined if it is unavailable. */
 export const readAudioStats = async (peer, statsType) => {
@@ -33,8 +35,9 @@ export const createDeliveryCheck = peer => {
     const sentCount = totalSentCount - previous.sentCount;
     const lostCount = totalLostCount - previous.lostCount;
     previous = {sentCount: totalSentCount, lostCount: totalLostCount};
-    return (
-      lostCount < Math.min(sentCount * MAX_LOSS_FRACTION, MAX_LOST_PACKET_COUNT)
-    );
+    const toleratedCount =
+      UNCOUNTED_PACKET_COUNT +
+      Math.min(sentCount * MAX_LOSS_FRACTION, MAX_LOST_PACKET_COUNT);
+    return lostCount < Math.min(sentCount, toleratedCount);
   };
 };

@@ -1,8 +1,12 @@
 import * as v from 'valibot';
+import {MINUTE_MS} from '../../functions/shared/time';
 import {createEmitter} from '../utils/emitter';
 import {announcementSchema} from './announcements';
-import {applyCompactPacketTime, isCompactProfile} from './audioProfile';
+import {compactAudioPackets, isCompactProfile} from './audioProfile';
 import {createDeliveryCheck} from './audioStats';
+
+// A peer stops retrying, but a radio outlasts whatever blocked its connection.
+export const FAILED_PEER_RETRY_MS = 5 * MINUTE_MS;
 
 const needsNewPeer = ({plan, isCompact}, nextPlan) =>
   plan.isStranger !== nextPlan.isStranger ||
@@ -37,9 +41,16 @@ export const createPeerPool = ({userId, openPeer}) => {
         audio: 'sendrecv',
         ...(plan.hasVideo && {video: 'sendrecv'}),
       },
-      transformRemoteSdp: isCompact ? applyCompactPacketTime : undefined,
+      transformRemoteSdp: isCompact ? compactAudioPackets : undefined,
       getScope: () => ({scope: 'channel', scopeId: entry.plan.channelIds[0]}),
       onStateChange: state => {
+        clearTimeout(entry.retryTimer);
+        if (state === 'failed') {
+          entry.retryTimer = setTimeout(
+            entry.peer.reconnectPeer,
+            FAILED_PEER_RETRY_MS,
+          );
+        }
         entry.link = state === 'connected' ? createLink(entry) : null;
         linkChanges.emit();
       },
@@ -63,6 +74,7 @@ export const createPeerPool = ({userId, openPeer}) => {
         entry.plan = plan;
       } else {
         entriesByUserId.delete(remoteUserId);
+        clearTimeout(entry.retryTimer);
         entry.peer.closePeer();
       }
     }

@@ -6,7 +6,7 @@ import {renderScreen} from '../../support/renderScreen';
 
 jest.useFakeTimers({doNotFake: ['queueMicrotask']});
 
-const advanceTime = (durationMs = 100) =>
+const advanceTime = (durationMs = 200) =>
   act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 const getButton = name => screen.getByRole('button', {name});

@@ -1,3 +1,4 @@
+import {FAILED_PEER_RETRY_MS} from '../../../src/radio/peerPool';
 import {
   advanceTime,
   createChannelInput,
@@ -6,7 +7,9 @@ import {
 
 jest.useFakeTimers();
 
-const OPUS_SDP = 'm=audio 9\r\na=rtpmap:111 opus/48000/2\r\na=mid:0\r\n';
+const VIDEO_SDP = 'm=video 9\r\na=extmap:3 transport-wide-cc\r\n';
+const DEFAULT_SDP = `m=audio 9\r\na=extmap:1 ssrc-audio-level\r\n${VIDEO_SDP}`;
+const COMPACT_SDP = `m=audio 9\r\na=ptime:40\r\n${VIDEO_SDP}`;
 
 let radio;
 
@@ -67,6 +70,14 @@ test('treats a user as a stranger only if every shared channel is public', () =>
   expect(radio.peers.theo.options.isStranger).toBe(true);
 });
 
+test('tries a failed connection again later', async () => {
+  radio.peers.maya.options.onStateChange('failed');
+
+  await advanceTime(FAILED_PEER_RETRY_MS);
+
+  expect(radio.peers.maya.reconnectPeer).toHaveBeenCalledTimes(1);
+});
+
 test('renegotiates every connection after a network change', () => {
   radio.updateInputs({networkChangeCount: 1});
 
@@ -81,9 +92,10 @@ test.each([
 ])('after %j listeners, 40 ms packets are used: %s', (counts, expected) => {
   counts.forEach(count => setChannels(['crew', createIds('a', count)]));
 
-  const sdp = radio.peers.a0.options.transformRemoteSdp?.(OPUS_SDP) ?? OPUS_SDP;
+  const sdp =
+    radio.peers.a0.options.transformRemoteSdp?.(DEFAULT_SDP) ?? DEFAULT_SDP;
 
-  expect(sdp.includes('opus/48000/2\r\na=ptime:40\r\n')).toBe(expected);
+  expect(sdp).toBe(expected ? COMPACT_SDP : DEFAULT_SDP);
 });
 
 test.each([

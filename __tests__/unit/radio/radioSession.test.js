@@ -2,6 +2,7 @@ import {
   audioFocusReleased,
   audioFocusRequested,
 } from '../../../src/store/common/audioFocusSlice';
+import {REVEAL_DELAY_MS} from '../../../src/store/radio/channelTasks';
 import {selectUnreadClips} from '../../../src/store/radio/clipSelectors';
 import {
   CURSOR_INTERVAL_MS,
@@ -188,7 +189,7 @@ describe('the ongoing notification', () => {
 
   test('names the channel and its speaker', async () => {
     session.emitState({...IDLE_STATE, floor: createFloor('maya')});
-    await advanceTime(10);
+    await advanceTime(REVEAL_DELAY_MS);
 
     expect(getLastEvent('foregroundServiceShown')).toMatchObject({
       title: 'Crew',

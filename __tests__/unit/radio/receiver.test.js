@@ -139,6 +139,7 @@ test('plays the rest after a reconnection, without counting it as heard', async 
 });
 
 test.each([
+  [20, 17, true],
   [100, 95, true],
   [100, 80, false],
   [3000, 2970, true],

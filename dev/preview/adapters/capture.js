@@ -1,16 +1,30 @@
 import {DomainError} from '../../../functions/shared/errors.js';
 import {assertPermission} from '../../fakes/device.js';
 
+const pendingRequestsByKey = new Map();
+
+/** Chromium serializes getUserMedia, so simultaneous callers share one call. */
+const requestTrack = async constraints => {
+  const key = JSON.stringify(constraints);
+  if (pendingRequestsByKey.has(key)) {
+    return (await pendingRequestsByKey.get(key)).getTracks()[0].clone();
+  }
+  const request = navigator.mediaDevices
+    .getUserMedia(constraints)
+    .finally(() => pendingRequestsByKey.delete(key));
+  pendingRequestsByKey.set(key, request);
+  return (await request).getTracks()[0];
+};
+
 /** Opens the `microphone` or `camera`, and records when the track opens and closes. */
 export const openTrack = async (device, source, constraints) => {
   assertPermission(device, source);
-  const stream = await navigator.mediaDevices
-    .getUserMedia({[source === 'camera' ? 'video' : 'audio']: constraints})
-    .catch(error => {
-      throw new DomainError('capture-failed', error.message);
-    });
+  const kind = source === 'camera' ? 'video' : 'audio';
+  const track = await requestTrack({[kind]: constraints}).catch(error => {
+    throw new DomainError('capture-failed', error.message);
+  });
   device.emitEvent(`${source}Opened`);
-  return stream.getTracks()[0];
+  return track;
 };
 
 // Voice processing would remove Chromium's synthetic test signal.

@@ -8,6 +8,10 @@ import SpeechDuration from './SpeechDuration';
 const RadioStatus = ({channelId, style}) => {
   const facts = useRadioStatus(channelId);
   const {title, detail, color} = describeRadioStatus(facts);
+  const isAboutFloorHolder =
+    facts.talkState === 'busy' &&
+    facts.delivery !== 'clip' &&
+    !facts.otherChannelName;
   return (
     <View accessible style={[styles.status, style]}>
       <AppText variant="heading" color={color} numberOfLines={1} isCentered>
@@ -19,7 +23,7 @@ const RadioStatus = ({channelId, style}) => {
         numberOfLines={1}
         isCentered>
         {detail}
-        {facts.talkState === 'busy' && <SpeechDuration channelId={channelId} />}
+        {isAboutFloorHolder && <SpeechDuration channelId={channelId} />}
       </AppText>
     </View>
   );

@@ -9,6 +9,8 @@ const activitySlice = createSlice({
     playingClip: null,
     positionMs: 0,
     linkCountsByChannelId: {},
+    // See revealFloorHolders.
+    revealedTransmissionIds: [],
     availableRoutes: ['speaker', 'earpiece'],
     isInterrupted: false,
   },

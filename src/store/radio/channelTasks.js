@@ -1,8 +1,16 @@
-import {getJoinedChannels} from '../channels/channelEndpoints';
-import {observeListener} from '../common/observers';
+import {shallowEqual} from 'react-redux';
+import {
+  getJoinedChannels,
+  selectJoinedChannels,
+} from '../channels/channelEndpoints';
+import {observeListener, observeState} from '../common/observers';
+import {activityChanged} from './activitySlice';
 import {queueArrivingClips} from './clipTasks';
 import {getChannelState, getClipsCacheKey} from './radioEndpoints';
+import {selectChannelState} from './radioSelectors';
 import {channelLeft} from './radioSettingsSlice';
+
+export const REVEAL_DELAY_MS = 150;
 
 /** Follows the floor, presence and new clips of every joined channel. */
 export const followJoinedChannels = (store, extra) => {
@@ -42,5 +50,39 @@ export const followJoinedChannels = (store, extra) => {
   return () => {
     stopObserving();
     [...stopFunctionsByChannelId.keys()].forEach(stopFollowing);
+  };
+};
+
+const selectTransmissionIds = state =>
+  selectJoinedChannels(state).flatMap(
+    ({id}) => selectChannelState(state, id).floor?.transmissionId ?? [],
+  );
+
+/**
+ * Shows a new floor holder after a short delay, unless their audio comes first.
+ * The floor tends to arrive just before the announcement: rendering it at once
+ * would delay the audio, and briefly tell a live listener to wait for a clip.
+ */
+export const revealFloorHolders = store => {
+  let timer = null;
+  const revealHolders = () => {
+    timer = null;
+    const revealedTransmissionIds = selectTransmissionIds(store.getState());
+    store.dispatch(activityChanged({revealedTransmissionIds}));
+  };
+  const scheduleReveal = transmissionIds => {
+    if (transmissionIds.length > 0) {
+      timer ??= setTimeout(revealHolders, REVEAL_DELAY_MS);
+    }
+  };
+  const stopObserving = observeState(
+    store,
+    selectTransmissionIds,
+    scheduleReveal,
+    shallowEqual,
+  );
+  return () => {
+    stopObserving();
+    clearTimeout(timer);
   };
 };

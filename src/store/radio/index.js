@@ -14,7 +14,7 @@ import {
   followNotifiedSpeaker,
   runForegroundService,
 } from './audioModeTasks';
-import {followJoinedChannels} from './channelTasks';
+import {followJoinedChannels, revealFloorHolders} from './channelTasks';
 import {
   createCursorSaver,
   dropObsoleteClips,
@@ -56,6 +56,7 @@ export default {
     applyCameraSettings,
     dropObsoleteClips,
     followJoinedChannels,
+    revealFloorHolders,
     reportPresence,
     saveCursorsPeriodically,
     followNotifiedSpeaker,

@@ -8,6 +8,7 @@ import {selectAudioFocusHolders} from '../common/audioFocusSlice';
 import {selectPermission} from '../common/permissionsSlice';
 import {selectIsOnline, selectUserId} from '../common/shellSlice';
 import {selectActivity} from './activitySlice';
+import {selectHeardIds} from './heardSlice';
 import {getChannelState} from './radioEndpoints';
 import {DEFAULT_CHANNEL_AUDIO, selectRadioSettings} from './radioSettingsSlice';
 
@@ -87,7 +88,8 @@ export const selectTalkObstacle = state => {
 
 /** Returns who is speaking on channelId. The engine knows before the floor. */
 export const selectSpeakerId = (state, channelId) => {
-  const {transmission, reception} = selectActivity(state);
+  const {transmission, reception, revealedTransmissionIds} =
+    selectActivity(state);
   const userId = selectUserId(state);
   if (transmission?.channelId === channelId && transmission.status === 'live') {
     return userId;
@@ -96,7 +98,8 @@ export const selectSpeakerId = (state, channelId) => {
     return reception.speakerId;
   }
   const {floor} = selectChannelState(state, channelId);
-  return floor && floor.holderId !== userId ? floor.holderId : null;
+  const isRevealed = revealedTransmissionIds.includes(floor?.transmissionId);
+  return isRevealed && floor.holderId !== userId ? floor.holderId : null;
 };
 
 /** Returns an obstacle, or `requesting`, `live`, `busy` or `idle`. */
@@ -112,22 +115,24 @@ export const selectTalkState = (state, channelId) => {
 };
 
 /**
- * Returns the speech that matters to a user who has channelId open, or null.
- * delivery is `live`, `clip`, or `pending` while only its clip can be heard.
+ * Returns the speech being played, or else that on channelId, or null. delivery
+ * is `live`, `clip`, or `pending` for speech that will arrive as a clip.
  */
 export const selectSpeech = (state, channelId) => {
   const {reception, playingClip} = selectActivity(state);
-  const speakerId = selectSpeakerId(state, channelId);
-  if (speakerId) {
-    const isLive = reception?.channelId === channelId;
-    return {channelId, speakerId, delivery: isLive ? 'live' : 'pending'};
-  }
-  const source = reception ?? playingClip;
-  return (
-    source && {
-      channelId: source.channelId,
-      speakerId: source.speakerId,
+  if (reception ?? playingClip) {
+    return {
+      ...(reception ?? playingClip),
       delivery: reception ? 'live' : 'clip',
-    }
+    };
+  }
+  const speakerId = selectSpeakerId(state, channelId);
+  const {floor} = selectChannelState(state, channelId);
+  // The floor is released slightly after the live speech has ended.
+  const isHeard = selectHeardIds(state, channelId).includes(
+    floor?.transmissionId,
+  );
+  return (
+    speakerId && {channelId, speakerId, delivery: isHeard ? 'live' : 'pending'}
   );
 };
