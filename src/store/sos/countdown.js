@@ -14,8 +14,8 @@ export const startCountdownTimer = (store, {services, repositories}) => {
 
   const handleTick = () => {
     const isLastTick = selectRemainingSeconds(store.getState()) <= 1;
-    store.dispatch(isLastTick ? countdownFinished() : countdownTicked());
     services.haptics.triggerFeedback(isLastTick ? 'error' : 'heavy');
+    store.dispatch(isLastTick ? countdownFinished() : countdownTicked());
   };
 
   const handlePhase = phase => {
