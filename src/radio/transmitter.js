@@ -32,8 +32,8 @@ export const createTransmitter = ({
   });
 
   const updateCamera = () => {
-    const isSuspended = !current?.transmissionId;
-    camera.updateCapture({...cameraSettings, isSuspended}).catch(onError);
+    const isCameraSuspended = !current?.transmissionId;
+    camera.updateCapture({...cameraSettings, isCameraSuspended}).catch(onError);
   };
 
   const signalBusy = () => {

@@ -232,4 +232,5 @@ test('shows the speaker’s camera only while they talk', async ({
 
   await expect(video).toBeHidden();
   await waitForEvent(alex, 'cameraClosed');
+  expect(await getEventCount(alex, 'cameraOpened')).toBe(1);
 });
