@@ -84,7 +84,13 @@ module.exports = {
       [...APP, FIREBASE, STORE, DATA_ACCESS],
     ),
     restrictImports(
-      ['src/outbox/**', 'src/rtc/**', 'src/crypto/**', 'src/storage/**'],
+      [
+        'src/outbox/**',
+        'src/rtc/**',
+        'src/radio/**',
+        'src/crypto/**',
+        'src/storage/**',
+      ],
       [...APP, FIREBASE, STORE, REACT],
     ),
     restrictImports(['src/repositories/**'], [...APP, STORE, REACT]),

@@ -7,9 +7,16 @@ import {
 const MAX_RESULT_COUNT = 30;
 const FUSE_OPTIONS = {
   includeScore: true,
-  ignoreFieldNorm: true,
   ignoreLocation: true,
   threshold: 0.5,
+};
+
+/** Adds, for each search word, its best match (0 to 1) among the words of texts. */
+const scoreWords = (texts, searchWords) => {
+  const fuse = new Fuse(splitSearchWords(texts.join(' ')), FUSE_OPTIONS);
+  return searchWords
+    .flatMap(word => fuse.search(word, {limit: 1}))
+    .reduce((sum, {score}) => sum + 1 - score, 0);
 };
 
 /**
@@ -19,20 +26,12 @@ const FUSE_OPTIONS = {
  */
 export const rankCandidates = (candidates, searchText, getTexts) => {
   const normalizedText = normalizeSearchText(searchText);
+  const searchWords = splitSearchWords(searchText);
   const entries = candidates.map(candidate => {
     const texts = getTexts(candidate).map(normalizeSearchText);
-    const score = texts.includes(normalizedText) ? 1 : 0;
-    return {candidate, text: texts.join(' '), score};
+    const exactScore = texts.includes(normalizedText) ? 1 : 0;
+    return {candidate, score: exactScore + scoreWords(texts, searchWords)};
   });
-  const fuse = new Fuse(
-    entries.map(({text}) => text),
-    FUSE_OPTIONS,
-  );
-  for (const word of splitSearchWords(searchText)) {
-    for (const {refIndex, score} of fuse.search(word)) {
-      entries[refIndex].score += 1 - score;
-    }
-  }
   return entries
     .filter(({score}) => score > 0)
     .sort((a, b) => b.score - a.score)

@@ -61,6 +61,12 @@ describe('search', () => {
     },
   );
 
+  test('ranks a word form above a match that spans two words', () => {
+    expect(searchNames(['Plum grower', 'Plumber'], 'plumbing')[0]).toBe(
+      'Plumber',
+    );
+  });
+
   test('ignores accents and word order', () => {
     expect(searchNames(['Café Crew', 'Crew'], 'crew cafe')[0]).toBe(
       'Café Crew',
