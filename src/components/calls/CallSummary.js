@@ -9,7 +9,7 @@ import ScrollContent from '../common/ScrollContent';
 import CallStatus from './CallStatus';
 import PulsingRings from './PulsingRings';
 
-const AVATAR_HEIGHT_FRACTION = 0.16;
+const MIN_REGULAR_HEIGHT = 760;
 
 const getRingColor = ({phase, status}) => {
   if (phase === 'ended') {
@@ -20,9 +20,10 @@ const getRingColor = ({phase, status}) => {
 
 /** The avatar, name and status of a call without video. */
 const CallSummary = ({call, party}) => {
-  const {height} = useWindowDimensions();
+  const {height, fontScale} = useWindowDimensions();
   const caller = useUser(call.callerId);
-  const avatarSize = Math.round(height * AVATAR_HEIGHT_FRACTION);
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+  const avatarSize = isCompact ? 88 : 132;
 
   return (
     <ScrollContent contentContainerStyle={styles.content}>
@@ -36,7 +37,7 @@ const CallSummary = ({call, party}) => {
       </PulsingRings>
       <AppText
         role="heading"
-        variant="title"
+        variant={isCompact ? 'heading' : 'title'}
         isCentered
         numberOfLines={3}
         style={styles.title}>

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useUser} from '../../hooks/auth/useUser';
 import {useOperation} from '../../hooks/common/useAction';
 import {useServerTime} from '../../hooks/common/useServerTime';
+import {useOpenProfile} from '../../hooks/people/useOpenProfile';
 import {ROUTES} from '../../navigation/routes';
 import {spacing} from '../../theme/tokens';
 import {formatStartTime} from '../../utils/streamLabels';
@@ -23,6 +24,7 @@ import StreamActions from './StreamActions';
 const ScheduledStream = ({stream, onStart}) => {
   const navigation = useNavigation();
   const host = useUser(stream.hostId);
+  const openHostProfile = useOpenProfile(stream.hostId);
   const nowMs = useServerTime();
   const [isConfirming, setIsConfirming] = useState(false);
   const [cancelStream, isCancelling] = useOperation('cancelStream');
@@ -71,9 +73,7 @@ const ScheduledStream = ({stream, onStart}) => {
               title={host.displayName}
               subtitle={stream.reminder ? 'Followers get a reminder' : 'Host'}
               hasChevron
-              onPress={() =>
-                navigation.navigate(ROUTES.USER_PROFILE, {userId: host.id})
-              }
+              onPress={openHostProfile}
             />
           </Section>
         )}

@@ -96,7 +96,7 @@ const StreamPreview = ({
           {location && (
             <Banner
               icon="map-marker-radius-outline"
-              message="People nearby see your stream first. Your audience gets your location, rounded to about 100 m."
+              message="Your audience gets your location to within about 100 m, and people nearby see your stream first."
             />
           )}
         </View>

@@ -10,7 +10,7 @@ import {useIsInCall} from '../calls/useCall';
 import {useMediaState} from '../calls/useMediaSession';
 import {useToast} from '../common/useToast';
 
-const useMediaSession = () => {
+const useStreamMediaSession = () => {
   const dispatch = useDispatch();
   const [mediaSession] = useState(() => dispatch(createStreamMedia()));
   useEffect(() => mediaSession.closeSession, [mediaSession]);
@@ -24,7 +24,7 @@ const useMediaSession = () => {
 export const useHostMedia = () => {
   const dispatch = useDispatch();
   const {showError} = useToast();
-  const mediaSession = useMediaSession();
+  const mediaSession = useStreamMediaSession();
   const isFocused = useIsFocused();
   const isForeground = useSelector(selectIsForeground);
   const isSuspended = useIsInCall() || !isFocused || !isForeground;
@@ -68,7 +68,7 @@ export const useBroadcast = (streamId, mediaSession) => {
 /** Watches a live stream while the screen is focused and there is no call. */
 export const usePlayback = ({id: streamId, hostId}) => {
   const store = useStore();
-  const mediaSession = useMediaSession();
+  const mediaSession = useStreamMediaSession();
   const [error, setError] = useState(null);
   const isInCall = useIsInCall();
   const isActive = useIsFocused() && !isInCall && !error;
