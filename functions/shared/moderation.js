@@ -37,6 +37,7 @@ export const reportDetailsSchema = v.object({
   reason: v.picklist(REPORT_REASONS, 'Choose a reason.'),
   note: v.optional(createTextSchema({maxLength: 500, isMultiline: true}), ''),
   shouldBlockAuthor: v.optional(v.boolean(), false),
+  shouldLeaveChannel: v.optional(v.boolean(), false),
 });
 
 export const reportSchema = v.object({

@@ -1,16 +1,20 @@
 import {useState} from 'react';
-import {useCurrentUser} from '../auth/useUser';
-import {useOperation} from '../common/useAction';
+import {useSelector} from 'react-redux';
+import {
+  acceptCommunityRules,
+  selectHasAcceptedRules,
+} from '../../store/moderation/communityRules';
+import {useAction} from '../common/useAction';
 
 /**
  * `runAfterAcceptance(action)` runs action at once if the user has accepted the
  * community rules. Otherwise it opens the CommunityRulesSheet of this gate.
  */
 export const useRulesGate = () => {
-  const {rulesAcceptedAt} = useCurrentUser();
+  const hasAcceptedRules = useSelector(selectHasAcceptedRules);
   const [deferredAction, setDeferredAction] = useState(null);
   const closeGate = () => setDeferredAction(null);
-  const [acceptRules, isAccepting] = useOperation('acceptCommunityRules', {
+  const [acceptRules, isAccepting] = useAction(acceptCommunityRules, {
     onSuccess: () => {
       closeGate();
       deferredAction?.();
@@ -19,7 +23,7 @@ export const useRulesGate = () => {
 
   return {
     runAfterAcceptance: action =>
-      rulesAcceptedAt ? action() : setDeferredAction(() => action),
+      hasAcceptedRules ? action() : setDeferredAction(() => action),
     isOpen: deferredAction !== null,
     isAccepting,
     acceptRules,

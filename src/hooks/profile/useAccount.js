@@ -1,12 +1,16 @@
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {selectJobs} from '../../store/common/outboxSlice';
+import {RULES_JOB_TYPE} from '../../store/moderation/communityRules';
 import {
   deleteAccount,
   getProviderIds,
   linkProvider,
 } from '../../store/profile/accountThunks';
 import {useAction} from '../common/useAction';
+
+// These jobs hold no content that the user sent.
+const IMPLICIT_JOB_TYPES = ['publishIdentity', RULES_JOB_TYPE];
 
 export const useDeleteAccount = () => useAction(deleteAccount);
 
@@ -20,9 +24,9 @@ export const useProviderLink = () => {
   return {isLinked, linkAccount, isLinking};
 };
 
-/** Publishing the chat identity is not something that the user sent. */
 export const useUnsentItemCount = () =>
   useSelector(
     state =>
-      selectJobs(state).filter(({type}) => type !== 'publishIdentity').length,
+      selectJobs(state).filter(({type}) => !IMPLICIT_JOB_TYPES.includes(type))
+        .length,
   );

@@ -11,19 +11,11 @@ import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import ScrollContent from '../../components/common/ScrollContent';
 import Section from '../../components/common/Section';
-import SwitchListItem from '../../components/common/SwitchListItem';
+import ReportConsequence from '../../components/moderation/ReportConsequence';
 import {useSchemaForm} from '../../hooks/common/useSchemaForm';
 import {useToast} from '../../hooks/common/useToast';
 import {useSubmitReport} from '../../hooks/moderation/useModeration';
 import {REASON_LABELS, TARGET_NOUNS} from '../../utils/moderationLabels';
-
-const BLOCK_LABELS = {
-  post: 'Also block the author',
-  comment: 'Also block the author',
-  story: 'Also block the author',
-  stream: 'Also block the host',
-  user: 'Also block this person',
-};
 
 const ReportScreen = ({navigation, route}) => {
   const {targetType, targetId, parentId} = route.params;
@@ -32,9 +24,10 @@ const ReportScreen = ({navigation, route}) => {
   const form = useSchemaForm(reportDetailsSchema, {
     reason: null,
     note: '',
-    shouldBlockAuthor: targetType === 'user',
+    shouldBlockAuthor: false,
+    shouldLeaveChannel: targetType === 'channel',
   });
-  const {reason, note, shouldBlockAuthor} = form.watch();
+  const {reason, note} = form.watch();
 
   const [submitReport, isSubmitting] = useSubmitReport({
     onSuccess: () => {
@@ -85,14 +78,11 @@ const ReportScreen = ({navigation, route}) => {
           If someone is in danger, call your local emergency number.
         </Footnote>
       </ScrollContent>
-      {BLOCK_LABELS[targetType] && (
-        <SwitchListItem
-          title={BLOCK_LABELS[targetType]}
-          subtitle="Ends follows and SOS alerts too"
-          value={shouldBlockAuthor}
-          onChange={value => form.setValue('shouldBlockAuthor', value)}
-        />
-      )}
+      <ReportConsequence
+        targetType={targetType}
+        targetId={targetId}
+        form={form}
+      />
       <DiscardChangesDialog hasChanges={note !== '' && !isSubmitting} />
     </Screen>
   );

@@ -1,8 +1,9 @@
-import {createSendReportHandler} from '../../outbox/handlers/sendReport';
+import {declareBackgroundOperation} from '../../outbox/handlers/backgroundOperation';
 import {createReportRepository} from '../../repositories/reports';
 import {getBlocks} from '../auth/userEndpoints';
 import {observeListener} from '../common/observers';
 import {refetchPostLists} from '../feed/postEndpoints';
+import {RULES_JOB_TYPE} from './communityRules';
 import {getOwnReports} from './moderationEndpoints';
 import reportedTargetsSlice, {
   reportedTargetsSchema,
@@ -32,6 +33,9 @@ export default {
     {slice: reportedTargetsSlice, schema: reportedTargetsSchema},
   ],
   repositories: {reports: createReportRepository},
-  jobHandlers: {sendReport: createSendReportHandler},
+  jobHandlers: {
+    [RULES_JOB_TYPE]: declareBackgroundOperation(RULES_JOB_TYPE),
+    reportContent: declareBackgroundOperation('reportContent'),
+  },
   tasks: [observeOwnReports, refetchPostsOnUnblock],
 };

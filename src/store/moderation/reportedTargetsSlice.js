@@ -40,7 +40,7 @@ export const {selectReportedKeys} = reportedTargetsSlice.selectors;
 export const submitReport =
   report =>
   async (dispatch, getState, {outbox}) => {
-    await outbox.enqueueJob({type: 'sendReport', payload: report});
+    await outbox.enqueueJob({type: 'reportContent', payload: report});
     dispatch(targetsReported([report]));
   };
 

@@ -1,7 +1,7 @@
-import {createRedeemReceiptHandler} from '../../outbox/handlers/redeemReceipt';
+import {declareBackgroundOperation} from '../../outbox/handlers/backgroundOperation';
 import {createAccountRepository} from '../../repositories/account';
 
 export default {
   repositories: {account: createAccountRepository},
-  jobHandlers: {redeemReceipt: createRedeemReceiptHandler},
+  jobHandlers: {redeemReceipt: declareBackgroundOperation('redeemReceipt')},
 };

@@ -1,12 +1,8 @@
 import {DomainError} from '../../../functions/shared/errors';
-import {isTransientError} from '../../utils/errors';
 import {applyTimeout} from '../../utils/promises';
 import {api} from '../common/api';
-import {
-  assertOnline,
-  callOperation,
-  createRequestEndpoint,
-} from '../common/requestEndpoints';
+import {callOrEnqueueOperation} from '../common/callOrEnqueueOperation';
+import {assertOnline, createRequestEndpoint} from '../common/requestEndpoints';
 
 export const {getPlanOffer} = api.injectEndpoints({
   endpoints: build => ({
@@ -25,7 +21,7 @@ export const {getPlanOffer} = api.injectEndpoints({
  */
 export const acquirePlan =
   methodName =>
-  async (dispatch, getState, {services, outbox}) => {
+  async (dispatch, getState, {services}) => {
     assertOnline(getState());
     const {status, receipt} = await services.billing[methodName]().catch(
       error => {
@@ -35,14 +31,8 @@ export const acquirePlan =
     if (status !== 'purchased') {
       return status;
     }
-    try {
-      await dispatch(callOperation('redeemReceipt', {receipt}));
-      return status;
-    } catch (error) {
-      if (!isTransientError(error)) {
-        throw error;
-      }
-      await outbox.enqueueJob({type: 'redeemReceipt', payload: {receipt}});
-      return 'pending';
-    }
+    const isRedeemed = await dispatch(
+      callOrEnqueueOperation({type: 'redeemReceipt', payload: {receipt}}),
+    );
+    return isRedeemed ? status : 'pending';
   };

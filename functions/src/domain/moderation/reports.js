@@ -1,6 +1,7 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {DomainError} from '../../../shared/errors.js';
 import {FLAGGING_REPORT_COUNT} from '../../../shared/moderation.js';
+import {leaveChannel} from '../channels/removal.js';
 import {retryOnConflict} from '../common/compareAndSet.js';
 import {deleteMatches, readDocument} from '../common/documents.js';
 import {requireUser} from '../common/users.js';
@@ -40,6 +41,21 @@ const recordReport = async (context, reporterId, report, authorId) => {
   await batch.commit();
 };
 
+/** Ends the reporter's membership of the target, or blocks its author. */
+const applyReporterActions = async (context, reporterId, report, authorId) => {
+  const {targetType, targetId} = report;
+  if (targetType === 'community') {
+    // The community is hidden from the reporter, who could no longer leave it.
+    await leaveCommunity(context, reporterId, {communityId: targetId});
+  }
+  if (targetType === 'channel' && report.shouldLeaveChannel) {
+    await leaveChannel(context, reporterId, {channelId: targetId});
+  }
+  if (targetType === 'user' || report.shouldBlockAuthor) {
+    await blockUser(context, reporterId, {userId: authorId});
+  }
+};
+
 /** Ignores a missing target, which a queued report can outlive. */
 export const reportContent = async (context, reporterId, report) => {
   const [content] = await Promise.all([
@@ -64,13 +80,7 @@ export const reportContent = async (context, reporterId, report) => {
   if (moderationCase?.reportCount >= FLAGGING_REPORT_COUNT) {
     await setTargetFlagged(context, report, true);
   }
-  if (report.targetType === 'community') {
-    // The community is hidden from the reporter, who could no longer leave it.
-    await leaveCommunity(context, reporterId, {communityId: report.targetId});
-  }
-  if (report.shouldBlockAuthor) {
-    await blockUser(context, reporterId, {userId: authorId});
-  }
+  await applyReporterActions(context, reporterId, report, authorId);
 };
 
 export const deleteModerationData = async (context, userId) => {

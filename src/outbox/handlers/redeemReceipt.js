@@ -1,4 +1,0 @@
-export const createRedeemReceiptHandler = ({repositories}) => ({
-  maxAttemptCount: Infinity,
-  runJob: payload => repositories.callOperation('redeemReceipt', payload),
-});
