@@ -5,17 +5,22 @@ import {
   getJoinRequests,
   getSentJoinRequests,
 } from '../../store/channels/memberEndpoints';
-import {useBlockedUserIds} from '../auth/useBlockedUserIds';
 import {useListener} from '../common/useListener';
+import {useIsHidden} from '../moderation/useIsHidden';
 
-/** Returns the user's invitations, without those from blocked users. */
+/** Returns the user's invitations, except from blocked users or reported channels. */
 export const useChannelInvitations = () => {
-  const blockedUserIds = useBlockedUserIds();
+  const isHidden = useIsHidden();
   const listener = useListener(getChannelInvitations);
   return {
     ...listener,
     data: listener.data?.filter(
-      ({inviterId}) => !blockedUserIds.has(inviterId),
+      ({channelId, inviterId}) =>
+        !isHidden({
+          targetType: 'channel',
+          targetId: channelId,
+          authorId: inviterId,
+        }),
     ),
   };
 };
