@@ -1,11 +1,11 @@
 import {inspect} from 'node:util';
 import {HOST} from '../../../dev/environment.js';
 import {
-  LEASE_DURATION_MS,
   MAX_ATTEMPT_COUNT,
   RETRY_DELAY_MS,
   retryDueDeliveries,
 } from '../../../functions/src/domain/sos/deliveries.js';
+import {LEASE_DURATION_MS} from '../../../functions/src/domain/sos/deliveryClaims.js';
 import {createSmsGateway} from '../../../functions/src/gateways/sms.js';
 import {
   createIsolatedBackend,

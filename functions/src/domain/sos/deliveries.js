@@ -1,21 +1,14 @@
 import * as logger from 'firebase-functions/logger';
-import {MAX_SOS_CONTACT_COUNT} from '../../../shared/sos.js';
-import {MINUTE_MS, SECOND_MS} from '../../../shared/time.js';
+import {SECOND_MS} from '../../../shared/time.js';
 import {forEachSnapshot, readDocument, readQuery} from '../common/documents.js';
 import {compareAndSet} from './compareAndSet.js';
+import {claimDeliveries} from './deliveryClaims.js';
 import {getStage, sendStageMessage} from './messages.js';
-import {retractNotifications, revokeDelivery} from './removal.js';
+import {retractNotifications} from './removal.js';
 
 export const RETRY_DELAY_MS = 5 * SECOND_MS;
-export const LEASE_DURATION_MS = MINUTE_MS;
 // 24 hours of the schedule, which runs once a minute.
 export const MAX_ATTEMPT_COUNT = 1440;
-
-export const queryDeliveries = ({db}, eventId) =>
-  db
-    .collection('sosDeliveries')
-    .where('eventId', '==', eventId)
-    .limit(MAX_SOS_CONTACT_COUNT);
 
 export const readActiveEvents = ({db}, ownerId) =>
   readQuery(
@@ -26,7 +19,8 @@ export const readActiveEvents = ({db}, ownerId) =>
       .limit(10),
   );
 
-const updateContact = async (context, {event, delivery}) => {
+const updateContact = async (context, claim) => {
+  const {event, delivery} = claim;
   const hasEnded = getStage(event) === 'ended';
   if (hasEnded && delivery.channel === 'push') {
     await retractNotifications(context, delivery);
@@ -35,42 +29,8 @@ const updateContact = async (context, {event, delivery}) => {
   const isSuperseded =
     hasEnded && (await readActiveEvents(context, event.ownerId)).length > 0;
   if (!isSuperseded) {
-    await sendStageMessage(context, event, delivery);
+    await sendStageMessage(context, claim);
   }
-};
-
-/**
- * Leases a due delivery and returns `{delivery, event}`, or returns null if there
- * is nothing to send. The event is read after the delivery, and a change of stage
- * writes both, so the precondition detects a stale event.
- */
-const claimDelivery = async (context, reference) => {
-  const {db, clock} = context;
-  let claim;
-  const isWritten = await compareAndSet(reference, async delivery => {
-    claim = null;
-    const {nextAttemptAt, leaseExpiresAt} = delivery;
-    if (
-      !nextAttemptAt ||
-      Math.max(nextAttemptAt, leaseExpiresAt) > clock.now()
-    ) {
-      return null;
-    }
-    const [event, contact] = await Promise.all([
-      readDocument(db.doc(`sosEvents/${delivery.eventId}`)),
-      readDocument(db.doc(`sosContacts/${delivery.contactId}`)),
-    ]);
-    if (delivery.isRevoked || contact?.state !== 'verified') {
-      await revokeDelivery(context, delivery);
-      return null;
-    }
-    if (!event || getStage(event) === delivery.sentStage) {
-      return {nextAttemptAt: null};
-    }
-    claim = {delivery, event};
-    return {leaseExpiresAt: new Date(clock.now() + LEASE_DURATION_MS)};
-  });
-  return isWritten ? claim : null;
 };
 
 const recordFailure = ({clock}, reference) =>
@@ -84,46 +44,57 @@ const recordFailure = ({clock}, reference) =>
         : null,
   }));
 
-const recordSuccess = (reference, sentStage) =>
-  compareAndSet(reference, ({state}) => ({
-    state: state === 'seen' ? state : 'sent',
-    sentStage,
-    attemptCount: 0,
-    leaseExpiresAt: null,
-  }));
+/** Returns true if the event reached another stage during the send. */
+const recordSuccess = async ({db}, {reference, event}) => {
+  const sentStage = getStage(event);
+  let isOutdated = false;
+  await compareAndSet(reference, async ({state, nextAttemptAt}) => {
+    const currentEvent = await readDocument(db.doc(`sosEvents/${event.id}`));
+    isOutdated = getStage(currentEvent ?? event) !== sentStage;
+    return {
+      state: state === 'seen' ? state : 'sent',
+      sentStage,
+      attemptCount: 0,
+      leaseExpiresAt: null,
+      nextAttemptAt:
+        isOutdated && nextAttemptAt ? new Date(nextAttemptAt) : null,
+    };
+  });
+  return isOutdated;
+};
 
-/** Sends messages until the contact knows the event's stage, or one fails. */
-const dispatchDelivery = async (context, reference) => {
-  const claim = await claimDelivery(context, reference);
-  if (!claim) {
-    return;
-  }
+const dispatchClaim = async (context, claim) => {
   try {
     await updateContact(context, claim);
   } catch (error) {
-    logger.warn(`SOS delivery "${reference.id}": ${error.message}`);
-    await recordFailure(context, reference);
+    logger.warn(`SOS delivery "${claim.delivery.id}": ${error.message}`);
+    await recordFailure(context, claim.reference);
     return;
   }
-  await recordSuccess(reference, getStage(claim.event));
-  await dispatchDelivery(context, reference);
+  if (await recordSuccess(context, claim)) {
+    await dispatchEvent(context, claim.event.id);
+  }
 };
 
-/** Dispatches the due deliveries of eventId in parallel. */
+/** Sends in parallel until each contact knows the stage of eventId, or failed. */
 export const dispatchEvent = async (context, eventId) => {
-  const {docs} = await queryDeliveries(context, eventId).get();
-  await Promise.all(
-    docs
-      .filter(snapshot => snapshot.get('nextAttemptAt'))
-      .map(({ref}) => dispatchDelivery(context, ref)),
-  );
+  const claims = await claimDeliveries(context, eventId);
+  await Promise.all(claims.map(claim => dispatchClaim(context, claim)));
 };
 
-export const retryDueDeliveries = context =>
-  forEachSnapshot(
+export const retryDueDeliveries = context => {
+  const dispatchedEventIds = new Set();
+  return forEachSnapshot(
     context.db
       .collection('sosDeliveries')
       .where('nextAttemptAt', '<=', new Date(context.clock.now()))
       .orderBy('nextAttemptAt'),
-    ({ref}) => dispatchDelivery(context, ref),
+    async snapshot => {
+      const eventId = snapshot.get('eventId');
+      if (!dispatchedEventIds.has(eventId)) {
+        dispatchedEventIds.add(eventId);
+        await dispatchEvent(context, eventId);
+      }
+    },
   );
+};

@@ -10,11 +10,8 @@ import {
 import {consumeRateLimit} from '../common/rateLimits.js';
 import {compareAndSet} from './compareAndSet.js';
 import {readContacts} from './contacts.js';
-import {
-  dispatchEvent,
-  queryDeliveries,
-  readActiveEvents,
-} from './deliveries.js';
+import {dispatchEvent, readActiveEvents} from './deliveries.js';
+import {queryDeliveries} from './deliveryClaims.js';
 import {getStage} from './messages.js';
 import {assertOwner} from './ownership.js';
 

@@ -3,7 +3,7 @@ import {formatSenderName} from '../../../shared/sosMessage.js';
 import {DAY_MS} from '../../../shared/time.js';
 import {consumeRateLimit} from '../common/rateLimits.js';
 import {assertNotBlocked, requireUser} from '../common/users.js';
-import {computeKeyedHash, createPageLink} from './links.js';
+import {addPageLink, computeKeyedHash} from './links.js';
 import {expireCode, issueCode} from './verification.js';
 
 export const SENDER_INVITATION_LIMIT = {maxCount: 20, windowMs: DAY_MS};
@@ -34,10 +34,10 @@ export const authorizeInvitation = async (
 };
 
 const sendSmsInvitation = async (context, {contact, owner, phoneNumber}) => {
-  const [code, pageUrl] = await Promise.all([
-    issueCode(context, contact),
-    createPageLink(context, {contactId: contact.id}),
-  ]);
+  const batch = context.db.batch();
+  const code = issueCode(context, batch, contact);
+  const pageUrl = addPageLink(context, batch, {contactId: contact.id});
+  await batch.commit();
   try {
     await context.sms.send(
       phoneNumber,

@@ -12,15 +12,16 @@ const getLinkReference = (context, token) =>
   context.db.doc(`sosLinks/${computeKeyedHash(context, 'link', token)}`);
 
 /**
- * Returns the URL of a phone contact's page for eventId, or of their invitation
- * page if eventId is null. A repeated call returns the same URL.
+ * Adds to batch the link to a phone contact's page for eventId, or to their
+ * invitation page if eventId is null. Returns its URL, which is always the same.
  */
-export const createPageLink = async (
+export const addPageLink = (
   context,
+  batch,
   {contactId, eventId = null, expiresAt = null},
 ) => {
   const token = computeKeyedHash(context, 'token', contactId, eventId);
-  await getLinkReference(context, token).set({
+  batch.set(getLinkReference(context, token), {
     contactId,
     eventId,
     expiresAt: expiresAt && new Date(expiresAt),

@@ -6,9 +6,6 @@ import {
   formatSosTime,
   isPositionFresh,
 } from '../../../shared/sosMessage.js';
-import {requireDocument} from '../common/documents.js';
-import {requireUser} from '../common/users.js';
-import {createPageLink} from './links.js';
 
 /**
  * Returns what every contact must have been told about event. `alert` has no
@@ -67,23 +64,22 @@ const sendPush = (context, event, delivery, {title, body}) =>
     link: `sos/alerts/${event.id}`,
   });
 
-const sendSms = async (context, event, {contactId}, {body, linkLabel}) => {
-  const {id: eventId, expiresAt} = event;
-  const [{phone}, pageUrl] = await Promise.all([
-    requireDocument(context.db.doc(`sosPhones/${contactId}`)),
-    linkLabel && createPageLink(context, {contactId, eventId, expiresAt}),
-  ]);
-  await context.sms.send(
-    phone,
-    pageUrl ? `${body}\n${linkLabel}: ${pageUrl}` : body,
-  );
-};
-
-/** Tells the contact of delivery the current stage of event. */
-export const sendStageMessage = async (context, event, delivery) => {
-  const {displayName} = await requireUser(context, event.ownerId);
+/** Tells the contact of a claimed delivery the current stage of its event. */
+export const sendStageMessage = (
+  context,
+  {event, delivery, owner: {displayName}, phoneNumber, pageUrl},
+) => {
   const nowMs = context.clock.now();
-  const message = composeMessage({event, delivery, displayName, nowMs});
-  const sendMessage = delivery.channel === 'push' ? sendPush : sendSms;
-  await sendMessage(context, event, delivery, message);
+  const {linkLabel, ...message} = composeMessage({
+    event,
+    delivery,
+    displayName,
+    nowMs,
+  });
+  return delivery.channel === 'push'
+    ? sendPush(context, event, delivery, message)
+    : context.sms.send(
+        phoneNumber,
+        linkLabel ? `${message.body}\n${linkLabel}: ${pageUrl}` : message.body,
+      );
 };

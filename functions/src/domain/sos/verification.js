@@ -11,20 +11,18 @@ export const MAX_CODE_ATTEMPT_COUNT = 5;
 const hashCode = (context, contact, code) =>
   computeKeyedHash(context, 'code', contact.id, code);
 
-/** Returns a new 6-digit code for contact, and invalidates the previous one. */
-export const issueCode = async (context, contact) => {
+/** Returns a new 6-digit code for contact. batch replaces the previous one. */
+export const issueCode = (context, batch, contact) => {
   const {db, clock} = context;
   const code = String(randomInt(1e6)).padStart(6, '0');
-  await db
-    .batch()
+  batch
     .update(db.doc(`sosPhones/${contact.id}`), {
       codeHash: hashCode(context, contact, code),
       attemptCount: 0,
     })
     .update(db.doc(`sosContacts/${contact.id}`), {
       codeExpiresAt: new Date(clock.now() + CODE_LIFETIME_MS),
-    })
-    .commit();
+    });
   return code;
 };
 
