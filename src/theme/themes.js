@@ -1,21 +1,12 @@
 import {DarkTheme, DefaultTheme} from '@react-navigation/native';
-import {MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
 import {darkColors, lightColors} from './tokens';
 
-const createTheme = (paperTheme, navigationTheme, colors) => ({
-  ...paperTheme,
-  colors: {
-    ...paperTheme.colors,
-    ...colors,
-    onPrimary: colors.onFill,
-    onPrimaryContainer: colors.text,
-    onBackground: colors.text,
-    onSurface: colors.text,
-    onSurfaceVariant: colors.secondaryText,
-    outlineVariant: colors.outline,
-    error: colors.dangerText,
-    backdrop: colors.scrim,
-  },
+// Paper's Switch reads only these fields. Importing one of Paper's base themes
+// would put every Paper component in the bundle.
+const createTheme = (navigationTheme, colors) => ({
+  isV3: true,
+  dark: navigationTheme.dark,
+  colors,
   navigation: {
     ...navigationTheme,
     colors: {
@@ -29,5 +20,5 @@ const createTheme = (paperTheme, navigationTheme, colors) => ({
   },
 });
 
-export const darkTheme = createTheme(MD3DarkTheme, DarkTheme, darkColors);
-export const lightTheme = createTheme(MD3LightTheme, DefaultTheme, lightColors);
+export const darkTheme = createTheme(DarkTheme, darkColors);
+export const lightTheme = createTheme(DefaultTheme, lightColors);
