@@ -93,7 +93,8 @@
 
 /**
  * @typedef {object} Pickers `services.pickers`. Photos and thumbnails are JPEGs
- * re-encoded without metadata, at most maxDimension pixels on either side.
+ * re-encoded without metadata, at most maxDimension pixels on either side. MP4
+ * and QuickTime videos have no location tag.
  * @property {({types, maxCount, maxDimension}) => object[]} pickMedia types holds
  * `image`, `video` or both. Each result is a LocalFile with type, name, width,
  * height and, for a video, durationMs. Empty if the user cancels.

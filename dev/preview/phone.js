@@ -32,6 +32,7 @@ const device = createDevice(JSON.parse(storedState ?? parameters.get('state')));
 simulateNetwork(device);
 
 const {keyValueStorage, keychain} = createFakeStorage(localStorage, phoneId);
+const files = createBrowserFiles(device);
 const services = {
   ...createDeviceServices(device),
   keyValueStorage,
@@ -42,8 +43,8 @@ const services = {
     appName: phoneId,
   }),
   subtle: crypto.subtle,
-  files: createBrowserFiles(device),
-  pickers: createBrowserPickers(),
+  files,
+  pickers: createBrowserPickers(files),
   player: createBrowserPlayer(device),
   recorder: createBrowserRecorder(device),
   webrtc: createBrowserWebRtc(device),

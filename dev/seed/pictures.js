@@ -96,9 +96,7 @@ const SCENES = {
   stage: drawStage,
 };
 
-export const SCENE_NAMES = Object.keys(SCENES);
-
-/** Returns a JPEG of one of SCENE_NAMES. The integer seed varies it. */
+/** Returns a JPEG of scene, a key of SCENES. The integer seed varies it. */
 export const createDemoPicture = async ({
   scene = 'mountains',
   seed = 0,

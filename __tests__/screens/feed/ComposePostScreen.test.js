@@ -31,6 +31,16 @@ test('refuses a video above the limit of the plan when it is picked', async () =
   expect(await screen.findByText(/allows files up to 25 MB/)).toBeOnTheScreen();
 });
 
+test('refuses a video format that can keep its location tag', async () => {
+  await renderComposer({
+    pickedMedia: [{type: 'video', contentType: 'video/webm', sizeBytes: 1}],
+  });
+
+  await pressButton('Video');
+
+  expect(await screen.findByText(/Choose an MP4 or MOV/)).toBeOnTheScreen();
+});
+
 test('accepts no fifth photo', async () => {
   const pickedMedia = [...'abcd'].map(uri => ({
     type: 'image',

@@ -1,4 +1,5 @@
 import {DomainError} from '../../../functions/shared/errors.js';
+import {removeVideoMetadata} from '../../../src/utils/videoMetadata.js';
 import {saveBlob} from './files.js';
 
 const JPEG_QUALITY = 0.85;
@@ -45,12 +46,13 @@ const createThumbnail = async ({type, uri}, maxDimension) => {
   return {...(await saveBlob(blob)), width, height};
 };
 
-const importMedia = async (file, maxDimension) => {
+const importMedia = async (fileService, file, maxDimension) => {
   const type = file.type.startsWith('video/') ? 'video' : 'image';
   const media = {...(await saveBlob(file)), type, name: file.name};
   if (type === 'image') {
     return {...media, ...(await createThumbnail(media, maxDimension))};
   }
+  await removeVideoMetadata(fileService, media);
   const video = await loadElement(type, media.uri);
   return {
     ...media,
@@ -60,7 +62,7 @@ const importMedia = async (file, maxDimension) => {
   };
 };
 
-export const createBrowserPickers = () => ({
+export const createBrowserPickers = fileService => ({
   createThumbnail,
   pickMedia: async ({types, maxCount = 1, maxDimension = 2048}) => {
     const files = await chooseFiles({
@@ -68,7 +70,9 @@ export const createBrowserPickers = () => ({
       multiple: maxCount > 1,
     });
     return Promise.all(
-      files.slice(0, maxCount).map(file => importMedia(file, maxDimension)),
+      files
+        .slice(0, maxCount)
+        .map(file => importMedia(fileService, file, maxDimension)),
     );
   },
   pickDocument: async () => {

@@ -1,8 +1,9 @@
 import {launchImageLibrary} from 'react-native-image-picker';
 import {DomainError} from '../../../functions/shared/errors';
+import {removeVideoMetadata} from '../../utils/videoMetadata';
+import {readChunk, writeChunk} from '../files/chunks';
 import {importFile, removeFile} from '../files/localFiles';
 import {createThumbnail, measureVideo} from './images';
-import {eraseVideoMetadata} from './videoMetadata';
 
 const importPhoto = async ({uri}, maxDimension) => ({
   ...(await createThumbnail({type: 'image', uri}, maxDimension)),
@@ -16,7 +17,7 @@ const importVideo = async ({uri, type, duration}) => {
     ? type
     : 'video/mp4';
   const file = await importFile(uri, {contentType});
-  await eraseVideoMetadata(file);
+  await removeVideoMetadata({readChunk, writeChunk}, file);
   return {
     ...file,
     ...(await measureVideo(file.uri)),

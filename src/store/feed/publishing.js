@@ -1,22 +1,27 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {DomainError} from '../../../functions/shared/errors';
 import {assertFileSize} from '../../../functions/shared/plans';
-import {removeVideoMetadata} from '../../utils/videoMetadata';
 import {selectCurrentUser} from '../auth/userEndpoints';
 import {selectJobs} from '../common/outboxSlice';
 
 export const PUBLICATION_JOB_TYPE = 'publication';
 const MAX_PHOTO_DIMENSION = 1600;
 const MAX_POSTER_DIMENSION = 1080;
+const VIDEO_CONTENT_TYPES = ['video/mp4', 'video/quicktime'];
 
 export const selectPublicationJobs = createSelector([selectJobs], jobs =>
   jobs.filter(({type}) => type === PUBLICATION_JOB_TYPE),
 );
 
-const prepareVideo = async ({files, pickers}, video) => {
-  await removeVideoMetadata(files, video);
+const prepareVideo = async ({pickers}, video) => {
+  if (!VIDEO_CONTENT_TYPES.includes(video.contentType)) {
+    throw new DomainError(
+      'video-unsupported',
+      `A location tag cannot be removed from contentType "${video.contentType}"`,
+    );
+  }
   const poster = await pickers.createThumbnail(video, MAX_POSTER_DIMENSION);
-  // Unlike the size of the video track, that of the poster reflects rotation.
-  return {...video, poster, width: poster.width, height: poster.height};
+  return {...video, poster};
 };
 
 /** Opens the gallery, and returns the chosen files ready to be published. */

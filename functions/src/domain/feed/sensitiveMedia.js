@@ -9,7 +9,7 @@ const EXPLICIT_THRESHOLD = 0.5;
 const SUGGESTIVE_THRESHOLD = 0.7;
 const RETRY_BATCH_SIZE = 100;
 
-export const hasSensitiveScores = ({porn, hentai, sexy}) =>
+const hasSensitiveScores = ({porn, hentai, sexy}) =>
   porn + hentai >= EXPLICIT_THRESHOLD ||
   porn + hentai + sexy >= SUGGESTIVE_THRESHOLD;
 

@@ -7,7 +7,7 @@ import {
 import {getPublicationKind} from './publicationKinds.js';
 
 export const MAX_INLINE_FOLLOWER_COUNT = 200;
-export const BACKFILL_COUNT = 100;
+const BACKFILL_COUNT = 100;
 export const TIMELINE_COLLECTIONS = [
   'timeline',
   'storyTimeline',
