@@ -61,10 +61,34 @@ test('search, editor and a new community', async ({backend, openPhone}) => {
   await expect(phone.getButton('Agree and continue')).toBeVisible();
   await captureScreen(phone, 'communities/rules');
 
+  await phone.page.route('**/earshot-api', route =>
+    route.request().postData()?.includes('createCommunity')
+      ? route.abort()
+      : route.continue(),
+  );
   await phone.confirmDialog('Agree and continue');
+  await expect(phone.getToast()).toBeVisible();
+  await captureScreen(phone, 'communities/editor-error');
+
+  await phone.page.unrouteAll();
+  await phone.getButton('Create community').click();
   await expect(phone.getText(/^No posts yet/)).toBeVisible();
   await captureScreen(phone, 'communities/empty');
 
   await selectCommunityOption(phone, 'Delete community');
   await captureScreen(phone, 'communities/delete');
+});
+
+test('communities while offline', async ({backend, openPhone}) => {
+  const phone = await openPhone(await backend.createUser());
+  await phone.openTab('Feed');
+  await phone.setDevice({isOnline: false});
+
+  await openCommunities(phone);
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureScreen(phone, 'communities/directory-offline');
+
+  await phone.openLink('communities/uncached');
+  await expect(phone.getByRole('heading', 'Community')).toBeVisible();
+  await captureScreen(phone, 'communities/community-offline');
 });

@@ -64,3 +64,13 @@ test('moderator queue', async ({backend, openPhone}) => {
   await phone.getButton('Suspend').click();
   await captureScreen(phone, 'moderation/suspend');
 });
+
+test('moderator queue without a server', async ({backend, openPhone}) => {
+  const phone = await openPhone(await createModerator(backend));
+  await phone.openTab('Profile');
+  await phone.page.route('**/earshot-api', route => route.abort());
+
+  await phone.getButton('Reports to review').click();
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureScreen(phone, 'moderation/queue-error');
+});

@@ -50,4 +50,11 @@ test('neighborhood without location', async ({backend, openPhone}) => {
   await phone.getButton('Use my location').click();
   await expect(phone.getButton('Write a post')).toBeVisible();
   await captureScreen(phone, 'neighborhood/posts-empty');
+
+  await phone.setDevice({isOnline: false});
+  await phone.getByRole('radio', '10 km').click();
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureScreen(phone, 'neighborhood/posts-offline');
+  await phone.getButton('Show map').click();
+  await captureScreen(phone, 'neighborhood/map-offline');
 });

@@ -58,3 +58,17 @@ test('own page and follow lists', async ({backend, openPhone}) => {
   await expect(phone.getButton('Find people')).toBeVisible();
   await captureScreen(phone, 'people/following-empty');
 });
+
+test('people while offline', async ({backend, openPhone}) => {
+  const phone = await openPhone(await backend.createUser());
+  await phone.openTab('Profile');
+  await phone.setDevice({isOnline: false});
+
+  await phone.getButton('Followers').click();
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureScreen(phone, 'people/followers-offline');
+
+  await phone.openLink('people/uncached');
+  await expect(phone.getByRole('heading', 'Profile')).toBeVisible();
+  await captureScreen(phone, 'people/profile-offline');
+});

@@ -37,6 +37,12 @@ test('plan', async ({backend, openPhone}) => {
   await expect(phone.getButton('Restore purchase')).toBeVisible();
   await captureScreen(phone, 'profile/plan-free');
 
+  await phone.setDevice({isOnline: false});
+  await phone.getButton('Restore purchase').click();
+  await expect(phone.getText(/Check your connection/)).toBeVisible();
+  await captureScreen(phone, 'profile/plan-offline');
+  await phone.setDevice({isOnline: true});
+
   for (const [purchaseOutcome, expectedText] of [
     ['pending', /is pending/],
     ['cancelled', /cancelled/],

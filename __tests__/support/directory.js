@@ -17,10 +17,22 @@ const TRADES = [
   'Caterer',
 ];
 
-/** Writes profileCount professional profiles within 400 km of center. */
-export const writeProProfiles = (db, {profileCount, center, category}) =>
-  writeDocuments(db, profileCount, index => {
-    const user = {id: `${category}-${index}`, displayName: `Provider ${index}`};
+/** Writes profileCount users with professional profiles within 400 km of center. */
+export const writeProProfiles = async (
+  db,
+  {profileCount, center, category},
+) => {
+  const getUser = index => ({
+    id: `${category}-${index}`,
+    displayName: `Provider ${index}`,
+    handle: `${category}_${index}`,
+  });
+  await writeDocuments(db, profileCount, index => {
+    const {id, ...fields} = getUser(index);
+    return [`users/${id}`, fields];
+  });
+  await writeDocuments(db, profileCount, index => {
+    const user = getUser(index);
     const input = createProProfileInput({
       category,
       headline: TRADES[index % TRADES.length],
@@ -31,3 +43,4 @@ export const writeProProfiles = (db, {profileCount, center, category}) =>
       createProProfileFields(user, input, index),
     ];
   });
+};

@@ -55,3 +55,14 @@ test('removes a deleted account from block lists', async () => {
 
   expect(await readBlock(blocker, blocked)).toBeNull();
 });
+
+test('removes the blocked user’s notifications from the inbox', async () => {
+  const [blocker, blocked] = await createUsers(backend, 2);
+  await followUser(blocked, blocker);
+
+  await blockUser(blocker, blocked);
+
+  expect(
+    await backend.readCollection(`users/${blocker.userId}/notifications`),
+  ).toEqual([]);
+});

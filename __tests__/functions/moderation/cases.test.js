@@ -204,6 +204,21 @@ test('deletes the professional profile of a suspended user', async () => {
   expect(await backend.readDocument(`proProfiles/${author.userId}`)).toBeNull();
 });
 
+test.each(['post', 'comment', 'story', 'community', 'stream'])(
+  'deletes a %s of a suspended user',
+  async targetType => {
+    const {author, target} = await createCase('user');
+    const content = {
+      targetType,
+      ...(await TARGET_FACTORIES[targetType](author)),
+    };
+
+    await moderator.call('removeReportedContent', target);
+
+    expect(await readTargetContent(backend.context, content)).toBeNull();
+  },
+);
+
 test('refuses to suspend another moderator', async () => {
   const author = await createModerator(backend);
   const {target} = await createCase('user', {author});

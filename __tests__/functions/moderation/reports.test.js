@@ -6,6 +6,7 @@ import {
 import controller from '../../../functions/src/controllers/moderation.js';
 import {readTargetContent} from '../../../functions/src/domain/moderation/targets.js';
 import {createIsolatedBackend} from '../../support/backend.js';
+import {createChannelWithMember} from '../../support/channels.js';
 import {createCommunityWithMember} from '../../support/communities.js';
 import {
   createModerator,
@@ -115,6 +116,36 @@ test('removes a member from the community that they report', async () => {
     memberCount: 1,
   });
 });
+
+test('blocks a reported account', async () => {
+  const [reporter, {userId}] = await createUsers(backend, 2);
+
+  await reportTarget(reporter, {targetType: 'user', targetId: userId});
+
+  expect(
+    await backend.readCollection(`users/${reporter.userId}/blocks`),
+  ).toMatchObject([{id: userId}]);
+});
+
+test.each([
+  [true, 1],
+  [false, 2],
+])(
+  'with shouldLeaveChannel %s, a reported channel has memberCount %i',
+  async (shouldLeaveChannel, memberCount) => {
+    const {channelId, member} = await createChannelWithMember(backend);
+
+    await reportTarget(
+      member,
+      {targetType: 'channel', targetId: channelId},
+      {shouldLeaveChannel},
+    );
+
+    expect(await backend.readDocument(`channels/${channelId}`)).toMatchObject({
+      memberCount,
+    });
+  },
+);
 
 test('deletes the reports of a deleted account', async () => {
   const {reporters, target} = await createTarget();

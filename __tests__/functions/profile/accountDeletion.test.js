@@ -62,6 +62,25 @@ test('refuses a new profile from the deleted user’s ID token', async () => {
   await expect(request).rejects.toMatchObject({code: 'account-deleted'});
 });
 
+test('removes what another phone wrote before its ID token expired', async () => {
+  const user = await createUser();
+  await deleteAccount(user);
+  await db.doc(`lastSeen/${user.userId}`).set({});
+
+  await resumeDeletions();
+
+  expect(await readDocument(`lastSeen/${user.userId}`)).toBeNull();
+});
+
+test('keeps the job when its trigger is delivered twice', async () => {
+  const user = await createUser();
+  await deleteAccount(user);
+
+  await runAccountDeletion(context, user.userId, []);
+
+  expect(await readDocument(`accountDeletions/${user.userId}`)).not.toBeNull();
+});
+
 describe('after the deletion of a user with data in every area', () => {
   const userId = 'uid-maya_o';
   let mediaBefore;
@@ -79,6 +98,7 @@ describe('after the deletion of a user with data in every area', () => {
       .where('ownerId', '==', userId)
       .get();
     await deleteAccount(createClient(context, userId));
+    await resumeDeletions();
     documents = await readAllDocuments(db);
   });
 

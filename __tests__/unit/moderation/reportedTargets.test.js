@@ -2,6 +2,7 @@ import {waitFor} from '@testing-library/react-native';
 import {DomainError} from '../../../functions/shared/errors';
 import {MAX_HIDDEN_TARGET_COUNT} from '../../../functions/shared/moderation';
 import {selectJobs} from '../../../src/store/common/outboxSlice';
+import {selectBlockedUserIds} from '../../../src/store/moderation/blockSelectors';
 import reportedTargetsSlice, {
   selectReportedKeys,
   submitReport,
@@ -19,6 +20,16 @@ test('hides a target before the server answers', async () => {
   await store.dispatch(submitReport(REPORT));
 
   expect(getReportedKeys(store)).toEqual(['post:first']);
+});
+
+test('blocks a reported account before the server answers', async () => {
+  const {store} = await createTestSession();
+
+  await store.dispatch(
+    submitReport({...REPORT, targetType: 'user', targetId: 'maya'}),
+  );
+
+  expect([...selectBlockedUserIds(store.getState())]).toEqual(['maya']);
 });
 
 test('hides a target that was reported on another phone', async () => {

@@ -13,7 +13,7 @@ const REMOVAL_TEXT = {
 const SUSPENSION_TEXT = {
   verb: 'Suspend',
   message:
-    'Their name, photo and professional profile are removed, and they can no longer sign in or post.',
+    'They can no longer sign in. Their name, photo, posts, comments, stories, streams and professional profile are deleted for good.',
 };
 
 const CaseActions = ({moderationCase, onResolved}) => {

@@ -13,6 +13,13 @@ import EmergencyNotice from './EmergencyNotice';
 
 const MAX_PIN_LABEL_LENGTH = 60;
 
+const getActionLabel = ({isLoading, error}) => {
+  if (isLoading) {
+    return 'Loading posts';
+  }
+  return error ? 'Posts didn’t load. Retry' : 'Show older posts';
+};
+
 const NearbyMap = ({source, center, radiusKm}) => {
   const navigation = useNavigation();
   const {MapView} = useServices().views;
@@ -44,14 +51,12 @@ const NearbyMap = ({source, center, radiusKm}) => {
           onPinPress={postId => navigation.navigate(ROUTES.POST, {postId})}
           style={StyleSheet.absoluteFill}
         />
-        {(source.hasMore || source.error) && (
+        {(source.isLoading || source.hasMore || source.error) && (
           <Button
-            label={
-              source.error ? 'Posts didn’t load. Retry' : 'Show older posts'
-            }
+            label={getActionLabel(source)}
             variant="inverse"
             isCompact
-            isLoading={source.isLoadingMore}
+            isLoading={source.isLoading || source.isLoadingMore}
             onPress={source.error ? source.retry : source.loadMore}
             style={styles.action}
           />

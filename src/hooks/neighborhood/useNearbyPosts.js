@@ -1,11 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {getDistanceKm} from '../../../functions/shared/geo';
 import {ROUTES} from '../../navigation/routes';
 import {getNearbyPosts} from '../../store/neighborhood/nearbyPostEndpoints';
 import {usePostList} from '../feed/usePostLists';
 import {useArea} from './useArea';
 
-export const useNearbyPosts = (center, radiusKm) =>
-  usePostList(getNearbyPosts, {center, radiusKm});
+export const useNearbyPosts = (center, radiusKm) => {
+  const source = usePostList(getNearbyPosts, {center, radiusKm});
+  // The page that is shown offline can have been fetched for another center.
+  const data = useMemo(
+    () => source.data?.filter(post => getDistanceKm(center, post) <= radiusKm),
+    [center, radiusKm, source.data],
+  );
+  return {...source, data};
+};
 
 /** Returns the function that opens the composer, or null without an area. */
 export const useOpenNearbyComposer = () => {

@@ -5,9 +5,8 @@ import {
 } from '../../store/neighborhood/proProfileEndpoints';
 import {useAction} from '../common/useAction';
 import {useListener} from '../common/useListener';
-import {usePagedList} from '../common/useRequest';
 import {useSearchText} from '../common/useSearchText';
-import {useIsHidden} from '../moderation/useIsHidden';
+import {useUserList} from '../people/useUserList';
 
 export const useProProfile = userId => useListener(getProProfile, userId);
 
@@ -15,13 +14,6 @@ export const useSaveProProfile = callbacks =>
   useAction(saveProProfile, callbacks);
 
 export const useProProfileSearch = ({inputText, category, center}) => {
-  const isHidden = useIsHidden();
   const searchText = useSearchText(inputText);
-  const list = usePagedList(getProProfiles, {searchText, category, center});
-  return {
-    ...list,
-    data: list.data?.filter(
-      ({id}) => !isHidden({targetType: 'user', targetId: id, authorId: id}),
-    ),
-  };
+  return useUserList(getProProfiles, {searchText, category, center});
 };

@@ -6,6 +6,7 @@ import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import Skeleton from '../../components/common/Skeleton';
 import ProProfileDetails from '../../components/neighborhood/ProProfileDetails';
+import {useBlockedUserIds} from '../../hooks/auth/useBlockedUserIds';
 import {useUserId} from '../../hooks/auth/useUser';
 import {useProProfile} from '../../hooks/neighborhood/useProProfiles';
 import {ROUTES} from '../../navigation/routes';
@@ -14,9 +15,18 @@ import {isTransientError} from '../../utils/errors';
 const ProProfileScreen = ({navigation, route}) => {
   const {userId} = route.params;
   const isOwnProfile = useUserId() === userId;
+  const isBlocked = useBlockedUserIds().has(userId);
   const {data: profile, isLoading, error, retry} = useProProfile(userId);
 
   const renderContent = () => {
+    if (isBlocked) {
+      return (
+        <EmptyState
+          icon="account-cancel-outline"
+          message="You blocked this person."
+        />
+      );
+    }
     if (profile) {
       return <ProProfileDetails profile={profile} />;
     }
@@ -59,7 +69,7 @@ const ProProfileScreen = ({navigation, route}) => {
           />
         </ScreenHeader>
       }
-      footer={profile && action}>
+      footer={profile && !isBlocked && action}>
       {renderContent()}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import {getGeohash5} from '../../../functions/shared/geo';
 import {api} from '../common/api';
 import {createPostListEndpoint} from '../feed/postEndpoints';
 
@@ -7,7 +8,8 @@ export const {getNearbyPosts} = api.injectEndpoints({
       createPostListEndpoint({
         fetchPage: (area, {repositories}, cursor) =>
           repositories.nearbyPosts.fetchNearbyPosts(area, cursor),
-        getCacheKey: ({radiusKm}) => `nearbyPosts/${radiusKm}`,
+        getCacheKey: ({center, radiusKm}) =>
+          `nearbyPosts/${getGeohash5(center)}/${radiusKm}`,
       }),
     ),
   }),

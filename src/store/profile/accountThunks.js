@@ -1,3 +1,4 @@
+import {getRecoveryCodeSecretName} from '../../crypto/recoveryCode';
 import {requestCredential, signOut} from '../auth/authThunks';
 import {assertOnline, callOperation} from '../common/requestEndpoints';
 
@@ -18,6 +19,17 @@ export const linkProvider =
     }
   };
 
+/** Also removes the recovery code from iCloud Keychain, which a sign-out keeps. */
+export const signOutDeletedAccount =
+  () =>
+  (dispatch, getState, {services, userId}) =>
+    Promise.all([
+      services.keychain.removeSecret(getRecoveryCodeSecretName(userId), {
+        isSynced: true,
+      }),
+      dispatch(signOut()),
+    ]);
+
 export const deleteAccount =
   () =>
   async (dispatch, getState, {services, repositories}) => {
@@ -30,5 +42,5 @@ export const deleteAccount =
       await repositories.account.revokeAppleCredential(credential);
     }
     await dispatch(callOperation('deleteAccount'));
-    await dispatch(signOut());
+    await dispatch(signOutDeletedAccount());
   };

@@ -147,10 +147,13 @@ export const unbanCommunityMember = async (context, ownerId, input) => {
   await getBanReference(context, input.communityId, input.userId).delete();
 };
 
-export const deleteUserMemberships = async (context, userId) => {
-  await forEachSnapshot(getMemberships(context, userId), ({id: communityId}) =>
+export const leaveAllCommunities = (context, userId) =>
+  forEachSnapshot(getMemberships(context, userId), ({id: communityId}) =>
     leaveCommunity(context, userId, {communityId}),
   );
+
+export const deleteUserMemberships = async (context, userId) => {
+  await leaveAllCommunities(context, userId);
   await deleteMatches(
     context.db.collectionGroup('communityBans').where('userId', '==', userId),
   );

@@ -1,7 +1,11 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {DomainError} from '../../../shared/errors.js';
 import {updateProfile} from '../auth/profiles.js';
+import {deleteSentNotifications} from '../common/sentNotifications.js';
 import {requireUser} from '../common/users.js';
+import {leaveAllCommunities} from '../communities/members.js';
+import {deleteFeedData} from '../feed/userData.js';
+import {deleteUserData as deleteStreamData} from '../live/userData.js';
 import {deleteProProfile} from '../neighborhood/proProfiles.js';
 
 const MODERATOR_ROLE = 'moderator';
@@ -21,7 +25,21 @@ export const grantModeratorRole = ({db}, userId) =>
 export const revokeModeratorRole = ({db}, userId) =>
   db.doc(`users/${userId}`).update({role: FieldValue.delete()});
 
-/** Disables sign-in, and removes the name, avatar and professional profile. */
+const disableAccount = async (context, userId) => {
+  await context.auth.updateUser(userId, {disabled: true});
+  await updateProfile(context, userId, {
+    displayName: 'Suspended account',
+    avatarUrl: null,
+  });
+  await context.db
+    .doc(`users/${userId}`)
+    .update({isSuspended: true, searchKeys: {}});
+};
+
+/**
+ * Disables the account and removes what it has published. A repeated call
+ * completes an interrupted one.
+ */
 export const suspendUser = async (context, userId) => {
   const {role, isSuspended} = await requireUser(context, userId);
   if (role === MODERATOR_ROLE) {
@@ -30,18 +48,18 @@ export const suspendUser = async (context, userId) => {
       `userId "${userId}" is a moderator`,
     );
   }
-  if (isSuspended) {
-    return;
+  if (!isSuspended) {
+    await disableAccount(context, userId);
   }
-  await context.auth.updateUser(userId, {disabled: true});
-  await deleteProProfile(context, userId);
-  await updateProfile(context, userId, {
-    displayName: 'Suspended account',
-    avatarUrl: null,
-  });
-  await context.db
-    .doc(`users/${userId}`)
-    .update({isSuspended: true, searchKeys: {}});
+  for (const removeContent of [
+    deleteStreamData,
+    deleteProProfile,
+    deleteFeedData,
+    leaveAllCommunities,
+    deleteSentNotifications,
+  ]) {
+    await removeContent(context, userId);
+  }
 };
 
 /** Reverts a suspension. The handle serves as the display name until it is edited. */

@@ -25,6 +25,11 @@ export const blockUser = async (context, userId, {userId: blockedId}) => {
       `blockCount ${blockCount} exceeds ${MAX_BLOCK_COUNT}`,
     );
   }
+  await deleteMatches(
+    context.db
+      .collection(`users/${userId}/notifications`)
+      .where('senderId', '==', blockedId),
+  );
   await endSosContactsOnBlock(context, userId, blockedId);
   await deleteFollow(context, {followerId: userId, followeeId: blockedId});
   await deleteFollow(context, {followerId: blockedId, followeeId: userId});

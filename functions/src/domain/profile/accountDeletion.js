@@ -1,14 +1,16 @@
-import {DAY_MS, MINUTE_MS} from '../../../shared/time.js';
+import {HOUR_MS, MINUTE_MS} from '../../../shared/time.js';
 import {
   createIfAbsent,
   deleteMatches,
   forEachSnapshot,
   readDocument,
 } from '../common/documents.js';
+import {deleteSentNotifications} from '../common/sentNotifications.js';
 import {deleteUserMedia} from '../media/uploads.js';
 
 // Longer than the timeout of the function that runs a job.
 const RESUME_DELAY_MS = 10 * MINUTE_MS;
+const ID_TOKEN_LIFETIME_MS = HOUR_MS;
 
 const getJobReference = (db, userId) => db.doc(`accountDeletions/${userId}`);
 
@@ -25,9 +27,6 @@ export const requestAccountDeletion = async ({db, clock}, userId) => {
 };
 
 const deleteProfile = async ({db}, userId) => {
-  await deleteMatches(
-    db.collectionGroup('notifications').where('senderId', '==', userId),
-  );
   await deleteMatches(db.collection('handles').where('userId', '==', userId));
   await db.recursiveDelete(db.doc(`users/${userId}`));
 };
@@ -35,25 +34,37 @@ const deleteProfile = async ({db}, userId) => {
 /**
  * Runs the deletion job of userId. areaSteps holds each area's deleteUserData.
  * Every step queries what remains, so a repeated run continues a failed one.
+ * Another phone can write until its ID token expires, so a final run follows.
  */
 export const runAccountDeletion = async (context, userId, areaSteps) => {
   const {db, clock, auth} = context;
   const jobReference = getJobReference(db, userId);
-  if (!(await readDocument(jobReference))?.resumeAt) {
+  const job = await readDocument(jobReference);
+  if (!job) {
     return;
   }
+  const isFinalRun = job.tokensExpireAt <= clock.now();
   await jobReference.update({
     resumeAt: new Date(clock.now() + RESUME_DELAY_MS),
   });
   await auth.updateUser(userId, {disabled: true}).catch(ignoreMissingAuthUser);
 
-  for (const runStep of [...areaSteps, deleteUserMedia, deleteProfile]) {
+  for (const runStep of [
+    ...areaSteps,
+    deleteUserMedia,
+    deleteSentNotifications,
+    deleteProfile,
+  ]) {
     await runStep(context, userId);
   }
 
   await auth.deleteUser(userId).catch(ignoreMissingAuthUser);
-  // An issued ID token stays valid for an hour, and must not recreate a profile.
-  await jobReference.set({expiresAt: new Date(clock.now() + DAY_MS)});
+  if (isFinalRun) {
+    await jobReference.delete();
+  } else {
+    const tokensExpireAt = new Date(clock.now() + ID_TOKEN_LIFETIME_MS);
+    await jobReference.set({tokensExpireAt, resumeAt: tokensExpireAt});
+  }
 };
 
 export const resumeAccountDeletions = (context, areaSteps) =>
