@@ -60,6 +60,24 @@ test('hides the posts of a person who is blocked from their page', async ({
   await expect(phone.getText(POST_TEXT)).toBeHidden();
 });
 
+test('publishes a first post whose rules were accepted offline', async ({
+  backend,
+  openPhone,
+}) => {
+  const phone = await openPhone(await backend.createUser());
+  await phone.openTab('Feed');
+  await phone.setDevice({isOnline: false});
+  await phone.getButton('New post').click();
+  await phone.getField('Post text').fill(POST_TEXT);
+  await phone.getButton('Post').click();
+  await phone.confirmDialog('Agree and continue');
+  await phone.getText('Posts when you’re back online').waitFor();
+
+  await phone.setDevice({isOnline: true});
+
+  await expect(phone.page.getByRole('article')).toContainText(POST_TEXT);
+});
+
 test('unblocks a person from the list of blocked people', async ({
   backend,
   openPhone,

@@ -1,6 +1,12 @@
-import {fireEvent, fireEventAsync, screen} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+} from '@testing-library/react-native';
 import {ROUTES} from '../../../src/navigation/routes';
 import UserProfileScreen from '../../../src/screens/people/UserProfileScreen';
+import {submitReport} from '../../../src/store/moderation/reportedTargetsSlice';
 import {renderScreen} from '../../support/renderScreen';
 import {emitValue, TEST_USER} from '../../support/testSession';
 
@@ -39,6 +45,16 @@ test('offers editing instead of following on the user’s own page', async () =>
 
   expect(await screen.findByLabelText('Edit profile')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Follow')).toBeNull();
+});
+
+test('hides the page of an account whose report is still queued', async () => {
+  const {store} = await renderProfile('maya');
+
+  await act(() =>
+    store.dispatch(submitReport({targetType: 'user', targetId: 'maya'})),
+  );
+
+  expect(await screen.findByText(/^You blocked/)).toBeOnTheScreen();
 });
 
 test.each([
