@@ -82,6 +82,7 @@ export const seedNeighborhood = async (
   });
 
   for (const {owner, offset, ...profile} of PRO_PROFILES) {
+    await users[owner].call('acceptCommunityRules');
     await users[owner].call('saveProProfile', {
       ...profile,
       location: getLocation(offset),
