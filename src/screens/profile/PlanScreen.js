@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import AppText from '../../components/common/AppText';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
@@ -12,6 +12,8 @@ import PlanComparison from '../../components/profile/PlanComparison';
 import {usePlan} from '../../hooks/profile/usePlan';
 import {spacing} from '../../theme/tokens';
 import {getErrorMessage} from '../../utils/errorMessages';
+
+const TALL_WINDOW_HEIGHT = 700;
 
 const MESSAGES_BY_STATUS = {
   purchased: 'Thank you. Turning on Plus…',
@@ -44,6 +46,7 @@ const PlanScreen = () => {
   const billing = usePlan();
   const {offer} = billing;
   const isPlus = billing.plan === 'plus';
+  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   const bannerProps = getBannerProps(billing);
 
   const footer = !isPlus && (
@@ -73,13 +76,15 @@ const PlanScreen = () => {
     <Screen header={<ScreenHeader title="Plan" />} footer={footer}>
       <ScrollContent>
         <View style={styles.introduction}>
-          <ConcentricRings size={104} coreSize={60}>
-            <Icon
-              name={isPlus ? 'check-bold' : 'star-four-points'}
-              size={30}
-              color="onFill"
-            />
-          </ConcentricRings>
+          {isTallWindow && (
+            <ConcentricRings size={104} coreSize={60}>
+              <Icon
+                name={isPlus ? 'check-bold' : 'star-four-points'}
+                size={30}
+                color="onFill"
+              />
+            </ConcentricRings>
+          )}
           <AppText variant="title" isCentered>
             {isPlus ? 'You have Plus' : 'Earshot Plus'}
           </AppText>
