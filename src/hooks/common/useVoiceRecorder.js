@@ -1,10 +1,12 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {WAVEFORM_LEVEL_COUNT} from '../../../functions/shared/media';
+import {PLAN_LIMITS} from '../../../functions/shared/plans';
 import {useServices} from '../../context/ServicesContext';
 import {requirePermission} from '../../store/common/permissionsSlice';
 import {ignoreError} from '../../utils/promises';
 import {createWaveform} from '../../utils/waveform';
+import {useCurrentUser} from '../auth/useUser';
 import {useAudioFocus} from './useAudioFocus';
 import {useToast} from './useToast';
 
@@ -14,11 +16,13 @@ const INITIAL_METER = {
 };
 
 /**
- * Records a voice note. It ends by stopRecording, at maxDurationMs or on an
+ * Records a voice note. It ends by stopRecording, at the plan's limit or on an
  * interruption, and then calls onRecorded(file, reason). file is a LocalFile with
  * durationMs and waveform, and reason is `user`, `limit` or `interruption`.
  */
-export const useVoiceRecorder = ({maxDurationMs, onRecorded}) => {
+export const useVoiceRecorder = ({onRecorded}) => {
+  const {plan} = useCurrentUser();
+  const maxDurationMs = PLAN_LIMITS[plan].maxVoiceNoteDurationMs;
   const {recorder} = useServices();
   const dispatch = useDispatch();
   const {showError} = useToast();
@@ -73,7 +77,11 @@ export const useVoiceRecorder = ({maxDurationMs, onRecorded}) => {
     }
   };
 
-  const handleLimit = useEffectEvent(() => finishRecording('limit'));
+  const handleLimit = useEffectEvent(() => {
+    const details = {maxDurationMs, canUpgrade: plan === 'free'};
+    showError({code: 'voice-note-limit', details});
+    finishRecording('limit');
+  });
   useEffect(() => {
     const timer = isRecording && setTimeout(() => handleLimit(), maxDurationMs);
     return () => clearTimeout(timer);
