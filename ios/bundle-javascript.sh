@@ -16,6 +16,8 @@ fi
 
 export PROJECT_ROOT="$PWD"
 export ENTRY_FILE="$PWD/index.js"
+# With a source map, hermesc leaves the debug information out of the bytecode.
+export SOURCEMAP_FILE="$DERIVED_FILE_DIR/main.jsbundle.map"
 export BUNDLE_COMMAND=export:embed
 CLI_PATH=$("$NODE_BINARY" --print "require.resolve('@expo/cli', {paths: [require.resolve('expo/package.json')]})")
 export CLI_PATH

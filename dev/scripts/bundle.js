@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import {createRequire} from 'node:module';
 import path from 'node:path';
 import {MEGABYTE} from '../../functions/shared/plans.js';
-import {startExpo} from './lib/expo.js';
+import {writeReleaseBundle} from './lib/metro.js';
 import {
   ROOT_DIRECTORY,
   runScript,
@@ -16,19 +16,15 @@ const HERMESC_PATH = createRequire(import.meta.url).resolve(
   `hermes-compiler/hermesc/${HERMESC_DIRECTORIES[process.platform]}/hermesc`,
 );
 
-const waitForSuccess = async ({child, exitCodePromise}) => {
-  const exitCode = await exitCodePromise;
-  if (exitCode !== 0) {
-    throw new SetupError(`${child.spawnfile} exited with code ${exitCode}.`);
-  }
-};
-
 /** Throws if the source map lists a file of dev/, or lacks the entry point. */
 const assertProductionSources = sourceMapPath => {
-  const {sources} = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
-  const devSources = sources.filter(source => source.startsWith('/dev/'));
-  if (!sources.includes('/index.js')) {
-    throw new SetupError(`${sourceMapPath} does not list /index.js.`);
+  const sourceMap = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
+  const sources = sourceMap.sources.map(source =>
+    path.relative(ROOT_DIRECTORY, source),
+  );
+  const devSources = sources.filter(source => source.startsWith('dev/'));
+  if (!sources.includes('index.js')) {
+    throw new SetupError(`${sourceMapPath} does not list index.js.`);
   }
   if (devSources.length > 0) {
     throw new SetupError(`The release bundle holds ${devSources.join(', ')}.`);
@@ -38,36 +34,32 @@ const assertProductionSources = sourceMapPath => {
 const formatSize = filePath =>
   `${(fs.statSync(filePath).size / MEGABYTE).toFixed(2)} MB`;
 
-const buildBundle = async platform => {
-  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
+const compileBundle = async ({platform, bundlePath}) => {
   const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
-  const bundleArguments = [
-    'export:embed',
-    '--entry-file=index.js',
-    `--platform=${platform}`,
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${bundlePath}.map`,
-    // The native builds also leave minification to hermesc.
-    ...['--dev', 'false', '--minify', 'false'],
-  ];
-  await waitForSuccess(startExpo(bundleArguments, 'ignore'));
-  assertProductionSources(`${bundlePath}.map`);
-  await waitForSuccess(
-    startProcess(HERMESC_PATH, [
-      '-emit-binary',
-      '-O',
-      '-w',
-      `-out=${bytecodePath}`,
-      bundlePath,
-    ]),
-  );
-  console.log(
-    `${platform}: ${formatSize(bytecodePath)} of Hermes bytecode from ${formatSize(bundlePath)} of JavaScript, with nothing from dev/`,
-  );
+  // As in the native builds, debug information goes to a separate source map.
+  const exitCode = await startProcess(HERMESC_PATH, [
+    ...['-emit-binary', '-O', '-w', '-output-source-map'],
+    `-out=${bytecodePath}`,
+    bundlePath,
+  ]).exitCodePromise;
+  if (exitCode === 0) {
+    console.log(
+      `${platform}: ${formatSize(bytecodePath)} of Hermes bytecode from ${formatSize(bundlePath)} of JavaScript, with nothing from dev/`,
+    );
+  }
+  return exitCode;
 };
 
 runScript(async () => {
-  await buildBundle('android');
-  await buildBundle('ios');
-  return 0;
+  fs.mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
+  // hermesc uses one core, so it runs while Metro builds the next platform.
+  const compilations = [];
+  for (const platform of ['android', 'ios']) {
+    const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
+    const mapPath = `${bundlePath}.map`;
+    await writeReleaseBundle({platform, bundlePath, mapPath});
+    assertProductionSources(mapPath);
+    compilations.push(compileBundle({platform, bundlePath}));
+  }
+  return Math.max(...(await Promise.all(compilations)));
 });

@@ -3,7 +3,7 @@ import {HOST} from '../environment.js';
 import {createDevContext} from '../functions/createDevContext.js';
 import {seedDemoData} from '../seed/index.js';
 import {ports, startBackend} from './lib/backend.js';
-import {startExpo} from './lib/expo.js';
+import {startMetro} from './lib/metro.js';
 import {startPreview} from './lib/preview.js';
 import {addCleanup, runScript} from './lib/processes.js';
 
@@ -19,16 +19,6 @@ const startSchedules = context => {
   addCleanup(() => clearInterval(timer));
 };
 
-/** Returns the exit code. Through a pipe, Expo shows no keyboard menu. */
-const runMetro = () => {
-  const {child, exitCodePromise} = startExpo(
-    ['start', '--dev-client', '--localhost', `--port=${ports.metro}`],
-    'pipe',
-  );
-  child.stdout.pipe(process.stdout);
-  return exitCodePromise;
-};
-
 runScript(async () => {
   await startBackend();
   console.log('Emulators are running (emulators.log). Seeding demo data…');
@@ -36,6 +26,8 @@ runScript(async () => {
   await seedDemoData(context);
   startSchedules(context);
   await startPreview();
+  await startMetro(ports.metro);
   console.log(`Preview: http://${HOST}:${ports.preview} (Ctrl-C stops it)`);
-  return runMetro();
+  // Only a signal ends the script.
+  return new Promise(() => {});
 });
