@@ -9,11 +9,13 @@ import {
 } from '../common/observers';
 import {selectPermission} from '../common/permissionsSlice';
 import {errorReported} from '../common/shellSlice';
+import {selectEndedAlert, selectSosAlert} from '../sos/sosSlice';
 import {activityChanged} from './activitySlice';
 import {selectRoute, selectTunedChannel} from './radioSelectors';
 import {radioSettingsChanged, selectRadioSettings} from './radioSettingsSlice';
 import {selectStatusFacts} from './statusSelectors';
 
+const RETURN_TEXT = 'Tap to return to Earshot';
 const NOTIFICATION_ACTIONS = {
   mute: {label: 'Mute', settings: {isAllMuted: true}},
   unmute: {label: 'Unmute', settings: {isAllMuted: false}},
@@ -51,15 +53,20 @@ const selectRadioNotification = (state, channel) => {
   };
 };
 
+/** Its retries and position updates need timers while the screen is locked. */
+const selectIsSosRunning = state =>
+  selectSosAlert(state)?.isSharingLocation ||
+  selectEndedAlert(state)?.state === 'ending';
+
 const selectNotification = state => {
   const holder = selectSessionHolder(state);
   const channel = selectTunedChannel(state);
   if (!holder && !channel) {
-    return null;
+    return selectIsSosRunning(state) ? {title: 'SOS', body: RETURN_TEXT} : null;
   }
   return {
     ...(holder
-      ? {title: holder.title, body: 'Tap to return to Earshot'}
+      ? {title: holder.title, body: RETURN_TEXT}
       : selectRadioNotification(state, channel)),
     // The service must start again to gain the microphone type.
     microphonePermission: selectPermission(state, 'microphone'),

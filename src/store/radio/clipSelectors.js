@@ -2,9 +2,9 @@ import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import {SEND_CLIP_JOB_TYPE} from '../../outbox/handlers/sendClip';
 import {selectJobs} from '../common/outboxSlice';
 import {selectUserId} from '../common/shellSlice';
+import {selectBlockedUserIds} from '../moderation/blockSelectors';
 import {selectHeardIds} from './heardSlice';
 import {getNewClips} from './radioEndpoints';
-import {selectBlockedUserIds} from './radioSelectors';
 
 const NO_CLIPS = [];
 

@@ -8,11 +8,11 @@ import {
   selectIsOnline,
   selectNetworkChangeCount,
 } from '../common/shellSlice';
+import {selectBlockedUserIds} from '../moderation/blockSelectors';
 import {activityChanged, selectActivity} from './activitySlice';
 import {transmissionsHeard} from './heardSlice';
 import {
   selectActiveChannel,
-  selectBlockedUserIds,
   selectCameraSettings,
   selectChannelAudio,
   selectChannelState,

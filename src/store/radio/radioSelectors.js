@@ -1,5 +1,4 @@
-import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
-import {getBlocks} from '../auth/userEndpoints';
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {
   selectChannel,
   selectJoinedChannels,
@@ -20,11 +19,6 @@ const getStateSelector = weakMapMemoize(id => getChannelState.select(id));
 export const selectChannelState = (state, channelId) =>
   (selectIsOnline(state) && getStateSelector(channelId)(state).data?.value) ||
   UNKNOWN_CHANNEL_STATE;
-
-export const selectBlockedUserIds = createSelector(
-  [getBlocks.select()],
-  ({data}) => new Set(data?.value?.map(({id}) => id)),
-);
 
 /** Returns the channel that the user talks on, or undefined without channels. */
 export const selectActiveChannel = state =>

@@ -1,8 +1,8 @@
 import {selectChannel} from '../channels/channelEndpoints';
+import {selectBlockedUserIds} from '../moderation/blockSelectors';
 import {selectActivity} from './activitySlice';
 import {selectUnreadClips} from './clipSelectors';
 import {
-  selectBlockedUserIds,
   selectChannelState,
   selectIsMuted,
   selectSpeech,
