@@ -1,19 +1,15 @@
 import {useState} from 'react';
 import {MAX_PHOTO_COUNT} from '../../../functions/shared/feed';
-import {PLAN_LIMITS} from '../../../functions/shared/plans';
-import {useCurrentUser} from '../auth/useUser';
 import {useVoiceRecorder} from '../common/useVoiceRecorder';
 import {useMediaPicker} from './usePublishing';
 
 /** Holds the attachments of a draft: photos, one video or one recording. */
 export const useDraftMedia = () => {
-  const {plan} = useCurrentUser();
   const [media, setMedia] = useState([]);
   const [pickMedia, isPicking] = useMediaPicker(pickedMedia =>
     setMedia(previousMedia => [...previousMedia, ...pickedMedia]),
   );
   const recorder = useVoiceRecorder({
-    maxDurationMs: PLAN_LIMITS[plan].maxVoiceNoteDurationMs,
     onRecorded: file => setMedia([{...file, type: 'audio'}]),
   });
 
