@@ -1,5 +1,48 @@
 import {DomainError} from '../../functions/shared/errors';
 
+export const UPLOAD_INACTIVITY_TIMEOUT_MS = 45000;
+
+/** Like files.uploadFile, but aborts a transfer that reports no progress. */
+const uploadWithTimeout = (files, {onProgress, signal, ...request}) => {
+  const controller = new AbortController();
+  const abortUpload = () => controller.abort();
+  let timer;
+
+  return new Promise((resolve, reject) => {
+    const handleTimeout = () => {
+      reject(
+        new DomainError(
+          'timeout',
+          `No upload progress in ${UPLOAD_INACTIVITY_TIMEOUT_MS} ms`,
+        ),
+      );
+      abortUpload();
+    };
+    const restartTimer = () => {
+      clearTimeout(timer);
+      timer = setTimeout(handleTimeout, UPLOAD_INACTIVITY_TIMEOUT_MS);
+    };
+    restartTimer();
+    signal?.addEventListener('abort', abortUpload);
+    if (signal?.aborted) {
+      abortUpload();
+    }
+    files
+      .uploadFile({
+        ...request,
+        signal: controller.signal,
+        onProgress: progress => {
+          restartTimer();
+          onProgress?.(progress);
+        },
+      })
+      .then(resolve, reject);
+  }).finally(() => {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', abortUpload);
+  });
+};
+
 /**
  * MediaStore. The server checks the plan's size limit before it signs the PUT,
  * so no byte of an oversized file is sent.
@@ -14,7 +57,13 @@ export const createMediaStore = ({callOperation, files}) => ({
       'createUpload',
       {contentType, sizeBytes},
     );
-    await files.uploadFile({uri, url: uploadUrl, headers, onProgress, signal});
+    await uploadWithTimeout(files, {
+      uri,
+      url: uploadUrl,
+      headers,
+      onProgress,
+      signal,
+    });
     return downloadUrl;
   },
 
