@@ -4,6 +4,9 @@ import ChannelMembersScreen from '../../../src/screens/channels/ChannelMembersSc
 import {renderScreen} from '../../support/renderScreen';
 import {emitValue} from '../../support/testSession';
 
+// FlatList renders further rows on a timer, which must not fire outside act.
+jest.useFakeTimers({doNotFake: ['queueMicrotask']});
+
 const CHANNEL = {id: 'crew', name: 'Crew', type: 'private', memberCount: 2};
 const REMOVAL_ACTIONS = ['Remove from channel', 'Ban from channel'];
 

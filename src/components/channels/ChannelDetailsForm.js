@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {channelFormSchema} from '../../../functions/shared/channels';
 import {useOperation} from '../../hooks/common/useAction';
 import {useSchemaForm} from '../../hooks/common/useSchemaForm';
@@ -11,24 +11,33 @@ import VideoSwitch from './VideoSwitch';
 
 /** The admin's controls. The names need a save, and video applies at once. */
 const ChannelDetailsForm = ({channel}) => {
-  const {id: channelId, type, videoEnabled} = channel;
+  const {id: channelId, name, org, type, videoEnabled} = channel;
   const {showToast} = useToast();
   const form = useSchemaForm(channelFormSchema, channel);
-  const {isDirty} = form.formState;
+  const {reset, formState} = form;
+  const {dirtyFields} = formState;
+  const isDirty = Boolean(dirtyFields.name || dirtyFields.org);
   const [isVideoRequested, setIsVideoRequested] = useState(videoEnabled);
   const [switchVideo, isSwitching] = useOperation('updateChannel');
   const [saveNames, isSaving] = useOperation('updateChannel', {
-    onSuccess: (_, {name, org}) => {
-      form.reset({...channel, name, org});
+    onSuccess: (_, savedFields) => {
+      reset(values => ({...values, ...savedFields}));
       showToast({message: 'Changes saved', tone: 'success'});
     },
   });
 
-  // Otherwise a later save would undo another admin's rename.
-  const resetIfUnedited = useEffectEvent(() => !isDirty && form.reset(channel));
+  // Another admin's change replaces a field unless it has been edited here.
   useEffect(() => {
-    resetIfUnedited();
-  }, [channel.name, channel.org]);
+    reset(values => ({...values, name, org}), {keepDirtyValues: true});
+  }, [name, org, reset]);
+
+  const handleSave = form.handleSubmit(values =>
+    saveNames({
+      channelId,
+      ...(dirtyFields.name && {name: values.name}),
+      ...(dirtyFields.org && {org: values.org}),
+    }),
+  );
 
   const handleVideoChange = value => {
     if (!isSwitching) {
@@ -47,9 +56,7 @@ const ChannelDetailsForm = ({channel}) => {
         <Button
           label="Save changes"
           isLoading={isSaving}
-          onPress={form.handleSubmit(({name, org}) =>
-            saveNames({channelId, name, org}),
-          )}
+          onPress={handleSave}
         />
       )}
       <Section>
