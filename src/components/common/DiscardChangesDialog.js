@@ -11,6 +11,11 @@ const DiscardChangesDialog = ({hasChanges}) => {
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(hasChanges, ({data}) => setBlockedAction(data.action));
 
+  const handleDiscard = () => {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  };
+
   return (
     <ConfirmDialog
       isVisible={blockedAction !== null}
@@ -18,7 +23,7 @@ const DiscardChangesDialog = ({hasChanges}) => {
       message="What you entered here hasn’t been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={handleDiscard}
       onCancel={() => setBlockedAction(null)}
     />
   );

@@ -7,12 +7,13 @@ import {useToast} from './useToast';
  * Returns `[runAction, isPending]` for a thunk that the user starts. A second
  * call during the first is ignored. A failure shows a toast with a retry, unless
  * onError(error) returns true. onSuccess(result, argument) runs only while the
- * component is mounted.
+ * component is mounted, and after a render with isPending, so that
+ * DiscardChangesDialog lets it navigate.
  */
 export const useAction = (createThunk, {onSuccess, onError} = {}) => {
   const dispatch = useDispatch();
   const {showError} = useToast();
-  const [isPending, setIsPending] = useState(false);
+  const [pendingRun, setPendingRun] = useState(null);
   const isRunningRef = useRef(false);
   const callbacksRef = useRef({createThunk, onSuccess, onError});
 
@@ -23,16 +24,21 @@ export const useAction = (createThunk, {onSuccess, onError} = {}) => {
     };
   });
 
+  useEffect(() => {
+    pendingRun?.onRender();
+  }, [pendingRun]);
+
   const runAction = useCallback(
     async argument => {
       if (isRunningRef.current) {
         return;
       }
       isRunningRef.current = true;
-      setIsPending(true);
+      const pendingRender = new Promise(onRender => setPendingRun({onRender}));
       try {
         const thunk = callbacksRef.current.createThunk(argument);
         const result = await dispatch(thunk);
+        await pendingRender;
         callbacksRef.current.onSuccess?.(result, argument);
       } catch (error) {
         if (!callbacksRef.current.onError?.(error)) {
@@ -40,13 +46,13 @@ export const useAction = (createThunk, {onSuccess, onError} = {}) => {
         }
       } finally {
         isRunningRef.current = false;
-        setIsPending(false);
+        setPendingRun(null);
       }
     },
     [dispatch, showError],
   );
 
-  return [runAction, isPending];
+  return [runAction, pendingRun !== null];
 };
 
 /** Like useAction, for the server operation operationName. */
