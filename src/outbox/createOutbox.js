@@ -72,7 +72,8 @@ export const createOutbox = ({storage, handlers}) => {
       maxAttemptCount = DEFAULT_MAX_ATTEMPT_COUNT,
       getRetryDelayMs = getBackoffDelayMs,
     } = handlers[job.type];
-    const attemptCount = job.attemptCount + (isOnline ? 1 : 0);
+    const isCounted = isOnline && !attempt.hasNetworkChanged;
+    const attemptCount = job.attemptCount + (isCounted ? 1 : 0);
     const canRetry = isTransientError(error) && attemptCount < maxAttemptCount;
     attempt.retryTimer = setTimeout(
       () => {
@@ -180,6 +181,9 @@ export const createOutbox = ({storage, handlers}) => {
 
     setOnline: nextIsOnline => {
       isOnline = nextIsOnline;
+      for (const attempt of attemptsByQueueName.values()) {
+        attempt.hasNetworkChanged = true;
+      }
       skipRetryDelays();
     },
 

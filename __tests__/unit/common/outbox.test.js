@@ -5,6 +5,7 @@ import {
 import {DomainError} from '../../../functions/shared/errors';
 import {createOutbox} from '../../../src/outbox/createOutbox';
 import {createJsonStorage} from '../../../src/storage/jsonStorage';
+import {applyTimeout} from '../../../src/utils/promises';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -104,6 +105,18 @@ test('spends no attempts while offline', async () => {
   expect(outbox.getJobs()).toMatchObject([
     {status: 'pending', attemptCount: 0},
   ]);
+});
+
+test('spends no attempt on a request that a network change interrupts', async () => {
+  const runJob = jest.fn(() => applyTimeout(createPendingPromise()));
+  const {outbox, enqueueText} = await startOutbox({runJob, maxAttemptCount: 1});
+  await enqueueText('a');
+
+  outbox.setOnline(false);
+  outbox.setOnline(true);
+  await jest.runAllTimersAsync();
+
+  expect(getSentTexts(runJob)).toEqual(['a', 'a']);
 });
 
 test('gives a retry the payload that the previous attempt updated', async () => {
