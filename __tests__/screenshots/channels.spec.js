@@ -76,7 +76,12 @@ test('channel list and search', async ({backend, openPhone}) => {
 test('creating and joining', async ({backend, openPhone}) => {
   const {alex, max} = await createDemoUsers(backend);
   const {inviteCode} = await createChannel(max, LONG_FIELDS);
-  const phone = await openPhone(alex, {deniedPermissions: ['notifications']});
+  const phone = await openPhone(alex, {
+    undeterminedPermissions: ['notifications'],
+    deniedPermissions: ['notifications'],
+  });
+  await captureAfterText(phone, /^Get alerts/, 'notification-prompt');
+  await phone.getButton('Allow').click();
   await captureAfterText(phone, 'Create or join a channel.', 'list-empty');
 
   await phone.getButton('Create').click();

@@ -12,6 +12,8 @@ export const DEFAULT_DEVICE_STATE = {
   isOnline: true,
   networkType: 'wifi',
   deniedPermissions: [],
+  // The permissions that the app has not requested yet.
+  undeterminedPermissions: [],
   // `normal`, `slow` or `failing`
   uploadMode: 'normal',
   // With null, the location provider never answers.

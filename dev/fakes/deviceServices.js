@@ -21,8 +21,21 @@ export const createDeviceServices = device => {
     async argument =>
       device.emitEvent(type, getFields(argument));
 
-  const getPermissionStatus = async name =>
-    device.getState().deniedPermissions.includes(name) ? 'denied' : 'granted';
+  const checkPermission = async name => {
+    const {deniedPermissions, undeterminedPermissions} = device.getState();
+    if (undeterminedPermissions.includes(name)) {
+      return 'undetermined';
+    }
+    return deniedPermissions.includes(name) ? 'denied' : 'granted';
+  };
+
+  const requestPermission = name => {
+    const {undeterminedPermissions: names} = device.getState();
+    device.setState({
+      undeterminedPermissions: names.filter(other => other !== name),
+    });
+    return checkPermission(name);
+  };
 
   return {
     config: DEV_CONFIG,
@@ -37,8 +50,8 @@ export const createDeviceServices = device => {
       getTimeZone: () => device.getState().timeZone,
     },
     permissions: {
-      checkPermission: getPermissionStatus,
-      requestPermission: getPermissionStatus,
+      checkPermission,
+      requestPermission,
       openSettings: createEventRecorder('settingsOpened'),
     },
     haptics: {triggerFeedback: createEventRecorder('haptic', kind => ({kind}))},
