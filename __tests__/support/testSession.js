@@ -29,7 +29,7 @@ const createPendingMethod = name =>
   name.startsWith('subscribe') ? () => () => {} : () => new Promise(() => {});
 
 /** A method that the test does not define never answers. */
-const createFakeRepositories = overrides => {
+export const createFakeRepositories = overrides => {
   const defaults = {
     users: {subscribeToUser: emitValue(id => ({...TEST_USER, id}))},
     serverClock: {now: () => Date.now()},

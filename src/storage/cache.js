@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import {ignoreError} from '../utils/promises';
 
 export const MAX_CACHE_ENTRY_COUNT = 400;
@@ -6,15 +7,28 @@ export const MAX_CACHE_LENGTH = 2000000;
 const MAX_ENTRY_LENGTH = 250000;
 const INDEX_KEY = 'cacheIndex';
 
+const indexSchema = v.fallback(v.array(v.tuple([v.string(), v.number()])), []);
+
 /**
  * Returns a bounded cache of server data that evicts the least recently written
- * entry other than pinnedKey. A failed read or write is a cache miss.
+ * entry that is not pinned. A failed read or write is a cache miss.
  */
-export const createCache = async (storage, {pinnedKey} = {}) => {
-  const index = await storage.readValue(INDEX_KEY);
+export const createCache = async storage => {
   const lengthsByKey = new Map(
-    Array.isArray(index) ? index.filter(Array.isArray) : [],
+    v.parse(indexSchema, await storage.readValue(INDEX_KEY)),
   );
+  const pinnedKeys = new Set();
+
+  /** Returns the function that unpins key. */
+  const pinEntry = key => {
+    pinnedKeys.add(key);
+    return () => pinnedKeys.delete(key);
+  };
+
+  // The session pins its own entries first, so those are evicted last.
+  const findKeyToEvict = () =>
+    [...lengthsByKey.keys()].find(key => !pinnedKeys.has(key)) ??
+    [...pinnedKeys].reverse().find(key => lengthsByKey.has(key));
 
   const removeEntry = key => {
     lengthsByKey.delete(key);
@@ -35,7 +49,7 @@ export const createCache = async (storage, {pinnedKey} = {}) => {
     lengthsByKey.delete(key);
     lengthsByKey.set(key, length);
     while (isOverLimit()) {
-      removeEntry([...lengthsByKey.keys()].find(other => other !== pinnedKey));
+      removeEntry(findKeyToEvict());
     }
     await Promise.all([
       storage.writeValue(INDEX_KEY, [...lengthsByKey]),
@@ -54,5 +68,5 @@ export const createCache = async (storage, {pinnedKey} = {}) => {
       : null;
   };
 
-  return {readEntry, writeEntry, removeEntry};
+  return {readEntry, writeEntry, removeEntry, pinEntry};
 };

@@ -1,14 +1,11 @@
-import {createDeviceCodec} from '../crypto/deviceKey';
 import {createOutbox} from '../outbox/createOutbox';
 import {createCallables} from '../repositories/common/callables';
-import {createCache} from '../storage/cache';
-import {createJsonStorage} from '../storage/jsonStorage';
+import {createStorages} from '../storage/accountStorage';
 import {createEmitter} from '../utils/emitter';
 import {collectDeclarations, createDeclaredObjects} from './areas';
-import {getUserCacheKey} from './auth/userEndpoints';
 
 export const createRepositories = ({firebase, files}, userId) => {
-  const callables = createCallables(firebase);
+  const callables = createCallables(firebase, userId);
   return {
     ...callables,
     ...createDeclaredObjects('repositories', {
@@ -17,25 +14,6 @@ export const createRepositories = ({firebase, files}, userId) => {
       files,
       userId,
     }),
-  };
-};
-
-const createStorages = async ({keyValueStorage, keychain}, ownerId) => {
-  const storage = createJsonStorage(keyValueStorage, `${ownerId}/plain`);
-  const [cache, deviceCodec] = await Promise.all([
-    // Without the user's own profile, the app cannot start offline.
-    createCache(storage, {pinnedKey: getUserCacheKey(ownerId)}),
-    createDeviceCodec(keychain, ownerId),
-  ]);
-  return {
-    storage,
-    cache,
-    encryptedStorage: createJsonStorage(
-      keyValueStorage,
-      `${ownerId}/encrypted`,
-      deviceCodec,
-    ),
-    deviceStorage: createJsonStorage(keyValueStorage, 'device'),
   };
 };
 

@@ -1,5 +1,5 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
-import {removeDeviceKey} from '../crypto/deviceKey';
+import {removeAccountData} from '../storage/accountStorage';
 import {applyTimeout} from '../utils/promises';
 import {collectDeclarations} from './areas';
 import {getUser} from './auth/userEndpoints';
@@ -76,12 +76,7 @@ export const createSession = async ({services, userId, repositories}) => {
         applyTimeout(prepareSignOut(store, extra), SIGN_OUT_TIMEOUT_MS),
       ),
     );
-    await Promise.all([
-      extra.storage.destroyStorage(),
-      extra.encryptedStorage.destroyStorage(),
-      removeDeviceKey(services.keychain, userId),
-      services.files.removeAllFiles(),
-    ]);
+    await removeAccountData(services, userId, extra);
   };
 
   return {

@@ -48,3 +48,16 @@ test('stays signed in after a restart without a connection', async ({
 
   await expect(phone.page.getByRole('tab')).toHaveCount(5);
 });
+
+test('explains the sign-out of an account that the server has disabled', async ({
+  backend,
+  openPhone,
+}) => {
+  const user = await backend.createUser();
+  const phone = await openPhone(user);
+  await backend.context.auth.updateUser(user.userId, {disabled: true});
+
+  await phone.page.reload();
+
+  await expect(phone.getToast()).toContainText('You were signed out');
+});

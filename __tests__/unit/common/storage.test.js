@@ -70,12 +70,16 @@ test('bounds the number of cache entries', async () => {
   expect(await storage.getKeys('cache/')).toHaveLength(MAX_CACHE_ENTRY_COUNT);
 });
 
-test('never evicts the pinned entry', async () => {
-  const storage = createJsonStorage(
-    createPhoneStorage().keyValueStorage,
-    'user',
+test.each([
+  ['one entry is', 1],
+  ['all entries are', MAX_CACHE_ENTRY_COUNT + 1],
+])('keeps the first pinned entry when %s pinned', async (_, pinnedCount) => {
+  const cache = await createCache(
+    createJsonStorage(createPhoneStorage().keyValueStorage, 'user'),
   );
-  const cache = await createCache(storage, {pinnedKey: 'entry0'});
+  for (let index = 0; index < pinnedCount; index += 1) {
+    cache.pinEntry(`entry${index}`);
+  }
 
   for (let index = 0; index <= MAX_CACHE_ENTRY_COUNT; index += 1) {
     await cache.writeEntry(`entry${index}`, index);

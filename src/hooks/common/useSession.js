@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {Linking} from 'react-native';
 import {linkRequested} from '../../store/common/shellSlice';
 import {observeSessions} from '../../store/observeSessions';
@@ -8,7 +8,7 @@ import {getLinkPath} from '../../utils/links';
 export const useSession = services => {
   const [session, setSession] = useState(null);
   const [error, setError] = useState(null);
-  const hasReadInitialUrl = useRef(false);
+  const [linkPath, setLinkPath] = useState(null);
 
   useEffect(
     () => observeSessions(services, {onSession: setSession, onError: setError}),
@@ -18,22 +18,18 @@ export const useSession = services => {
   useEffect(() => session?.stopSession, [session]);
 
   useEffect(() => {
-    if (!session) {
-      return undefined;
-    }
-    const handleUrl = ({url}) => {
-      const path = getLinkPath(url);
-      if (path) {
-        session.store.dispatch(linkRequested(path));
-      }
-    };
-    if (!hasReadInitialUrl.current) {
-      hasReadInitialUrl.current = true;
-      Linking.getInitialURL().then(url => handleUrl({url}));
-    }
+    const handleUrl = ({url}) => setLinkPath(path => getLinkPath(url) ?? path);
+    Linking.getInitialURL().then(url => handleUrl({url}));
     const subscription = Linking.addEventListener('url', handleUrl);
     return () => subscription.remove();
-  }, [session]);
+  }, []);
+
+  useEffect(() => {
+    if (session && linkPath) {
+      session.store.dispatch(linkRequested(linkPath));
+      setLinkPath(null);
+    }
+  }, [linkPath, session]);
 
   if (error) {
     throw error;

@@ -13,6 +13,7 @@ const ERROR_CODES_BY_FIREBASE_CODE = {
   'functions/unauthenticated': 'unauthenticated',
   'functions/deadline-exceeded': 'timeout',
   'auth/network-request-failed': 'offline',
+  'auth/user-token-expired': 'unauthenticated',
   'auth/user-disabled': 'account-disabled',
   'auth/credential-already-in-use': 'credential-in-use',
   'auth/email-already-in-use': 'credential-in-use',

@@ -4,15 +4,13 @@ import {selectListenerValue} from '../common/observers';
 import {createRequestEndpoint} from '../common/requestEndpoints';
 import {selectUserId} from '../common/shellSlice';
 
-export const getUserCacheKey = userId => `users/${userId}`;
-
 export const {getUser, searchUsers, getBlocks} = api.injectEndpoints({
   endpoints: build => ({
     getUser: build.query(
       createListenerEndpoint({
         subscribe: (userId, {repositories}, observer) =>
           repositories.users.subscribeToUser(userId, observer),
-        getCacheKey: getUserCacheKey,
+        getCacheKey: userId => `users/${userId}`,
       }),
     ),
     searchUsers: build.query(

@@ -1,7 +1,6 @@
 import {setupListeners} from '@reduxjs/toolkit/query';
 import {AppState} from 'react-native';
 import {ignoreError} from '../../utils/promises';
-import {retryListeners} from './listenerEndpoint';
 import {refreshPermissions} from './permissionsSlice';
 import {
   connectivityChanged,
@@ -11,14 +10,14 @@ import {
 
 const subscribeToConnectivity = (
   store,
-  {services, repositories, outbox},
+  {services, repositories, outbox, listenerRetries},
   onOnline,
 ) => {
   let previousNetworkType = null;
 
   const reconnect = async () => {
     await repositories.network.restartStreams();
-    store.dispatch(retryListeners());
+    listenerRetries.emit();
     store.dispatch(onOnline());
   };
 

@@ -6,6 +6,7 @@ import audioFocusSlice from './audioFocusSlice';
 import {observeState} from './observers';
 import outboxSlice from './outboxSlice';
 import permissionsSlice from './permissionsSlice';
+import {observeReachability} from './reachability';
 import settingsSlice, {settingsSchema} from './settingsSlice';
 import shellSlice, {selectIsForeground, selectIsOnline} from './shellSlice';
 
@@ -38,5 +39,5 @@ export default {
     network: createNetworkRepository,
     serverClock: createServerClock,
   },
-  tasks: [startClockSynchronization],
+  tasks: [startClockSynchronization, observeReachability],
 };

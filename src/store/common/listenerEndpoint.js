@@ -1,7 +1,7 @@
 import {getBackoffDelayMs} from '../../utils/backoff';
 import {serializeError} from '../../utils/errors';
-import {REQUEST_TIMEOUT_MS} from '../../utils/promises';
-import {listenerFailureChanged} from './shellSlice';
+import {ignoreError, REQUEST_TIMEOUT_MS} from '../../utils/promises';
+import {listenerFailureChanged, selectIsConnected} from './shellSlice';
 
 const TIMEOUT_ERROR = serializeError({
   code: 'timeout',
@@ -11,6 +11,7 @@ const TIMEOUT_ERROR = serializeError({
 const startListener = ({subscribe, cacheKey, lifecycle}) => {
   const {dispatch, extra, requestId, updateCachedData} = lifecycle;
   let unsubscribe = null;
+  let unpinEntry = null;
   let timer = null;
   let failureCount = 0;
   let hasFailed = false;
@@ -72,6 +73,7 @@ const startListener = ({subscribe, cacheKey, lifecycle}) => {
   };
 
   if (cacheKey) {
+    unpinEntry = extra.cache.pinEntry(cacheKey);
     restoreCachedValue();
   }
   resubscribe();
@@ -83,6 +85,7 @@ const startListener = ({subscribe, cacheKey, lifecycle}) => {
 
   return () => {
     unsubscribeFromRetries();
+    unpinEntry?.();
     unsubscribe();
     clearTimeout(timer);
     setFailed(false);
@@ -115,7 +118,12 @@ export const createListenerEndpoint = ({
   },
 });
 
+/** Restarts a connection that does not answer, and each rejected listener. */
 export const retryListeners =
   () =>
-  (dispatch, getState, {listenerRetries}) =>
+  (dispatch, getState, {listenerRetries, repositories}) => {
+    if (!selectIsConnected(getState())) {
+      repositories.network.restartStreams().catch(ignoreError);
+    }
     listenerRetries.emit();
+  };

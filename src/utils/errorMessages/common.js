@@ -13,6 +13,7 @@ export default {
   'rate-limited': ({retryAfterMs}) =>
     `Too many attempts. Try again in ${formatDistanceStrict(0, retryAfterMs, {roundingMethod: 'ceil'})}.`,
   'sign-in-failed': 'Sign-in didn’t finish. Please try again.',
+  'session-revoked': 'You were signed out. Sign in again to continue.',
   'account-disabled': 'This account is suspended or being deleted.',
   'account-deleted': 'This account was deleted. Sign in again to start anew.',
   'handle-taken': 'That handle is taken. Try another one.',

@@ -1,0 +1,71 @@
+import * as v from 'valibot';
+import {createDeviceCodec, removeDeviceKey} from '../crypto/deviceKey';
+import {createCache} from './cache';
+import {createJsonStorage} from './jsonStorage';
+
+const ACCOUNT_KEY = 'account';
+
+const accountSchema = v.fallback(
+  v.object({userId: v.string(), isSignedIn: v.boolean()}),
+  {userId: null, isSignedIn: false},
+);
+
+const createDeviceStorage = ({keyValueStorage}) =>
+  createJsonStorage(keyValueStorage, 'device');
+
+export const createStorages = async (services, ownerId) => {
+  const {keyValueStorage, keychain} = services;
+  const storage = createJsonStorage(keyValueStorage, `${ownerId}/plain`);
+  const [cache, deviceCodec] = await Promise.all([
+    createCache(storage),
+    createDeviceCodec(keychain, ownerId),
+  ]);
+  return {
+    storage,
+    cache,
+    encryptedStorage: createJsonStorage(
+      keyValueStorage,
+      `${ownerId}/encrypted`,
+      deviceCodec,
+    ),
+    deviceStorage: createDeviceStorage(services),
+  };
+};
+
+/** Removes the values in storages, the device key and the files of userId. */
+export const removeAccountData = async (services, userId, storages) => {
+  await Promise.all([
+    storages.storage.destroyStorage(),
+    storages.encryptedStorage.destroyStorage(),
+    removeDeviceKey(services.keychain, userId),
+    services.files.removeAllFiles(),
+  ]);
+  await storages.deviceStorage.removeValue(ACCOUNT_KEY);
+};
+
+/** Returns `{userId, isSignedIn}` of the account whose data is on the phone. */
+export const readStoredAccount = async services =>
+  v.parse(
+    accountSchema,
+    await createDeviceStorage(services).readValue(ACCOUNT_KEY),
+  );
+
+/**
+ * Records that userId, or nobody if it is null, is signed in. The data of a
+ * revoked account stays for its next sign-in, until another account signs in.
+ */
+export const updateStoredAccount = async (services, userId) => {
+  const previous = await readStoredAccount(services);
+  if (userId && previous.userId && userId !== previous.userId) {
+    const storages = await createStorages(services, previous.userId);
+    await removeAccountData(services, previous.userId, storages);
+  }
+  const isRevoked = !userId && previous.isSignedIn;
+  if (userId || isRevoked) {
+    await createDeviceStorage(services).writeValue(ACCOUNT_KEY, {
+      userId: userId ?? previous.userId,
+      isSignedIn: !isRevoked,
+    });
+  }
+  return {isRevoked};
+};
