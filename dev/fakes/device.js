@@ -1,6 +1,17 @@
 import {DomainError} from '../../functions/shared/errors.js';
 import {createEmitter} from '../../src/utils/emitter.js';
 
+// 555-01xx numbers are reserved for fiction.
+const CONTACTS = [
+  ['Lena Kim', 'mobile', '(206) 555-0142'],
+  ['Daniel Okafor', 'mobile', '+1 415 555 0178'],
+  ['Grandma Rosa', 'home', '206.555.0119'],
+].map(([name, label, number]) => ({
+  id: name,
+  name,
+  phoneNumbers: [{label, number}],
+}));
+
 /** What the preview's controls and the tests can change about a phone. */
 export const DEFAULT_DEVICE_STATE = {
   // The test login that the sign-in button uses.
@@ -24,6 +35,7 @@ export const DEFAULT_DEVICE_STATE = {
   isWebRtcBlocked: false,
   // `purchased`, `pending`, `cancelled`, `failed` or `unavailable`
   purchaseOutcome: 'purchased',
+  contacts: CONTACTS,
   regionCode: 'US',
   timeZone: 'America/Los_Angeles',
 };

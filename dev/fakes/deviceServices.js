@@ -3,17 +3,6 @@ import {createFakeBilling} from './billing.js';
 import {createFakeLocation} from './location.js';
 import {createTestSignIn} from './testLogins.js';
 
-// 555-01xx numbers are reserved for fiction.
-const CONTACTS = [
-  ['Lena Kim', 'mobile', '(206) 555-0142'],
-  ['Daniel Okafor', 'mobile', '+1 415 555 0178'],
-  ['Grandma Rosa', 'home', '206.555.0119'],
-].map(([name, label, number]) => ({
-  id: name,
-  name,
-  phoneNumbers: [{label, number}],
-}));
-
 /** Returns the stand-ins that the preview and the Jest tests have in common. */
 export const createDeviceServices = device => {
   const createEventRecorder =
@@ -43,7 +32,7 @@ export const createDeviceServices = device => {
     linkedSignIn: null,
     billing: createFakeBilling(device),
     location: createFakeLocation(device),
-    contacts: {getContacts: async () => CONTACTS},
+    contacts: {getContacts: async () => device.getState().contacts},
     connectivity: {subscribe: device.observeState},
     locale: {
       getRegionCode: () => device.getState().regionCode,
