@@ -11,6 +11,7 @@ import {useToast} from '../hooks/common/useToast';
 import {overlays, screens} from './areas';
 import {findLinkRoute} from './deepLinks';
 import {ROUTES} from './routes';
+import {extendStackRouter} from './stackRouter';
 import TabNavigator from './TabNavigator';
 
 const Stack = createStackNavigator();
@@ -44,6 +45,7 @@ const SignedInNavigator = () => {
       onReady={() => setIsReady(true)}>
       <Portal.Host>
         <Stack.Navigator
+          UNSTABLE_router={extendStackRouter}
           screenOptions={{
             ...SCREEN_OPTIONS,
             ...(isReducedMotion && {animation: 'none'}),

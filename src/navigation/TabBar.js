@@ -20,7 +20,7 @@ const TabBar = ({state, navigation, insets}) => {
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
       {state.routes.map(({name}, index) => {
         const isSelected = index === state.index;
-        const Badge = getTabSections(name)[0]?.badge;
+        const Badge = getTabSections(name)[0].badge;
         return (
           <Pressable
             key={name}

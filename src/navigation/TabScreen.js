@@ -16,7 +16,7 @@ const TabScreen = ({route}) => {
   const [sectionIndex, setSectionIndex] = useState(0);
   const sections = getTabSections(route.name);
   const {component: Section, headerActions: HeaderActions} =
-    sections[sectionIndex] ?? {};
+    sections[sectionIndex];
 
   const header = (
     <View style={styles.header}>
@@ -44,7 +44,7 @@ const TabScreen = ({route}) => {
       )}
       <View style={styles.section}>
         <DockInsetContext value={DOCK_INSET}>
-          {Section && <Section />}
+          <Section />
         </DockInsetContext>
         <View style={[styles.dock, isLeftHanded && styles.mirroredDock]}>
           {dockItems.map((DockItem, index) => (
