@@ -145,6 +145,22 @@ test('renders only the row of an incoming message', async () => {
   expect(new Set(renderedIds)).toEqual(new Set(['second']));
 });
 
+test('ends the typing indicator when the message arrives', async () => {
+  const subscribeToTyping = jest.fn(emitValue([]));
+  const {receiveText, message} = await renderChat({
+    repositories: {typing: {subscribeToTyping}, serverClock: {now: () => 0}},
+  });
+  const updatedAt = message.sentAt + 1;
+  await act(async () =>
+    subscribeToTyping.mock.lastCall[1].onValue([{id: 'maya', updatedAt}]),
+  );
+  await screen.findByText(/is typing/);
+
+  await receiveText('Bring the key', {sentAt: updatedAt + 1});
+
+  expect(screen.queryByText(/is typing/)).toBeNull();
+});
+
 test('marks the chat as read up to its newest message', async () => {
   const {markRead, message} = await renderChat();
 
