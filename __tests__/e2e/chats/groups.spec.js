@@ -102,3 +102,18 @@ test('leaves a group', async ({backend, openPhone}) => {
 
   await expect(phone.getText('No chats yet')).toBeVisible();
 });
+
+test('closes the thread of a member who is removed', async ({
+  backend,
+  openPhone,
+}) => {
+  const {alex, theo, chatId} = await createCrewGroup(backend);
+  const phone = await openChatPhone(openPhone, theo, chatId);
+  await phone.getText('Alex Kim created the group').waitFor();
+
+  await alex.call('removeGroupMember', {chatId, memberId: theo.userId});
+
+  await expect(
+    phone.getText('You’re not a member of this chat.'),
+  ).toBeVisible();
+});

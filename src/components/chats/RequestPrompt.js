@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useUser, useUserId} from '../../hooks/auth/useUser';
-import {useChatProfile} from '../../hooks/chats/useChat';
+import {useChatProfile, useLeaveGroup} from '../../hooks/chats/useChat';
 import {useOperation} from '../../hooks/common/useAction';
 import {ROUTES} from '../../navigation/routes';
 import {spacing} from '../../theme/tokens';
@@ -18,13 +18,12 @@ const RequestPrompt = ({chat}) => {
   const {inviterId} = chat.members[useUserId()];
   const sender = useUser(peer?.id ?? inviterId);
   const senderName = getFirstName(sender.displayName);
-  const input = {chatId: chat.id};
   const [isBlocking, setIsBlocking] = useState(false);
   const [acceptChat, isAccepting] = useOperation('acceptChat');
-  const [leaveGroup] = useOperation('leaveGroup');
+  const [leaveGroup] = useLeaveGroup();
 
   const handleLeave = () => {
-    leaveGroup(input);
+    leaveGroup(chat.id);
     navigation.goBack();
   };
 
@@ -54,7 +53,7 @@ const RequestPrompt = ({chat}) => {
         label="Accept"
         isCompact
         isLoading={isAccepting}
-        onPress={() => acceptChat(input)}
+        onPress={() => acceptChat({chatId: chat.id})}
       />
       <View style={styles.buttons}>
         {!peer && (

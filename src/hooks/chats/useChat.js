@@ -8,20 +8,20 @@ import {
   openDirectChat,
   selectListedChat,
 } from '../../store/chats/chatEndpoints';
+import {leaveGroup} from '../../store/chats/chatThunks';
 import {formatCount} from '../../utils/format';
 import {useUser, useUserId} from '../auth/useUser';
+import {useAction} from '../common/useAction';
 import {useListener} from '../common/useListener';
 import {useRequest} from '../common/useRequest';
 
-/** Returns the listener state of a chat, starting from its copy in the list. */
+/** Returns the listener state of a chat. A listed chat shares the list's. */
 export const useChat = chatId => {
-  const listener = useListener(getChat, chatId, {skip: !chatId});
-  const listedChat = useSelector(state =>
-    listener.data ? undefined : selectListedChat(state, chatId),
-  );
-  return listedChat
-    ? {...listener, data: listedChat, isLoading: false}
-    : listener;
+  const listedChat = useSelector(state => selectListedChat(state, chatId));
+  const listener = useListener(getChat, chatId, {
+    skip: !chatId || Boolean(listedChat),
+  });
+  return listedChat ? {...listener, data: listedChat} : listener;
 };
 
 /** Like useChat. Given a userId, it opens or creates the direct chat. */
@@ -54,3 +54,5 @@ export const useChatProfile = chat => {
         peer: null,
       };
 };
+
+export const useLeaveGroup = callbacks => useAction(leaveGroup, callbacks);

@@ -1,5 +1,7 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
+import {useDispatch} from 'react-redux';
 import {MESSAGE_PAGE_SIZE} from '../../../functions/shared/chats';
+import {removeListedChat} from '../../store/chats/chatEndpoints';
 import {fetchOlderMessages} from '../../store/chats/chatThunks';
 import {getLatestMessages} from '../../store/chats/messageEndpoints';
 import {mergeLatestMessages} from '../../utils/chatThread';
@@ -12,6 +14,7 @@ import {useListener} from '../common/useListener';
  * pages on demand. messages is newest first.
  */
 export const useMessagePages = range => {
+  const dispatch = useDispatch();
   const listener = useListener(getLatestMessages, range);
   const [mergedPage, setMergedPage] = useState(listener.data);
   const [messages, setMessages] = useState(listener.data ?? []);
@@ -22,6 +25,13 @@ export const useMessagePages = range => {
     setMergedPage(listener.data);
     setMessages(mergeLatestMessages(messages, listener.data));
   }
+
+  const hasLostMembership = listener.error?.code === 'not-allowed';
+  useEffect(() => {
+    if (hasLostMembership) {
+      dispatch(removeListedChat(range.chatId));
+    }
+  }, [dispatch, hasLostMembership, range.chatId]);
 
   const [fetchPage] = useAction(
     oldestMessage => fetchOlderMessages(range, oldestMessage),

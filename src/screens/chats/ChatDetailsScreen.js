@@ -5,11 +5,11 @@ import GroupOptions from '../../components/chats/GroupOptions';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import ScrollContent from '../../components/common/ScrollContent';
-import {useOperation} from '../../hooks/common/useAction';
+import {useLeaveGroup} from '../../hooks/chats/useChat';
 
 const ChatDetailsScreen = ({navigation, route}) => {
   // Leaving unmounts the content before the operation returns.
-  const [leaveGroup, isLeaving] = useOperation('leaveGroup', {
+  const [leaveGroup, isLeaving] = useLeaveGroup({
     onSuccess: () => navigation.popToTop(),
   });
 
@@ -23,7 +23,7 @@ const ChatDetailsScreen = ({navigation, route}) => {
               <GroupOptions
                 chat={chat}
                 isLeaving={isLeaving}
-                onLeave={() => leaveGroup({chatId: chat.id})}
+                onLeave={() => leaveGroup(chat.id)}
               />
             ) : (
               !chat.deletedMemberId && <DirectChatOptions chat={chat} />

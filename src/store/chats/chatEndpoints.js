@@ -80,3 +80,9 @@ export const selectOwnReceipt = (state, chatId) =>
   selectReceiptsEntry(state).data?.value?.find(
     receipt => receipt.chatId === chatId,
   );
+
+/** Removes a chat that the user has left, ahead of the list's next snapshot. */
+export const removeListedChat = chatId =>
+  api.util.updateQueryData('getChats', CHAT_PAGE_SIZE, entry => {
+    entry.value = entry.value?.filter(({id}) => id !== chatId);
+  });

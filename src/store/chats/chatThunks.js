@@ -1,6 +1,7 @@
 import {ignoreError} from '../../utils/promises';
-import {assertOnline} from '../common/requestEndpoints';
+import {assertOnline, callOperation} from '../common/requestEndpoints';
 import {selectIsOnline} from '../common/shellSlice';
+import {removeListedChat} from './chatEndpoints';
 
 export const fetchOlderMessages =
   (range, oldestMessage) =>
@@ -29,3 +30,8 @@ export const setChatMuted =
     assertOnline(getState());
     await repositories.chats.writeMuted(chatId, isMuted);
   };
+
+export const leaveGroup = chatId => async dispatch => {
+  await dispatch(callOperation('leaveGroup', {chatId}));
+  dispatch(removeListedChat(chatId));
+};
