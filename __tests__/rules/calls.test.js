@@ -5,7 +5,7 @@ import {writeSignal} from '../support/signals.js';
 const {getClient} = setUpRulesSuite('calls.rules', {
   'calls/call': {
     state: 'active',
-    memberIds: ['caller', 'participant', 'ringing'],
+    memberIds: ['caller', 'participant', 'ringing', 'declined'],
     participantIds: ['caller', 'participant'],
     ringingIds: ['ringing'],
   },
@@ -53,7 +53,8 @@ test.each([
   ['caller', 'participant', 'allowed'],
   ['participant', 'caller', 'allowed'],
   ['caller', 'ringing', 'denied'],
-  ['ringing', 'caller', 'denied'],
+  ['ringing', 'caller', 'allowed'],
+  ['declined', 'caller', 'denied'],
   ['outsider', 'caller', 'denied'],
   [null, 'caller', 'denied'],
 ])('a signal from %s to %s is %s', async (senderId, recipientId, expected) => {

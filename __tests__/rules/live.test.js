@@ -15,6 +15,8 @@ const {getClient} = setUpRulesSuite('live.rules', {
   'liveStreams/followers': createStream('followers'),
   'liveStreams/community': createStream('community', 'crew'),
   'liveStreams/public/streamMessages/message': {authorId: 'viewer'},
+  'liveStreams/ended': {...createStream('public'), state: 'ended'},
+  'liveStreams/public/streamBans/removed': {},
   'follows/follower_host': {},
   'communities/crew/members/member': {},
   'users/host/blocks/blocked': {},
@@ -90,14 +92,21 @@ describe.each([
 });
 
 test.each([
-  ['viewer', 'host', 'allowed'],
-  ['host', 'viewer', 'allowed'],
-  ['viewer', 'follower', 'denied'],
-  ['outsider', 'host', 'denied'],
-  ['host', 'outsider', 'denied'],
-  [null, 'host', 'denied'],
-])('a signal from %s to %s is %s', async (senderId, recipientId, expected) => {
-  const signal = {senderId, recipientId, scope: 'stream', scopeId: 'public'};
+  ['public', 'viewer', 'host', 'allowed'],
+  ['public', 'host', 'viewer', 'allowed'],
+  ['public', 'viewer', 'follower', 'denied'],
+  ['public', 'blocked', 'host', 'denied'],
+  ['public', 'removed', 'host', 'denied'],
+  ['public', null, 'host', 'denied'],
+  ['ended', 'viewer', 'host', 'denied'],
+  ['followers', 'outsider', 'host', 'denied'],
+  ['community', 'member', 'host', 'allowed'],
+  ['community', 'host', 'member', 'denied'],
+])(
+  'in the %s stream, a signal from %s to %s is %s',
+  async (scopeId, senderId, recipientId, expected) => {
+    const signal = {senderId, recipientId, scope: 'stream', scopeId};
 
-  expect(await writeSignal(getClient(senderId), signal)).toBe(expected);
-});
+    expect(await writeSignal(getClient(senderId), signal)).toBe(expected);
+  },
+);

@@ -1,5 +1,8 @@
-function areCallParticipants(callId, userIds) {
-  return get(/databases/$(database)/documents/calls/$(callId)).data.participantIds.hasAll(userIds);
+// A callee offers while answerCall runs, and is answered only as a participant.
+function canSignalInCall(callId, recipientId) {
+  let call = get(/databases/$(database)/documents/calls/$(callId)).data;
+  return recipientId in call.participantIds
+    && request.auth.uid in call.participantIds.concat(call.ringingIds);
 }
 
 match /calls/{callId} {
@@ -10,5 +13,5 @@ match /calls/{callId} {
 
 match /users/{userId}/signals/{signalId} {
   allow create, update: if isValidSignal(signalId, 'call')
-    && areCallParticipants(request.resource.data.scopeId, [request.auth.uid, userId]);
+    && canSignalInCall(request.resource.data.scopeId, userId);
 }

@@ -8,21 +8,22 @@ function isInStreamAudience(stream) {
     || (stream.audience == 'community' && isCommunityMember(stream.communityId, request.auth.uid));
 }
 
-function isHostAndViewer(stream, hostId, viewerId) {
-  return stream.hostId == hostId && viewerId in stream.viewerIds;
+function canWatchStream(stream) {
+  return isInStreamAudience(stream) && !hasBlocked(stream.hostId, request.auth.uid);
 }
 
-function isStreamConnection(stream, firstUserId, secondUserId) {
-  return isHostAndViewer(stream, firstUserId, secondUserId)
-    || isHostAndViewer(stream, secondUserId, firstUserId);
+// A viewer offers while joinStream runs. The host answers only after admission.
+function canSignalInStream(streamId, recipientId) {
+  let stream = getStream(streamId);
+  return isUser(stream.hostId)
+    ? recipientId in stream.viewerIds
+    : recipientId == stream.hostId && stream.state == 'live' && canWatchStream(stream)
+      && !exists(/databases/$(database)/documents/liveStreams/$(streamId)/streamBans/$(request.auth.uid));
 }
 
 match /liveStreams/{streamId} {
-  allow get: if isSignedIn() && (
-    resource == null
-    || isUser(resource.data.hostId)
-    || (isInStreamAudience(resource.data) && !hasBlocked(resource.data.hostId, request.auth.uid))
-  );
+  allow get: if isSignedIn()
+    && (resource == null || isUser(resource.data.hostId) || canWatchStream(resource.data));
   allow list: if isSignedIn() && isBoundedQuery(30)
     && (resource.data.audience == 'public' || isUser(resource.data.hostId));
 }
@@ -34,5 +35,5 @@ match /liveStreams/{streamId}/streamMessages/{messageId} {
 
 match /users/{userId}/signals/{signalId} {
   allow create, update: if isValidSignal(signalId, 'stream')
-    && isStreamConnection(getStream(request.resource.data.scopeId), request.auth.uid, userId);
+    && canSignalInStream(request.resource.data.scopeId, userId);
 }

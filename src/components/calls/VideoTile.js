@@ -6,13 +6,15 @@ import UserAvatar from '../common/UserAvatar';
 
 /**
  * Shows the video of source, or the avatar of userId while there is none. source
- * is the capture or a remote of a media session.
+ * is the capture or a remote of a media session. expectsVideo shows a remote's
+ * first frames, which arrive before its camera status.
  */
 const VideoTile = ({
   userId,
   source,
   avatarSize = 96,
   isOverlay = false,
+  expectsVideo = false,
   style,
   children,
 }) => {
@@ -20,7 +22,7 @@ const VideoTile = ({
   const {VideoTrackView} = useServices().views;
   return (
     <View style={[styles.tile, style]}>
-      {source?.videoTrack && source.isCameraOn ? (
+      {source?.videoTrack && (source.isCameraOn ?? expectsVideo) ? (
         <VideoTrackView
           track={source.videoTrack}
           isMirrored={source.facingMode === 'user'}

@@ -11,7 +11,11 @@ import StreamViewers from './StreamViewers';
 const StreamVideo = ({stream, source, notice}) => {
   const isAdmitted = [stream.hostId, ...stream.viewerIds].includes(useUserId());
   return (
-    <VideoTile userId={stream.hostId} source={source} style={styles.tile}>
+    <VideoTile
+      userId={stream.hostId}
+      source={source}
+      expectsVideo
+      style={styles.tile}>
       <View style={styles.status}>
         <View style={styles.badges}>
           <Badge text="LIVE" fill="danger" />

@@ -75,7 +75,7 @@ export const sendCallHeartbeats = (store, extra) =>
     startHeartbeats(store, extra, callId),
   );
 
-/** The later participant offers, since it is the first to know of the pair. */
+/** The later participant offers, already while its answerCall is pending. */
 const getPeerOptions = ({id, participantIds}, userId) =>
   participantIds
     .map((remoteUserId, index) => ({
@@ -83,7 +83,7 @@ const getPeerOptions = ({id, participantIds}, userId) =>
       scope: 'call',
       scopeId: id,
       direction: 'sendrecv',
-      isOfferer: index < participantIds.indexOf(userId),
+      isOfferer: !participantIds.slice(0, index).includes(userId),
     }))
     .filter(({remoteUserId}) => remoteUserId !== userId);
 
@@ -117,7 +117,7 @@ export const connectCallMedia = (store, {userId, callMedia}) =>
         suspendCameraInBackground(store, callMedia),
         observeState(
           store,
-          state => selectSessionInPhase(state, 'joined')?.call,
+          state => selectOngoingSession(state)?.call,
           call => call && callMedia.setPeers(getPeerOptions(call, userId)),
         ),
         callMedia.closeSession,

@@ -43,6 +43,7 @@ export const startBroadcasting = (store, options) => {
         getStreamPeerOptions(streamId, viewerId, {isHost: true}),
       ),
     );
+  mediaSession.prepareConnections();
   const stopFunctions = [
     activateStreamMedia(store, {...options, title: 'You’re live'}),
     observeListener(store, getStream, streamId, connectViewers),

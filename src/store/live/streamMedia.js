@@ -21,7 +21,6 @@ export const activateStreamMedia = (store, {streamId, mediaSession, title}) => {
       keepsScreenOn: true,
     }),
   );
-  mediaSession.prepareConnections();
   const stopReconnecting = reconnectOnNetworkChange(store, mediaSession);
   return () => {
     stopReconnecting();

@@ -27,6 +27,10 @@ export const startWatching = (store, {hostId, onError, ...options}) => {
     store.dispatch(callOperation('leaveStream', {streamId})).catch(ignoreError);
 
   const joinStream = async () => {
+    // The offer waits in the host's inbox until the server admits this viewer.
+    mediaSession.setPeers([
+      getStreamPeerOptions(streamId, hostId, {isHost: false}),
+    ]);
     try {
       await store.dispatch(callOperation('joinStream', {streamId}));
     } catch (error) {
@@ -38,10 +42,6 @@ export const startWatching = (store, {hostId, onError, ...options}) => {
     hasJoined = true;
     if (isStopped) {
       sendLeave();
-    } else {
-      mediaSession.setPeers([
-        getStreamPeerOptions(streamId, hostId, {isHost: false}),
-      ]);
     }
   };
 
