@@ -1,11 +1,8 @@
 import {useState} from 'react';
-import {PLAN_LIMITS} from '../../../functions/shared/plans';
 import {useServices} from '../../context/ServicesContext';
 import {sendAttachment} from '../../store/chats/attachmentThunks';
 import {ignoreError} from '../../utils/promises';
-import {useCurrentUser} from '../auth/useUser';
 import {useAction} from '../common/useAction';
-import {useToast} from '../common/useToast';
 import {useVoiceRecorder} from '../common/useVoiceRecorder';
 
 /**
@@ -14,10 +11,7 @@ import {useVoiceRecorder} from '../common/useVoiceRecorder';
  */
 export const useVoiceNote = (destination, onSent) => {
   const {files} = useServices();
-  const {plan} = useCurrentUser();
-  const {showError} = useToast();
   const [unsentFile, setUnsentFile] = useState(null);
-  const maxDurationMs = PLAN_LIMITS[plan].maxVoiceNoteDurationMs;
 
   const [sendFile] = useAction(
     file => sendAttachment({...destination, kind: 'voice', file}),
@@ -35,15 +29,8 @@ export const useVoiceNote = (destination, onSent) => {
       return;
     }
     setUnsentFile(file);
-    if (reason === 'limit') {
-      const details = {maxDurationMs, canUpgrade: plan === 'free'};
-      showError({code: 'voice-note-limit', details});
-    }
   };
-  const recorder = useVoiceRecorder({
-    maxDurationMs,
-    onRecorded: handleRecorded,
-  });
+  const recorder = useVoiceRecorder({onRecorded: handleRecorded});
 
   return {
     recorder,
