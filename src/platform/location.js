@@ -6,8 +6,6 @@ import {darkColors} from '../theme/tokens';
 import {createSerialQueue, ignoreError} from '../utils/promises';
 
 const TASK_NAME = 'sos-location';
-// A locked Android phone runs JavaScript timers only while a task is pending.
-export const TASK_DURATION_MS = 8000;
 
 const TRACKING_OPTIONS = {
   accuracy: Location.Accuracy.High,
@@ -74,7 +72,6 @@ export const createLocation = () => {
       await updateTask();
     } else if (latestLocation) {
       positionListener(convertLocation(latestLocation));
-      await new Promise(resolve => setTimeout(resolve, TASK_DURATION_MS));
     }
   });
   AppState.addEventListener('change', () => updateTask().catch(ignoreError));

@@ -3,6 +3,7 @@ import {registerNativeStub} from '../../support/nativeStubs';
 jest.mock('../../../src/platform/permissions', () => ({
   permissions: {checkPermission: jest.fn(async () => 'granted')},
 }));
+jest.mock('expo', () => ({requireNativeModule: jest.fn()}));
 
 const MEDIA_PLAYBACK_TYPE = 2;
 const MICROPHONE_TYPE = 128;
@@ -28,6 +29,8 @@ const loadServices = platform => {
   const nativeModule = registerNativeStub('NotifeeApiModule', {
     ANDROID_API_LEVEL: 35,
   });
+  const setWakeLockHeld = jest.fn();
+  require('expo').requireNativeModule.mockReturnValue({setWakeLockHeld});
   const {default: notifee, EventType} = require('@notifee/react-native');
   const onBackgroundEvent = jest.spyOn(notifee, 'onBackgroundEvent');
   return {
@@ -35,6 +38,7 @@ const loadServices = platform => {
     ...require('../../../src/platform/permissions'),
     nativeModule,
     setAppState,
+    setWakeLockHeld,
     getDisplayed: () => nativeModule.displayNotification.mock.lastCall?.[0],
     emitEvent: (typeName, detail) =>
       onBackgroundEvent.mock.lastCall[0]({type: EventType[typeName], detail}),
@@ -197,6 +201,15 @@ describe('foregroundService', () => {
     await foregroundService.stopService();
 
     expect(nativeModule.stopForegroundService).toHaveBeenCalledTimes(1);
+  });
+
+  test('holds a wake lock for as long as it runs', async () => {
+    const {foregroundService, setWakeLockHeld} = loadServices('android');
+
+    await foregroundService.showNotification(RADIO);
+    await foregroundService.stopService();
+
+    expect(setWakeLockHeld.mock.calls).toEqual([[true], [false]]);
   });
 
   test('reports the id of a pressed action', async () => {

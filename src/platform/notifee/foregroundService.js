@@ -4,6 +4,7 @@ import notifee, {
   AndroidVisibility,
   EventType,
 } from '@notifee/react-native';
+import {requireNativeModule} from 'expo';
 import {AppState} from 'react-native';
 import {createSerialQueue, ignoreError} from '../../utils/promises';
 import {permissions} from '../permissions';
@@ -53,6 +54,7 @@ const displayServiceNotification = ({title, body, actions = []}, types) =>
  * background. Both therefore wait until the app is visible.
  */
 export const createForegroundService = events => {
+  const nativeSession = requireNativeModule('EarshotAudioSession');
   const runInOrder = createSerialQueue();
   let notification = null;
   let runningTypes = null;
@@ -67,10 +69,15 @@ export const createForegroundService = events => {
     if (notification && types) {
       await displayServiceNotification(notification, types);
       runningTypes = types;
+      // The service keeps the process, but a sleeping processor runs no timer.
+      await nativeSession.setWakeLockHeld(true);
     } else if (runningTypes) {
       runningTypes = null;
       finishTask?.();
-      await notifee.stopForegroundService();
+      await Promise.all([
+        notifee.stopForegroundService(),
+        nativeSession.setWakeLockHeld(false),
+      ]);
     }
   };
 
