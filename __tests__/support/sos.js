@@ -34,6 +34,12 @@ export const createHandset = () => {
   };
 };
 
+/** Returns the notifications about alerts in the inbox of a user. */
+export const readAlertNotifications = async (backend, {userId}) =>
+  (await backend.readCollection(`users/${userId}/notifications`)).filter(
+    ({link}) => link.startsWith('sos/alerts/'),
+  );
+
 /** Returns a user with methods that set up and send their SOS. */
 export const createSender = async (backend, displayName = 'Alex Kim') => {
   const user = await backend.createUser({displayName});

@@ -88,6 +88,8 @@ export const eventReferenceSchema = v.object({eventId: eventIdSchema});
  */
 export const startSosSchema = v.object({
   eventId: eventIdSchema,
+  // The previous SOS, if the server has not confirmed its end.
+  replacedEventId: v.nullish(eventIdSchema),
   isTest: v.optional(v.boolean(), false),
   startedAt: deviceTimeSchema,
   sentAt: deviceTimeSchema,

@@ -1,6 +1,7 @@
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from './time.js';
 
 const MAX_FRESH_AGE_MS = 2 * MINUTE_MS;
+const MAX_PRECISE_ACCURACY_M = 100;
 
 /** Returns true if position is recent enough at nowMs to be called current. */
 export const isPositionFresh = (position, nowMs) =>
@@ -61,17 +62,34 @@ export const formatSosMessage = ({
     ? `Location: ${createMapUrl(location)}`
     : 'Current location unavailable.');
 
-/** Returns formatSosMessage, with notes on an old position and a late alert. */
+/** A map link shows an exact pin, whatever the age and accuracy of position. */
+const getPositionNotes = (position, nowMs) =>
+  [
+    !isPositionFresh(position, nowMs) &&
+      `This location is ${formatAge(nowMs - position.measuredAt)} old.`,
+    position.accuracyM > MAX_PRECISE_ACCURACY_M &&
+      `This location can be off by ${Math.ceil(position.accuracyM)} m.`,
+  ].filter(Boolean);
+
+/** Returns formatSosMessage, with notes on its position and on a late alert. */
 export const formatAlertText = ({position, nowMs, ...alert}) => {
   const delayMs = nowMs - alert.startedAtMs;
   return [
     formatSosMessage({...alert, location: position}),
-    position &&
-      !isPositionFresh(position, nowMs) &&
-      `This location is ${formatAge(nowMs - position.measuredAt)} old.`,
+    ...(position ? getPositionNotes(position, nowMs) : []),
     delayMs > MAX_FRESH_AGE_MS &&
       `This alert was delayed by ${formatAge(delayMs)}.`,
   ]
     .filter(Boolean)
     .join('\n');
+};
+
+/** Returns the message that follows an alert without a current position. */
+export const formatLocationUpdate = ({position, nowMs, ...alert}) => {
+  const name = formatSenderName(alert.displayName);
+  const time = formatSosTime(alert.startedAtMs, alert.timeZone);
+  return [
+    `New location for ${name}, who sent an SOS at ${time}: ${createMapUrl(position)}`,
+    ...getPositionNotes(position, nowMs),
+  ].join('\n');
 };

@@ -1,3 +1,4 @@
+import {handlePageRequest} from '../../../functions/src/controllers/sosPage/handlePageRequest.js';
 import {
   ALERT_LINK_LIFETIME_MS,
   readPageView,
@@ -143,4 +144,30 @@ describe('an alert link', () => {
 
     expect({name, position}).toEqual({name: expectedName, position: undefined});
   });
+});
+
+test('does not say "no emergency" on a test link during an SOS', async () => {
+  contact = await sender.addPhone();
+  await sender.startSos({isTest: true});
+  token = await contact.fetchToken();
+
+  await sender.startSos();
+
+  expect(await readView()).toMatchObject({name: 'superseded'});
+});
+
+test('keeps the page refreshing while the database is unavailable', async () => {
+  const db = {
+    doc: () => ({get: () => Promise.reject(new Error('UNAVAILABLE'))}),
+  };
+  let html;
+  const response = {
+    set: () => response,
+    status: () => response,
+    send: body => (html = body),
+  };
+
+  await handlePageRequest({...backend.context, db}, {path: '/'}, response);
+
+  expect(html).toContain('http-equiv="refresh"');
 });

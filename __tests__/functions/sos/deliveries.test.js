@@ -131,6 +131,20 @@ test('sends only "is safe" when the SOS ended during an outage', async () => {
   ]);
 });
 
+test('does not retry a "no emergency" test during an SOS', async () => {
+  await contact.setGatewayMode('failing');
+  await sender.startSos({eventId, isTest: true});
+  await contact.setGatewayMode('normal');
+  await sender.startSos();
+
+  await runScheduleAfter(RETRY_DELAY_MS);
+
+  expect(await contact.fetchAlertTexts()).toEqual([
+    expect.stringContaining('sent an SOS'),
+  ]);
+  expect(await readDelivery(contact)).toMatchObject({state: 'failed'});
+});
+
 test('stops retrying after the last attempt', async () => {
   await contact.setGatewayMode('failing');
   await sender.startSos({eventId});

@@ -1,5 +1,7 @@
 import {
   createMapUrl,
+  formatAlertText,
+  formatLocationUpdate,
   formatSosMessage,
 } from '../../../functions/shared/sosMessage';
 
@@ -26,4 +28,23 @@ test.each([
 
 test('writes coordinates near zero without an exponent', () => {
   expect(createMapUrl({lat: 0, lng: 1e-7})).toMatch(/q=0.00000,0.00000$/);
+});
+
+describe.each([formatAlertText, formatLocationUpdate])('%p', formatText => {
+  test.each([
+    [{accuracyM: 100}, []],
+    [{accuracyM: null}, []],
+    [{accuracyM: 1999.5}, ['This location can be off by 2000 m.']],
+    [
+      {measuredAt: ALERT.startedAtMs - 600000},
+      ['This location is 10 min old.'],
+    ],
+  ])('qualifies the position %j with %j', (fields, expectedNotes) => {
+    const nowMs = ALERT.startedAtMs;
+    const position = {...ALERT.location, measuredAt: nowMs, ...fields};
+
+    const text = formatText({...ALERT, position, nowMs});
+
+    expect(text.split('\n').slice(1)).toEqual(expectedNotes);
+  });
 });

@@ -1,3 +1,4 @@
+import * as logger from 'firebase-functions/logger';
 import * as v from 'valibot';
 import {readPageView, submitPageForm} from '../../domain/sos/contactPage.js';
 import {renderPage} from './views.js';
@@ -17,13 +18,11 @@ const formSchema = v.object({
   code: v.fallback(v.pipe(v.string(), v.maxLength(100)), ''),
 });
 
-/** Serves `<pageUrl>/<token>`. Only a POST changes anything. */
-export const handlePageRequest = async (context, request, response) => {
+const servePage = async (context, request, response) => {
   // Messaging apps can include trailing punctuation in a link.
   const token = request.path.toLowerCase().match(/[\da-f]{32}/)?.[0] ?? '';
   const form = v.safeParse(formSchema, request.body);
   let codeResult = null;
-  response.set(HEADERS);
 
   if (request.method === 'POST' && form.success) {
     codeResult = await submitPageForm(context, token, form.output);
@@ -36,4 +35,16 @@ export const handlePageRequest = async (context, request, response) => {
   response
     .status(view.name === 'notFound' ? 404 : 200)
     .send(renderPage({...view, codeResult}));
+};
+
+/** Serves `<pageUrl>/<token>`. Only a POST changes anything. */
+export const handlePageRequest = async (context, request, response) => {
+  response.set(HEADERS);
+  try {
+    await servePage(context, request, response);
+  } catch (error) {
+    // The default error page has no refresh, so it would end the live updates.
+    logger.error(error);
+    response.status(503).send(renderPage({name: 'unavailable'}));
+  }
 };

@@ -1,6 +1,7 @@
 import escapeHtml from 'escape-html';
 import {
   createMapUrl,
+  formatAge,
   formatCoordinates,
   formatPositionDetails,
   formatSosTime,
@@ -90,7 +91,7 @@ const PAGES_BY_NAME = {
     isLive: true,
     title: `${view.sender} needs help`,
     content: `
-      <p>SOS sent at ${renderStartTime(view)}. This page updates every 30 seconds.</p>
+      <p>SOS sent ${formatAge(view.nowMs - view.startedAt)} ago, at ${renderStartTime(view)}. This page updates every 30 seconds.</p>
       ${renderPosition(view)}
       ${renderAcknowledgement(view)}
       <p>If you can’t reach them, call emergency services.</p>
@@ -117,7 +118,7 @@ const PAGES_BY_NAME = {
     tone: 'danger',
     title: `${sender} sent a newer SOS`,
     content: `
-      <p>They still need help. Open the link in the latest text message.</p>
+      <p>They need help now. Open the link in the latest text message.</p>
       ${renderRevocation(sender)}`,
   }),
   linkExpired: ({sender}) => ({
@@ -131,6 +132,13 @@ const PAGES_BY_NAME = {
     tone: 'neutral',
     title: 'Alerts are off',
     content: `<p>You won’t get SOS alerts from ${sender}. To change that, ask them to invite you again.</p>`,
+  }),
+  unavailable: () => ({
+    tone: 'neutral',
+    isLive: true,
+    title: 'This page couldn’t load',
+    content:
+      '<p>It tries again every 30 seconds. If you got an SOS, call the sender or emergency services now.</p>',
   }),
   notFound: () => ({
     tone: 'neutral',

@@ -3,6 +3,7 @@ import {readDocument, requireDocument} from '../common/documents.js';
 import {requireUser} from '../common/users.js';
 import {compareAndSet} from './compareAndSet.js';
 import {assertOwner} from './ownership.js';
+import {alertNewRecipients} from './recipients.js';
 import {deleteContact, disableContact} from './removal.js';
 
 const NOTICES_BY_STATE = {
@@ -37,6 +38,7 @@ export const confirmContact = async (context, contact) => {
       `contactId "${contact.id}" has no open invitation`,
     );
   }
+  await alertNewRecipients(context, contact.ownerId);
   await notifyOwner(context, contact, 'verified');
 };
 

@@ -2,9 +2,10 @@ import {getEventPosition} from '../../../shared/sos.js';
 import {DAY_MS} from '../../../shared/time.js';
 import {readDocument} from '../common/documents.js';
 import {revokeContact} from './consent.js';
-import {readActiveEvents} from './deliveries.js';
+import {checkIsSuperseded} from './deliveries.js';
 import {markDeliverySeen} from './events.js';
 import {readPageLink} from './links.js';
+import {getDeliveryReference} from './recipients.js';
 import {hasValidCode, submitCode} from './verification.js';
 
 /** An alert's link expires this long after the last update of its event. */
@@ -21,7 +22,7 @@ const readAlertView = async (context, {eventId, contactId}) => {
   const {db, clock} = context;
   const [event, delivery] = await Promise.all([
     readDocument(db.doc(`sosEvents/${eventId}`)),
-    readDocument(db.doc(`sosDeliveries/${eventId}_${contactId}`)),
+    readDocument(getDeliveryReference(context, eventId, contactId)),
   ]);
   const nowMs = clock.now();
   if (
@@ -34,9 +35,6 @@ const readAlertView = async (context, {eventId, contactId}) => {
   }
   const {startedAt, timeZone} = event;
   const details = {startedAt, timeZone, isSeen: delivery.state === 'seen'};
-  if (event.isTest) {
-    return {...details, name: 'test'};
-  }
   if (event.state === 'active') {
     return {
       ...details,
@@ -45,8 +43,10 @@ const readAlertView = async (context, {eventId, contactId}) => {
       nowMs,
     };
   }
-  const newerEvents = await readActiveEvents(context, event.ownerId);
-  return {...details, name: newerEvents.length > 0 ? 'superseded' : 'ended'};
+  if (await checkIsSuperseded(context, event)) {
+    return {name: 'superseded'};
+  }
+  return {...details, name: event.isTest ? 'test' : 'ended'};
 };
 
 const readLinkedContact = async (context, token) => {

@@ -1,23 +1,15 @@
 import {DomainError} from '../../../shared/errors.js';
 import {normalizePhoneNumber} from '../../../shared/phoneNumber.js';
 import {MAX_SOS_CONTACT_COUNT} from '../../../shared/sos.js';
-import {readDocument, readQuery, requireDocument} from '../common/documents.js';
+import {readDocument, requireDocument} from '../common/documents.js';
 import {requireUser} from '../common/users.js';
 import {compareAndSet} from './compareAndSet.js';
 import {authorizeInvitation, sendInvitation} from './invitations.js';
 import {computeKeyedHash} from './links.js';
 import {assertOwner} from './ownership.js';
+import {alertNewRecipients, readContacts} from './recipients.js';
 import {deleteContact} from './removal.js';
 import {hasValidCode} from './verification.js';
-
-export const readContacts = ({db}, ownerId, transaction) =>
-  readQuery(
-    db
-      .collection('sosContacts')
-      .where('ownerId', '==', ownerId)
-      .limit(MAX_SOS_CONTACT_COUNT),
-    transaction,
-  );
 
 const requireOwnContact = async ({db}, ownerId, contactId) =>
   assertOwner(
@@ -129,6 +121,7 @@ export const setContactInclusion = async (
 ) => {
   await requireOwnContact(context, ownerId, contactId);
   await context.db.doc(`sosContacts/${contactId}`).update({isIncluded});
+  await alertNewRecipients(context, ownerId);
 };
 
 export const removeContact = async (context, ownerId, {contactId}) => {

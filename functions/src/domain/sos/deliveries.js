@@ -10,36 +10,32 @@ export const RETRY_DELAY_MS = 5 * SECOND_MS;
 // 24 hours of the schedule, which runs once a minute.
 export const MAX_ATTEMPT_COUNT = 1440;
 
-export const readActiveEvents = ({db}, ownerId) =>
-  readQuery(
+/** Returns the active events of ownerId, the newest first. */
+export const readActiveEvents = async ({db}, ownerId) => {
+  const events = await readQuery(
     db
       .collection('sosEvents')
       .where('ownerId', '==', ownerId)
       .where('state', '==', 'active')
       .limit(10),
   );
-
-const updateContact = async (context, claim) => {
-  const {event, delivery} = claim;
-  const hasEnded = getStage(event) === 'ended';
-  if (hasEnded && delivery.channel === 'push') {
-    await retractNotifications(context, delivery);
-  }
-  // A late "is safe" must not follow the alert of a newer SOS.
-  const isSuperseded =
-    hasEnded && (await readActiveEvents(context, event.ownerId)).length > 0;
-  if (!isSuperseded) {
-    await sendStageMessage(context, claim);
-  }
+  return events.sort((a, b) => b.createdAt - a.createdAt);
 };
 
-const recordFailure = ({clock}, reference) =>
+/**
+ * Returns true if event is a test or has ended, and its owner has an active SOS.
+ * Its "is safe" or "no emergency" would then be false.
+ */
+export const checkIsSuperseded = async (context, {state, ownerId}) =>
+  state !== 'active' && (await readActiveEvents(context, ownerId)).length > 0;
+
+const recordFailure = ({clock}, {reference}, {canRetry}) =>
   compareAndSet(reference, ({state, attemptCount}) => ({
     state: state === 'queued' ? 'failed' : state,
     attemptCount: attemptCount + 1,
     leaseExpiresAt: null,
     nextAttemptAt:
-      attemptCount + 1 < MAX_ATTEMPT_COUNT
+      canRetry && attemptCount + 1 < MAX_ATTEMPT_COUNT
         ? new Date(clock.now() + RETRY_DELAY_MS)
         : null,
   }));
@@ -64,15 +60,23 @@ const recordSuccess = async ({db}, {reference, event}) => {
 };
 
 const dispatchClaim = async (context, claim) => {
+  const {event, delivery} = claim;
   try {
-    await updateContact(context, claim);
+    if (getStage(event) === 'ended' && delivery.channel === 'push') {
+      await retractNotifications(context, delivery);
+    }
+    if (await checkIsSuperseded(context, event)) {
+      await recordFailure(context, claim, {canRetry: false});
+      return;
+    }
+    await sendStageMessage(context, claim);
   } catch (error) {
-    logger.warn(`SOS delivery "${claim.delivery.id}": ${error.message}`);
-    await recordFailure(context, claim.reference);
+    logger.warn(`SOS delivery "${delivery.id}": ${error.message}`);
+    await recordFailure(context, claim, {canRetry: true});
     return;
   }
   if (await recordSuccess(context, claim)) {
-    await dispatchEvent(context, claim.event.id);
+    await dispatchEvent(context, event.id);
   }
 };
 

@@ -65,6 +65,10 @@ export const claimDeliveries = (context, eventId) =>
       const precondition = {lastUpdateTime: snapshot.updateTime};
       if (delivery.isRevoked || contact?.state !== 'verified') {
         await revokeDelivery(context, delivery);
+        // Keeps the deliveries of an event within MAX_SOS_CONTACT_COUNT.
+        if (!contact) {
+          batch.delete(snapshot.ref);
+        }
       } else if (!event || getStage(event) === delivery.sentStage) {
         batch.update(snapshot.ref, {nextAttemptAt: null}, precondition);
       } else {

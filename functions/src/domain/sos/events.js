@@ -1,5 +1,5 @@
 import {FieldValue} from 'firebase-admin/firestore';
-import {isSosRecipient} from '../../../shared/sos.js';
+import {DomainError} from '../../../shared/errors.js';
 import {DAY_MS, MINUTE_MS} from '../../../shared/time.js';
 import {
   createIfAbsent,
@@ -9,11 +9,16 @@ import {
 } from '../common/documents.js';
 import {consumeRateLimit} from '../common/rateLimits.js';
 import {compareAndSet} from './compareAndSet.js';
-import {readContacts} from './contacts.js';
 import {dispatchEvent, readActiveEvents} from './deliveries.js';
 import {queryDeliveries} from './deliveryClaims.js';
 import {getStage} from './messages.js';
 import {assertOwner} from './ownership.js';
+import {
+  alertNewRecipients,
+  createDelivery,
+  getDeliveryReference,
+  readRecipients,
+} from './recipients.js';
 
 // The short window bounds how long a real alert can be refused.
 export const ALERT_LIMIT = {maxCount: 10, windowMs: 5 * MINUTE_MS};
@@ -39,17 +44,36 @@ const getAlertDelayMs = ({startedAt, sentAt}) =>
     ? sentAt - startedAt
     : 0;
 
+/** Stops a delayed startSos of eventId from alerting anyone. */
+const cancelUnlessStarted = ({db, clock}, ownerId, eventId) =>
+  createIfAbsent(db.doc(`sosEvents/${eventId}`), {
+    ownerId,
+    state: 'cancelled',
+    recipientIds: [],
+    expiresAt: new Date(clock.now() + RETENTION_MS),
+  });
+
+const authorizeTestAlert = async (context, ownerId) => {
+  if ((await readActiveEvents(context, ownerId)).length > 0) {
+    throw new DomainError(
+      'sos-test-during-alert',
+      `ownerId "${ownerId}" has an active event`,
+    );
+  }
+  await consumeRateLimit(context, `${ownerId}_sosTest`, TEST_ALERT_LIMIT);
+};
+
 /** Writes the event and its deliveries atomically, unless the event exists. */
 const createEvent = async (context, ownerId, input) => {
   const {db, clock} = context;
-  const {eventId, isTest, timeZone} = input;
-  const [contacts] = await Promise.all([
-    readContacts(context, ownerId),
+  const {eventId, replacedEventId, isTest, timeZone} = input;
+  const [recipients] = await Promise.all([
+    readRecipients(context, ownerId),
     isTest
-      ? consumeRateLimit(context, `${ownerId}_sosTest`, TEST_ALERT_LIMIT)
+      ? authorizeTestAlert(context, ownerId)
       : consumeRateLimit(context, `${ownerId}_sosAlert`, ALERT_LIMIT),
+    replacedEventId && cancelUnlessStarted(context, ownerId, replacedEventId),
   ]);
-  const recipients = contacts.filter(isSosRecipient);
   const now = new Date(clock.now());
   const expiresAt = new Date(clock.now() + RETENTION_MS);
   const batch = db.batch().create(db.doc(`sosEvents/${eventId}`), {
@@ -60,28 +84,16 @@ const createEvent = async (context, ownerId, input) => {
     state: isTest ? 'resolved' : 'active',
     recipientIds: recipients.flatMap(({contactUserId}) => contactUserId ?? []),
     seenByIds: [],
-    deliveryCount: recipients.length,
     startedAt: new Date(clock.now() - getAlertDelayMs(input)),
     createdAt: now,
     updatedAt: now,
     expiresAt,
   });
-  for (const {id: contactId, contactUserId, name} of recipients) {
-    batch.create(db.doc(`sosDeliveries/${eventId}_${contactId}`), {
-      ownerId,
-      eventId,
-      contactId,
-      contactUserId,
-      name,
-      channel: contactUserId ? 'push' : 'sms',
-      state: 'queued',
-      isRevoked: false,
-      sentStage: null,
-      attemptCount: 0,
-      nextAttemptAt: now,
-      leaseExpiresAt: null,
-      expiresAt,
-    });
+  for (const contact of recipients) {
+    batch.create(
+      getDeliveryReference(context, eventId, contact.id),
+      createDelivery(context, {id: eventId, expiresAt}, contact),
+    );
   }
   await batch.commit().catch(error => {
     if (error.code !== GRPC_STATUS.ALREADY_EXISTS) {
@@ -120,9 +132,7 @@ const resolveEvent = (context, ownerId, eventId) =>
 /** Keeps only the owner's newest event active. Contacts get no notice of this. */
 const resolveOlderEvents = async (context, ownerId) => {
   const events = await readActiveEvents(context, ownerId);
-  for (const {id} of events
-    .sort((a, b) => b.createdAt - a.createdAt)
-    .slice(1)) {
+  for (const {id} of events.slice(1)) {
     await resolveEvent(context, ownerId, id);
     await dispatchEvent(context, id);
   }
@@ -138,6 +148,8 @@ export const startSos = async (context, ownerId, input) => {
     dispatchEvent(context, input.eventId),
     resolveOlderEvents(context, ownerId),
   ]);
+  // A contact can confirm between the read and the write of createEvent.
+  await alertNewRecipients(context, ownerId);
   return {state: assertOwner(await requireDocument(reference), ownerId).state};
 };
 
@@ -149,27 +161,20 @@ export const updatePosition = async (context, ownerId, input) => {
     fields.locatedAt >= event.locatedAt ? fields : {},
   );
   await dispatchEvent(context, eventId);
+  await alertNewRecipients(context, ownerId);
   return {state};
 };
 
-/**
- * Returns `{state}`: `resolved`, or `cancelled` if the alert never arrived. The
- * cancelled event then stops a delayed startSos from alerting anyone.
- */
+/** Returns `{state}`: `resolved`, or `cancelled` if the alert never arrived. */
 export const endSos = async (context, ownerId, {eventId}) => {
-  await createIfAbsent(context.db.doc(`sosEvents/${eventId}`), {
-    ownerId,
-    state: 'cancelled',
-    recipientIds: [],
-    expiresAt: new Date(context.clock.now() + RETENTION_MS),
-  });
+  await cancelUnlessStarted(context, ownerId, eventId);
   const state = await resolveEvent(context, ownerId, eventId);
   await dispatchEvent(context, eventId);
   return {state};
 };
 
-export const markDeliverySeen = ({db}, eventId, contactId) =>
-  compareAndSet(db.doc(`sosDeliveries/${eventId}_${contactId}`), delivery =>
+export const markDeliverySeen = (context, eventId, contactId) =>
+  compareAndSet(getDeliveryReference(context, eventId, contactId), delivery =>
     delivery.isRevoked ? null : {state: 'seen'},
   );
 

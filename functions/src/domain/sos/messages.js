@@ -1,7 +1,7 @@
 import {getEventPosition, getSosNotificationId} from '../../../shared/sos.js';
 import {
-  createMapUrl,
   formatAlertText,
+  formatLocationUpdate,
   formatSenderName,
   formatSosTime,
   isPositionFresh,
@@ -43,11 +43,12 @@ const composeMessage = ({event, delivery, displayName, nowMs}) => {
       body: `${name} is safe and ended the SOS sent at ${time}.`,
     };
   }
+  const formatBody = delivery.sentStage
+    ? formatLocationUpdate
+    : formatAlertText;
   return {
     title: `SOS from ${name}`,
-    body: delivery.sentStage
-      ? `New location for ${name}, who sent an SOS at ${time}: ${createMapUrl(position)}`
-      : formatAlertText({displayName, startedAtMs, timeZone, position, nowMs}),
+    body: formatBody({displayName, startedAtMs, timeZone, position, nowMs}),
     linkLabel: 'Live updates',
   };
 };
