@@ -51,6 +51,17 @@ test('sounds the alarm and reports nothing as seen until a press', async () => {
   expect(device.getEvents('toneStopped')).toMatchObject([{name: 'alarm'}]);
 });
 
+test('cancels the alarm notification of a seen alert', async () => {
+  const {device} = await renderAlert();
+
+  await pressButton('I’ve seen this');
+
+  expect(device.getEvents('notificationCancelled')).toMatchObject([
+    {id: 'sos-event-alert'},
+    {id: 'sos-event-located'},
+  ]);
+});
+
 test('calls the sender in the app', async () => {
   const {navigations} = await renderAlert();
 
@@ -70,13 +81,16 @@ test('does not call an old position live', async () => {
   ).toBeOnTheScreen();
 });
 
-test('does not present a replaced SOS as ended', async () => {
-  await renderAlert(emitValue({...EVENT, state: 'resolved'}), [
-    {...EVENT, id: 'newer'},
-  ]);
+test.each([true, false])(
+  'points from an ended event with isTest %p to a newer SOS',
+  async isTest => {
+    await renderAlert(emitValue({...EVENT, state: 'resolved', isTest}), [
+      {...EVENT, id: 'newer'},
+    ]);
 
-  expect(await screen.findByText('A newer SOS is active')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('A newer SOS is active')).toBeOnTheScreen();
+  },
+);
 
 test('explains an alert that is no longer readable', async () => {
   await renderAlert(emitError('not-allowed'));

@@ -64,3 +64,19 @@ test('points to Settings when the phone’s contacts are denied', async () => {
 
   expect(await screen.findByText('Open Settings')).toBeOnTheScreen();
 });
+
+test.each(['kim lena', '2065550142', '(206) 555-0142'])(
+  'finds a phone contact by %j',
+  async inputText => {
+    await renderScreen(SosPhoneContactsScreen);
+    await screen.findByText('Grandma Rosa');
+
+    await fireEventAsync.changeText(
+      screen.getByLabelText('Search contacts'),
+      inputText,
+    );
+
+    expect(screen.getByText('Lena Kim')).toBeOnTheScreen();
+    expect(screen.queryByText('Grandma Rosa')).toBeNull();
+  },
+);

@@ -189,6 +189,7 @@ describe('an unsent alert', () => {
 
   test('goes before an unsent "I’m safe" of the previous SOS', async () => {
     const {store} = await pressSos();
+    const [{eventId: replacedEventId}] = getInputs('startSos');
     failRequests();
     store.dispatch(alertEnded());
     store.dispatch(countdownStarted());
@@ -197,7 +198,10 @@ describe('an unsent alert', () => {
     answerRequests();
     await advanceTime(10000);
 
-    expect(getRequestNames()[0]).toBe('startSos');
+    expect(callOperation.mock.calls[0]).toMatchObject([
+      'startSos',
+      {replacedEventId},
+    ]);
   });
 
   test('gets a last attempt at sign-out', async () => {
@@ -241,6 +245,22 @@ describe('location sharing', () => {
     }
 
     expect(getUploadTimes()).toEqual([5000, 30000, 60000]);
+  });
+
+  test('continues on a working network that the phone reports as offline', async () => {
+    await pressSos({deviceState: {isOnline: false}}, 30000);
+
+    expect(getUploadTimes()).toEqual([5000, 30000]);
+  });
+
+  test('uploads at once after a reconnection', async () => {
+    const {device} = await pressSos();
+    device.setState({isOnline: false});
+    await advanceTime(1000);
+
+    device.setState({isOnline: true});
+
+    expect(getUploadTimes()).toEqual([5000, 6000]);
   });
 
   test('continues after the phone’s clock is set back', async () => {

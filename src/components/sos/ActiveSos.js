@@ -1,10 +1,9 @@
 import {useState} from 'react';
-import {useConnectivity} from '../../hooks/common/useConnectivity';
+import {useDeliveryProblem} from '../../hooks/sos/useDeliveryProblem';
 import {
   useLatestSosEvent,
   useSosActions,
   useSosDeliveries,
-  useSosRequestError,
 } from '../../hooks/sos/useSosAlert';
 import {useSosRecipients} from '../../hooks/sos/useSosContacts';
 import {formatClockTime} from '../../utils/format';
@@ -17,25 +16,6 @@ import OwnLocationCard from './OwnLocationCard';
 import SosHero from './SosHero';
 import SosLayout from './SosLayout';
 
-const getUnsentProblem = (isOnline, requestError) => {
-  if (isOnline && requestError?.code === 'rate-limited') {
-    return 'rateLimited';
-  }
-  return !isOnline || requestError ? 'noConnection' : null;
-};
-
-const getSentProblem = (isOnline, event, deliveries) => {
-  if (event?.deliveryCount === 0) {
-    return 'noRecipients';
-  }
-  if (
-    deliveries?.some(({state, isRevoked}) => state === 'failed' && !isRevoked)
-  ) {
-    return 'deliveryFailed';
-  }
-  return isOnline ? null : 'disconnected';
-};
-
 /** Returns a row for each contact, in the order that their deliveries will have. */
 const createQueuedRows = contacts =>
   contacts
@@ -44,8 +24,7 @@ const createQueuedRows = contacts =>
 
 const ActiveSos = ({alert}) => {
   const {endAlert} = useSosActions();
-  const {isOnline} = useConnectivity();
-  const requestError = useSosRequestError();
+  const problem = useDeliveryProblem(alert);
   const latestEvent = useLatestSosEvent({isTest: false});
   const deliveries = useSosDeliveries(alert.id);
   const recipients = useSosRecipients() ?? [];
@@ -53,9 +32,6 @@ const ActiveSos = ({alert}) => {
 
   const event = latestEvent?.id === alert.id ? latestEvent : null;
   const isSent = alert.phase === 'active';
-  const problem = isSent
-    ? getSentProblem(isOnline, event, deliveries)
-    : getUnsentProblem(isOnline, requestError);
   const unsentTitle = problem ? 'SOS not sent yet' : 'Sending your SOS…';
   const rows = deliveries?.length ? deliveries : createQueuedRows(recipients);
 
@@ -77,7 +53,7 @@ const ActiveSos = ({alert}) => {
       />
       {problem && <DeliveryProblem name={problem} />}
       <OwnLocationCard alert={alert} event={event} />
-      {rows.length > 0 && problem !== 'noRecipients' && (
+      {rows.length > 0 && (
         <Section>
           {rows.map(delivery => (
             <DeliveryRow key={delivery.contactId} delivery={delivery} />

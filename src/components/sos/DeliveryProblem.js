@@ -12,11 +12,19 @@ const PROBLEMS_BY_NAME = {
     title: 'Not sent – too many alerts',
     message: 'It will go out within 5 minutes.',
   },
-  noRecipients: {
-    title: 'No one was alerted',
-    message: 'You had no confirmed contact for this alert.',
+  slowRequest: {
+    title: 'This is taking longer than usual',
+    message: 'Earshot keeps trying.',
   },
-  deliveryFailed: {
+  noRecipients: {
+    title: 'No one is getting your SOS',
+    message: 'A contact is alerted as soon as they confirm.',
+  },
+  noneSent: {
+    title: 'No one has been reached yet',
+    message: 'Earshot keeps trying.',
+  },
+  someFailed: {
     tone: 'warning',
     message: 'Not everyone was reached. Earshot keeps trying.',
   },
@@ -27,7 +35,7 @@ const PROBLEMS_BY_NAME = {
   },
 };
 
-/** Names what holds an alert back, and offers the phone's own SMS instead. */
+/** Shows a result of useDeliveryProblem, and offers the phone's own SMS instead. */
 const DeliveryProblem = ({name}) => {
   const [composeSms] = useComposeAlertSms();
   const problem = PROBLEMS_BY_NAME[name];

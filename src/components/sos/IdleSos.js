@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useConnectivity} from '../../hooks/common/useConnectivity';
 import {useSosActions} from '../../hooks/sos/useSosAlert';
 import {useSosContacts, useSosRecipients} from '../../hooks/sos/useSosContacts';
 import {ROUTES} from '../../navigation/routes';
@@ -10,7 +9,6 @@ import SosLayout from './SosLayout';
 const IdleSos = () => {
   const navigation = useNavigation();
   const {startCountdown} = useSosActions();
-  const {isConnected} = useConnectivity();
   const {data: contacts} = useSosContacts();
   const recipients = useSosRecipients();
 
@@ -29,9 +27,9 @@ const IdleSos = () => {
       </SosLayout>
     );
   }
-  // An invitation can have been accepted since the list was last received.
-  const mayHaveRecipients =
-    !isConnected && contacts.some(({state}) => state === 'pending');
+  const hasPendingContact = contacts.some(
+    ({state, isIncluded}) => state === 'pending' && isIncluded,
+  );
   return (
     <SosLayout
       action={
@@ -47,9 +45,9 @@ const IdleSos = () => {
         title="No one to alert yet"
         message="SOS needs a contact who has confirmed and is included in alerts. In an emergency, call now."
       />
-      {mayHaveRecipients && (
+      {hasPendingContact && (
         <Button
-          label="Send in case they’ve confirmed"
+          label="Send to whoever confirms"
           variant="dangerText"
           isCompact
           onPress={startCountdown}

@@ -17,6 +17,16 @@ const ReceivedSosDetails = ({event}) => {
   );
 
   const renderContent = () => {
+    if (event.state !== 'active' && hasActiveSos) {
+      return (
+        <SosHero
+          color="danger"
+          label="SOS"
+          title="A newer SOS is active"
+          message={`${name} needs help now. Their new alert replaces the one sent at ${time}.`}
+        />
+      );
+    }
     if (event.isTest) {
       return (
         <SosHero
@@ -24,16 +34,6 @@ const ReceivedSosDetails = ({event}) => {
           label="TEST"
           title="This is only a test"
           message={`There is no emergency. ${name} tested their SOS alerts at ${time}.`}
-        />
-      );
-    }
-    if (event.state !== 'active' && hasActiveSos) {
-      return (
-        <SosHero
-          color="danger"
-          label="SOS"
-          title="A newer SOS is active"
-          message={`${name} still needs help. Their new alert replaces the one sent at ${time}.`}
         />
       );
     }

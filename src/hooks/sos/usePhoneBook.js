@@ -1,5 +1,8 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
-import {normalizeSearchText} from '../../../functions/shared/search';
+import {
+  normalizeSearchText,
+  splitSearchWords,
+} from '../../../functions/shared/search';
 import {useServices} from '../../context/ServicesContext';
 import {usePermission} from '../common/usePermission';
 
@@ -11,7 +14,9 @@ const createEntries = contacts =>
         name,
         label,
         number,
-        searchText: normalizeSearchText(`${name} ${number}`),
+        searchText: normalizeSearchText(
+          `${name} ${number.replace(/[^\d+]/g, '')}`,
+        ),
       })),
     )
     .sort((a, b) => (a.searchText < b.searchText ? -1 : 1));
@@ -39,8 +44,10 @@ export const usePhoneBook = inputText => {
   }, [loadEntries]);
 
   const data = useMemo(() => {
-    const searchText = normalizeSearchText(inputText);
-    return entries?.filter(entry => entry.searchText.includes(searchText));
+    const words = splitSearchWords(inputText);
+    return entries?.filter(({searchText}) =>
+      words.every(word => searchText.includes(word)),
+    );
   }, [entries, inputText]);
 
   return {data, error, isLoading: !entries && !error, retry: loadEntries};

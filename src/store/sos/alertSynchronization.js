@@ -28,13 +28,16 @@ const createJob = (type, payload) => ({
 const selectRequiredJob = createSelector(
   [selectSosAlert, selectEndedAlert, selectSosPosition],
   (alert, endedAlert, position) => {
+    const endingId = endedAlert?.state === 'ending' ? endedAlert.id : null;
     if (alert?.phase === 'sending') {
-      const {id: eventId, startedAt} = alert;
-      return createJob('startSos', {eventId, startedAt, position});
+      return createJob('startSos', {
+        eventId: alert.id,
+        replacedEventId: endingId,
+        startedAt: alert.startedAt,
+        position,
+      });
     }
-    return endedAlert?.state === 'ending'
-      ? createJob('endSos', {eventId: endedAlert.id})
-      : null;
+    return endingId && createJob('endSos', {eventId: endingId});
   },
 );
 

@@ -55,11 +55,12 @@ export const startPermissionPrompt = store =>
   );
 
 const selectUploadablePosition = state =>
-  selectSosPhase(state) === 'active' && selectIsOnline(state)
-    ? selectSosPosition(state)
-    : null;
+  selectSosPhase(state) === 'active' ? selectSosPosition(state) : null;
 
-/** Positions drive the uploads, because a locked phone can pause timers. */
+/**
+ * Positions drive the uploads, because a locked phone can pause timers. Like the
+ * alert, they are attempted whatever connectivity reports.
+ */
 export const startPositionUploads = (store, {repositories}) => {
   let lastUpload = null;
 
@@ -83,11 +84,24 @@ export const startPositionUploads = (store, {repositories}) => {
     !lastUpload ||
     Math.abs(measuredAt - lastUpload.measuredAt) >= lastUpload.intervalMs;
 
-  return observeState(store, selectUploadablePosition, position => {
+  const handlePosition = position => {
     if (!position) {
       lastUpload = null;
     } else if (isUploadDue(position)) {
       uploadPosition(position);
     }
-  });
+  };
+
+  const handleConnectivity = (isOnline, wasOnline) => {
+    if (isOnline && wasOnline === false) {
+      lastUpload = null;
+      handlePosition(selectUploadablePosition(store.getState()));
+    }
+  };
+
+  const stopFunctions = [
+    observeState(store, selectUploadablePosition, handlePosition),
+    observeState(store, selectIsOnline, handleConnectivity),
+  ];
+  return () => stopFunctions.forEach(stopFunction => stopFunction());
 };

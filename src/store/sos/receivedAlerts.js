@@ -18,6 +18,15 @@ const selectReceivedEntry = getReceivedSosEvents.select();
 
 const getJobId = eventId => `acknowledgeSos-${eventId}`;
 
+const getEventLink = ({id}) => `sos/alerts/${id}`;
+
+const isActive = ({state}) => state === 'active';
+
+const cancelAlertNotifications = ({notifications}, eventId) =>
+  getPositionNotificationIds(eventId).forEach(id =>
+    notifications.cancelNotification(id).catch(ignoreError),
+  );
+
 export const selectIsAcknowledged = (state, event) =>
   event.seenByIds.includes(selectUserId(state)) ||
   selectAcknowledgedEventIds(state).includes(event.id) ||
@@ -25,9 +34,10 @@ export const selectIsAcknowledged = (state, event) =>
 
 export const acknowledgeEvent =
   event =>
-  async (dispatch, getState, {outbox}) => {
+  async (dispatch, getState, {outbox, services}) => {
     if (!selectIsAcknowledged(getState(), event)) {
       dispatch(eventAcknowledged(event.id));
+      cancelAlertNotifications(services, event.id);
       await outbox.enqueueJob({
         id: getJobId(event.id),
         type: 'acknowledgeSos',
@@ -36,29 +46,43 @@ export const acknowledgeEvent =
     }
   };
 
-/** Opens each unseen alert once, the active ones last so that they are on top. */
+/** Opens each unseen alert once. A test or an ended one covers no active SOS. */
 export const startAlertPresentation = store => {
-  const presentedIds = new Set();
+  const openedLinks = new Set();
+  const wasOpened = event => openedLinks.has(getEventLink(event));
 
-  const selectNextEventId = state => {
-    // Another screen must not cover the Cancel button of the user's countdown.
-    if (selectPendingLink(state) || selectSosPhase(state) === 'counting') {
-      return undefined;
+  // A link that another one replaced was not opened, so it is requested again.
+  const handlePendingLink = (link, previousLink) => {
+    if (!link) {
+      openedLinks.add(previousLink);
     }
-    const events = (selectReceivedEntry(state).data?.value ?? []).filter(
-      event =>
-        !presentedIds.has(event.id) && !selectIsAcknowledged(state, event),
-    );
-    return (events.find(event => event.state !== 'active') ?? events.at(-1))
-      ?.id;
   };
 
-  return observeState(store, selectNextEventId, eventId => {
-    if (eventId) {
-      presentedIds.add(eventId);
-      store.dispatch(linkRequested(`sos/alerts/${eventId}`));
+  const selectNextLink = state => {
+    const ownPhase = selectSosPhase(state);
+    // Another screen must not cover the Cancel button of the user's countdown.
+    if (selectPendingLink(state) || ownPhase === 'counting') {
+      return undefined;
     }
-  });
+    const events = selectReceivedEntry(state).data?.value ?? [];
+    const isSosOpen = ownPhase || events.filter(isActive).some(wasOpened);
+    const candidates = (isSosOpen ? events.filter(isActive) : events).filter(
+      event => !wasOpened(event) && !selectIsAcknowledged(state, event),
+    );
+    const nextEvent =
+      candidates.find(event => !isActive(event)) ?? candidates.at(-1);
+    return nextEvent && getEventLink(nextEvent);
+  };
+
+  const stopFunctions = [
+    observeState(store, selectPendingLink, handlePendingLink),
+    observeState(
+      store,
+      selectNextLink,
+      link => link && store.dispatch(linkRequested(link)),
+    ),
+  ];
+  return () => stopFunctions.forEach(stopFunction => stopFunction());
 };
 
 /** Cancels the notifications that quote a position once it is no longer shared. */
@@ -66,14 +90,9 @@ export const observeReceivedEvents = (store, {services}) => {
   let activeIds = [];
   return observeListener(store, getReceivedSosEvents, undefined, events => {
     const previousIds = activeIds;
-    activeIds = events
-      .filter(({state}) => state === 'active')
-      .map(({id}) => id);
+    activeIds = events.filter(isActive).map(({id}) => id);
     previousIds
       .filter(id => !activeIds.includes(id))
-      .flatMap(getPositionNotificationIds)
-      .forEach(id =>
-        services.notifications.cancelNotification(id).catch(ignoreError),
-      );
+      .forEach(id => cancelAlertNotifications(services, id));
   });
 };
