@@ -52,6 +52,9 @@ export const startSmsServer = async ({smtp, smsInbox}) => {
       if (request.method === 'PUT') {
         const [, phoneNumber, mode] = request.url.split('/');
         modesByPhoneNumber.set(phoneNumber, mode);
+        // An unread body would keep the socket of a test process open.
+        response.writeHead(204).end();
+        return;
       }
       response.setHeader('Content-Type', 'application/json');
       response.end(JSON.stringify(messages));
