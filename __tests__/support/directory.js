@@ -20,7 +20,7 @@ const TRADES = [
 /** Writes profileCount users with professional profiles within 400 km of center. */
 export const writeProProfiles = async (
   db,
-  {profileCount, center, category},
+  {profileCount, center, category, ...fields},
 ) => {
   const getUser = index => ({
     id: `${category}-${index}`,
@@ -28,8 +28,8 @@ export const writeProProfiles = async (
     handle: `${category}_${index}`,
   });
   await writeDocuments(db, profileCount, index => {
-    const {id, ...fields} = getUser(index);
-    return [`users/${id}`, fields];
+    const {id, ...user} = getUser(index);
+    return [`users/${id}`, user];
   });
   await writeDocuments(db, profileCount, index => {
     const user = getUser(index);
@@ -37,6 +37,7 @@ export const writeProProfiles = async (
       category,
       headline: TRADES[index % TRADES.length],
       location: movePoint(center, (index * 37) % 400, index % 360),
+      ...fields,
     });
     return [
       `proProfiles/${user.id}`,

@@ -37,7 +37,7 @@ const revokeAuthorizationCode = async (auth, authorizationCode) => {
 
 export const createAccountRepository = ({auth}) => ({
   getProviderIds: () =>
-    auth.currentUser.providerData.map(({providerId}) => providerId),
+    auth.currentUser?.providerData.map(({providerId}) => providerId) ?? [],
 
   linkCredential: credential =>
     awaitRequest(

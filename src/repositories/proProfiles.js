@@ -1,11 +1,11 @@
 import {and, collection, doc, limit, query, where} from 'firebase/firestore';
+import {splitIntoChunks} from '../../functions/shared/arrays';
 import {getCoveringCells} from '../../functions/shared/geo';
 import {
   getProProfileTexts,
   getRegion,
 } from '../../functions/shared/proProfiles';
 import {getSearchKeyGroups} from '../../functions/shared/search';
-import {MAX_DISJUNCTION_COUNT} from '../../functions/shared/documents';
 import {removeDuplicateIds} from '../utils/collections';
 import {sortByDistance} from '../utils/distance';
 import {rankCandidates} from '../utils/searchRanking';
@@ -18,37 +18,57 @@ import {
 } from './common/reads';
 
 const NEARBY_RADIUS_KM = 10;
-const MAX_NEARBY_COUNT = 40;
+const NEARBY_BROWSE_COUNT = 40;
+const NEARBY_CANDIDATES_PER_QUERY = 20;
+// Firestore allows 100 filters and sort orders in disjunctive normal form, and
+// each disjunction here has up to four filters.
+const MAX_NEARBY_DISJUNCTION_COUNT = 24;
+
+const getNearbyRegions = center =>
+  [...new Set(getCoveringCells(center, NEARBY_RADIUS_KM).map(getRegion))].slice(
+    0,
+    MAX_NEARBY_DISJUNCTION_COUNT,
+  );
+
+/** Returns the typo keys and the prefixes of the words of searchText. */
+const getWordKeyGroups = searchText => getSearchKeyGroups(searchText).slice(-2);
+
+const fetchNearbyProfiles = (baseQuery, center) =>
+  fetchQuery(
+    query(
+      baseQuery,
+      where('region', 'in', getNearbyRegions(center)),
+      limit(NEARBY_BROWSE_COUNT),
+    ),
+  );
 
 /**
- * Fetches profiles in the regions around center, which the unordered global
- * queries would miss among many distant ones.
+ * Fetches single-word matches in the regions around center, which the unordered
+ * global queries would miss among many distant ones.
  */
-const fetchNearby = async (baseQuery, {center, searchText}) => {
-  if (!center) {
-    return [];
-  }
-  const cells = getCoveringCells(center, NEARBY_RADIUS_KM);
-  const regions = [...new Set(cells.map(getRegion))].slice(
-    0,
-    MAX_DISJUNCTION_COUNT,
+const fetchNearbyCandidates = async (baseQuery, {center, searchText}) => {
+  const regions = getNearbyRegions(center);
+  const keysPerQuery = Math.floor(
+    MAX_NEARBY_DISJUNCTION_COUNT / regions.length,
   );
-  const filters = [where('region', 'in', regions)];
-  if (searchText) {
-    // Firestore multiplies the value counts of the two filters.
-    const maxKeyCount = Math.floor(MAX_DISJUNCTION_COUNT / regions.length);
-    const prefixes = getSearchKeyGroups(searchText)
-      .at(-1)
-      .slice(0, maxKeyCount);
-    filters.push(createSearchFilter(prefixes));
-  }
-  return fetchQuery(query(baseQuery, and(...filters), limit(MAX_NEARBY_COUNT)));
+  const fetchMatches = keys =>
+    fetchQuery(
+      query(
+        baseQuery,
+        and(where('region', 'in', regions), createSearchFilter(keys)),
+        limit(NEARBY_CANDIDATES_PER_QUERY),
+      ),
+    );
+  const keyChunks = getWordKeyGroups(searchText).flatMap(keys =>
+    splitIntoChunks(keys, keysPerQuery),
+  );
+  return (await Promise.all(keyChunks.map(fetchMatches))).flat();
 };
 
 const searchProfiles = async (baseQuery, criteria) => {
   const {searchText, center} = criteria;
   const candidateGroups = await Promise.all([
-    fetchNearby(baseQuery, criteria),
+    center ? fetchNearbyCandidates(baseQuery, criteria) : [],
     fetchSearchCandidates(baseQuery, searchText),
   ]);
   const candidates = sortByDistance(
@@ -61,13 +81,13 @@ const searchProfiles = async (baseQuery, criteria) => {
   };
 };
 
-const browseProfiles = async (baseQuery, criteria, cursor) => {
+const browseProfiles = async (baseQuery, {center}, cursor) => {
   const [nearbyProfiles, {items, nextCursor}] = await Promise.all([
-    cursor ? [] : fetchNearby(baseQuery, criteria),
+    center && !cursor ? fetchNearbyProfiles(baseQuery, center) : [],
     fetchPage(baseQuery, {cursor, timeField: 'updatedAt'}),
   ]);
   return {
-    items: sortByDistance([...nearbyProfiles, ...items], criteria.center),
+    items: sortByDistance([...nearbyProfiles, ...items], center),
     nextCursor,
   };
 };

@@ -67,3 +67,29 @@ test('finds the one plumber among many profiles despite typos and word forms', a
     await expect(firstCard).toContainText(expectedText);
   }
 });
+
+test('lists a nearby match before distant matches and nearby similar words', async ({
+  backend,
+  openPhone,
+}) => {
+  const center = {lat: 59.33, lng: 18.07};
+  for (const fields of [
+    {category: 'transport', headline: 'Tailgate repairs', location: center},
+    {category: 'creative', headline: 'Tailor abroad', location: null},
+  ]) {
+    await writeProProfiles(backend.db, {profileCount: 40, center, ...fields});
+  }
+  await publishProProfile(await backend.createUser(), {
+    headline: 'Tailor next door',
+    category: 'other',
+    location: center,
+  });
+  const phone = await openPhone(await backend.createUser(), {position: center});
+  await openConnect(phone);
+  await phone.getField('Search skills or services').fill('zzyzx');
+  await phone.getButton('Show everyone').waitFor();
+
+  await phone.getField('Search skills or services').fill('tailor');
+
+  await expect(phone.getButton(/Tail/).first()).toContainText('next door');
+});
