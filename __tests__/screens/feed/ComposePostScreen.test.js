@@ -1,13 +1,21 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {MEGABYTE} from '../../../functions/shared/plans';
 import ComposePostScreen from '../../../src/screens/feed/ComposePostScreen';
+import {selectPublicationJobs} from '../../../src/store/feed/publishing';
 import {pressButton} from '../../support/feedScreens';
 import {renderScreen} from '../../support/renderScreen';
+import {emitValue, TEST_USER} from '../../support/testSession';
+
+const createPhotos = uris =>
+  [...uris].map(uri => ({type: 'image', uri, sizeBytes: 1}));
 
 const renderComposer = ({scope = 'status', pickedMedia, deviceState} = {}) =>
   renderScreen(ComposePostScreen, {
     params: {scope},
     deviceState,
+    repositories: {
+      users: {subscribeToUser: emitValue({...TEST_USER, rulesAcceptedAt: 1})},
+    },
     services: {pickers: {pickMedia: async () => pickedMedia}},
   });
 
@@ -42,16 +50,32 @@ test('refuses a video format that can keep its location tag', async () => {
 });
 
 test('accepts no fifth photo', async () => {
-  const pickedMedia = [...'abcd'].map(uri => ({
-    type: 'image',
-    uri,
-    sizeBytes: 1,
-  }));
-  await renderComposer({pickedMedia});
+  await renderComposer({pickedMedia: createPhotos('abcd')});
 
   await pressButton('Photos');
 
   expect(screen.getByRole('button', {name: 'Photos'})).toBeDisabled();
+});
+
+test('queues the same attachments after saving one of them failed', async () => {
+  const {services, store} = await renderComposer({
+    pickedMedia: createPhotos('ab'),
+  });
+  services.files.persistFile = jest
+    .fn()
+    .mockResolvedValueOnce('key-a')
+    .mockRejectedValueOnce(new Error('Disk full'))
+    .mockResolvedValueOnce('key-b');
+  await pressButton('Photos');
+  await pressButton('Post');
+
+  await pressButton('Retry');
+
+  await waitFor(() =>
+    expect(selectPublicationJobs(store.getState())).toMatchObject([
+      {payload: {files: [{key: 'key-a'}, {key: 'key-b'}]}},
+    ]),
+  );
 });
 
 test('offers neither video nor audio for a neighborhood post', async () => {

@@ -1,5 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
+import {useServices} from '../../context/ServicesContext';
+import {createDraftFiles} from '../../storage/draftFiles';
 import {callPostOperation} from '../../store/feed/postEndpoints';
 import {
   enqueuePost,
@@ -7,6 +9,7 @@ import {
   pickDraftMedia,
 } from '../../store/feed/publishing';
 import {createId} from '../../utils/ids';
+import {ignoreError} from '../../utils/promises';
 import {useAction} from '../common/useAction';
 import {useRulesGate} from '../moderation/useRulesGate';
 
@@ -16,14 +19,30 @@ export const useMediaPicker = onPicked =>
     onSuccess: media => media.length > 0 && onPicked(media),
   });
 
-/** Runs createThunk(draft, id) once the rules are accepted, then goes back. */
+const useDraftFiles = () => {
+  const {files} = useServices();
+  const [draftFiles] = useState(() => createDraftFiles(files));
+  useEffect(
+    () => () => {
+      draftFiles.removeRetainedFiles().catch(ignoreError);
+    },
+    [draftFiles],
+  );
+  return draftFiles;
+};
+
+/**
+ * Runs createThunk(draft, id, draftFiles) once the rules are accepted, then goes
+ * back.
+ */
 const useDraftSubmission = createThunk => {
   const navigation = useNavigation();
   const rulesGate = useRulesGate();
+  const draftFiles = useDraftFiles();
   const [id] = useState(createId);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [runSubmission, isPending] = useAction(
-    draft => createThunk(draft, id),
+    draft => createThunk(draft, id, draftFiles),
     {onSuccess: () => setIsSubmitted(true)},
   );
 
@@ -36,6 +55,7 @@ const useDraftSubmission = createThunk => {
 
   return {
     rulesGate,
+    getCurrentUri: draftFiles.getCurrentUri,
     isSubmitting: isPending || isSubmitted,
     submitDraft: draft =>
       rulesGate.runAfterAcceptance(() => runSubmission(draft)),
@@ -44,11 +64,13 @@ const useDraftSubmission = createThunk => {
 
 /** Queues a new post for destination, or saves the changes to editedPost. */
 export const usePostSubmission = (destination, editedPost) =>
-  useDraftSubmission(({media, ...fields}, postId) =>
+  useDraftSubmission(({media, ...fields}, postId, draftFiles) =>
     editedPost
       ? callPostOperation('updatePost', {...fields, postId: editedPost.id})
-      : enqueuePost({...destination, ...fields, media, postId}),
+      : enqueuePost({...destination, ...fields, media, postId}, draftFiles),
   );
 
 export const useStorySubmission = () =>
-  useDraftSubmission((draft, storyId) => enqueueStory({...draft, storyId}));
+  useDraftSubmission((draft, storyId, draftFiles) =>
+    enqueueStory({...draft, storyId}, draftFiles),
+  );

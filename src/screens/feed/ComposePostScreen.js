@@ -29,12 +29,11 @@ const ComposePostScreen = ({route}) => {
   const form = useSchemaForm(createPostFormSchema(hasMedia), {
     text: editedPost?.text ?? '',
   });
-  const {submitDraft, isSubmitting, rulesGate} = usePostSubmission(
-    destination,
-    editedPost,
-  );
+  const {submitDraft, isSubmitting, rulesGate, getCurrentUri} =
+    usePostSubmission(destination, editedPost);
   const hasChanges =
     form.formState.isDirty ||
+    (hasMedia && isSensitive) ||
     draft.media.length > 0 ||
     draft.recorder.isRecording;
 
@@ -76,7 +75,11 @@ const ComposePostScreen = ({route}) => {
         />
         {hasMedia && editedPost && <PostMedia media={media} isOwn />}
         {hasMedia && !editedPost && (
-          <DraftMedia media={media} onRemove={draft.removeItem} />
+          <DraftMedia
+            media={media}
+            getCurrentUri={getCurrentUri}
+            onRemove={draft.removeItem}
+          />
         )}
         {media.some(item => !item.sensitive) && (
           <SensitiveSwitch value={isSensitive} onChange={setIsSensitive} />

@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {DomainError} from '../../../functions/shared/errors';
 import {assertFileSize} from '../../../functions/shared/plans';
+import {createDraftFiles} from '../../storage/draftFiles';
 import {selectCurrentUser} from '../auth/userEndpoints';
 import {selectJobs} from '../common/outboxSlice';
 
@@ -42,21 +43,13 @@ export const pickDraftMedia =
     );
   };
 
-const persistDraftFiles = (files, draftMedia) => {
-  const persistFile = async (file, mediaIndex, urlField) => ({
-    key: await files.persistFile(file.uri),
-    contentType: file.contentType,
-    sizeBytes: file.sizeBytes,
-    mediaIndex,
-    urlField,
-  });
-  return Promise.all(
-    draftMedia.flatMap((item, index) => [
-      ...(item.poster ? [persistFile(item.poster, index, 'posterUrl')] : []),
-      persistFile(item, index, 'url'),
-    ]),
-  );
-};
+const listDraftFiles = draftMedia =>
+  draftMedia.flatMap((item, mediaIndex) => [
+    ...(item.poster
+      ? [{file: item.poster, mediaIndex, urlField: 'posterUrl'}]
+      : []),
+    {file: item, mediaIndex, urlField: 'url'},
+  ]);
 
 const getMediaInput = ({type, width, height, durationMs, waveform}) => ({
   type,
@@ -67,21 +60,45 @@ const getMediaInput = ({type, width, height, durationMs, waveform}) => ({
 });
 
 const enqueuePublication =
-  (operationName, id, draft) =>
-  async (dispatch, getState, {outbox, services}) =>
-    outbox.enqueueJob({
-      id,
-      type: PUBLICATION_JOB_TYPE,
-      payload: {
-        operationName,
-        input: {...draft, media: draft.media.map(getMediaInput)},
-        files: await persistDraftFiles(services.files, draft.media),
-      },
-    });
+  ({operationName, id, draft, draftFiles}) =>
+  (dispatch, getState, {outbox, services}) => {
+    const entries = listDraftFiles(draft.media);
+    const enqueueJob = keys =>
+      outbox.enqueueJob({
+        id,
+        type: PUBLICATION_JOB_TYPE,
+        payload: {
+          operationName,
+          input: {...draft, media: draft.media.map(getMediaInput)},
+          files: entries.map(({file, ...destination}, index) => ({
+            ...destination,
+            key: keys[index],
+            contentType: file.contentType,
+            sizeBytes: file.sizeBytes,
+          })),
+        },
+      });
+    const uris = entries.map(({file}) => file.uri);
+    const {submitFiles} = draftFiles ?? createDraftFiles(services.files);
+    return submitFiles(uris, enqueueJob);
+  };
 
-/** draft is the input of `createPost`, with local files as its media. */
-export const enqueuePost = draft =>
-  enqueuePublication('createPost', draft.postId, draft);
+/**
+ * draft is the input of `createPost`, with local files as its media. A caller
+ * that retries after a failure passes the same draftFiles each time.
+ */
+export const enqueuePost = (draft, draftFiles) =>
+  enqueuePublication({
+    operationName: 'createPost',
+    id: draft.postId,
+    draft,
+    draftFiles,
+  });
 
-export const enqueueStory = draft =>
-  enqueuePublication('createStory', draft.storyId, draft);
+export const enqueueStory = (draft, draftFiles) =>
+  enqueuePublication({
+    operationName: 'createStory',
+    id: draft.storyId,
+    draft,
+    draftFiles,
+  });
