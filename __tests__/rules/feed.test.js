@@ -15,7 +15,7 @@ const PRIVATE_DOCUMENTS = {
   'posts/post/likes/owner': {userId: 'owner'},
   'users/owner/timeline/post': {authorId: 'owner'},
   'users/owner/timelineAuthors/followee': {authorId: 'followee'},
-  [STORY_ENTRY_PATH]: {authorId: 'followee', isSeen: false},
+  [STORY_ENTRY_PATH]: {authorId: 'followee'},
   'lastSeen/owner': {feedSeenAt: new Date(0)},
 };
 const UNREADABLE_DOCUMENTS = {

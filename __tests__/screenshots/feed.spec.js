@@ -83,6 +83,20 @@ test('status feed, stories and a thread', async ({backend, openPhone}) => {
   await max.call('deletePost', {postId});
   await expect(phone.getText('This post was deleted.')).toBeVisible();
   await captureScreen(phone, 'feed/post-deleted');
+
+  await phone.setDevice({isOnline: false});
+  await phone.restartApp();
+  await phone.openTab('Feed');
+  await expect(
+    phone.getButton('Not checked yet. Tap to view').first(),
+  ).toBeVisible();
+  await captureScreen(phone, 'feed/status-offline');
+  await phone
+    .getButton(/^Comment, /)
+    .first()
+    .click();
+  await expect(phone.getField('Comment')).toBeVisible();
+  await captureScreen(phone, 'feed/thread-offline');
 });
 
 test('empty feed, composers and queued posts', async ({backend, openPhone}) => {

@@ -9,7 +9,7 @@ export const groupStoryEntries = (entries, userId) => {
     const id = entry.authorId;
     const group = groupsByAuthorId.get(id) ?? {id, entries: [], isSeen: true};
     group.entries.unshift(entry);
-    group.isSeen &&= entry.isSeen;
+    group.isSeen &&= Boolean(entry.isSeen);
     groupsByAuthorId.set(id, group);
   }
   const getRank = group => (group.id === userId ? -1 : Number(group.isSeen));

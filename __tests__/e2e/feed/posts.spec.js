@@ -4,6 +4,9 @@ import {createAuthorWithReader, openFeed} from '../../support/feed.js';
 import {createPhotoFile, pickFiles} from '../../support/media.js';
 import {expect, test} from '../../support/phones.js';
 
+// The first classification starts a function instance and loads the model.
+const CLASSIFICATION_TIMEOUT_MS = 90000;
+
 const openComposer = async (backend, openPhone, deviceState) => {
   const {author} = await createAuthorWithReader(backend);
   const phone = await openFeed(openPhone, author, deviceState);
@@ -49,6 +52,20 @@ test('publishes photos once a failing upload recovers', async ({
   await phone.setDevice({uploadMode: 'normal'});
 
   await expect(phone.getButton('Open photo 2')).toBeVisible();
+});
+
+test('shows a follower a harmless photo once it is classified', async ({
+  backend,
+  openPhone,
+}) => {
+  const {author, reader} = await createAuthorWithReader(backend);
+  await publishPost(author, {media: [await uploadPicture(author)]});
+
+  const phone = await openFeed(openPhone, reader);
+
+  await expect(phone.getButton('Open photo 1')).toBeVisible({
+    timeout: CLASSIFICATION_TIMEOUT_MS,
+  });
 });
 
 test('swipes to the next photo in the viewer', async ({backend, openPhone}) => {

@@ -8,6 +8,7 @@ import {
 import {DAY_MS} from '../../../functions/shared/time.js';
 import {
   MAX_CLASSIFICATION_ATTEMPT_COUNT,
+  MAX_IMAGE_SIZE_BYTES,
   retryClassifications,
   setFlaggedByReports,
 } from '../../../functions/src/domain/feed/sensitiveMedia.js';
@@ -50,6 +51,28 @@ const publishPhoto = async (fields, publishDocument = publishPost) =>
 const readMediaItem = async postId =>
   (await backend.readDocument(`posts/${postId}`)).media[0];
 
+test('stores a blurred copy before classification', async () => {
+  const postId = await publishPhoto();
+
+  expect(await readMediaItem(postId)).toMatchObject({
+    isClassified: false,
+    blurredUri: expect.stringMatching(/^data:image\/jpeg;base64,/),
+  });
+});
+
+test.each([
+  ['cannot be decoded', 100, /unsupported image format/],
+  ['is too large', MAX_IMAGE_SIZE_BYTES + 1, /exceeds/],
+])('refuses an image that %s', async (_, sizeBytes, messagePattern) => {
+  const url = await author.upload(Buffer.alloc(sizeBytes), 'image/jpeg');
+  const media = [{type: 'image', url, width: 1, height: 1}];
+
+  await expect(publishPost(author, {media})).rejects.toMatchObject({
+    code: 'image-unsupported',
+    message: expect.stringMatching(messagePattern),
+  });
+});
+
 test('passes a harmless picture with the real classifier', async () => {
   const postId = await publishPhoto();
 
@@ -58,7 +81,6 @@ test('passes a harmless picture with the real classifier', async () => {
   expect(await readMediaItem(postId)).toMatchObject({
     isClassified: true,
     sensitive: false,
-    blurredUri: expect.stringMatching(/^data:image\/jpeg;base64,/),
   });
 });
 

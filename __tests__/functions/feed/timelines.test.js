@@ -7,12 +7,15 @@ import {STORY_LIFETIME_MS} from '../../../functions/shared/feed.js';
 import {deleteExpiredStories} from '../../../functions/src/domain/feed/stories.js';
 import {
   backfillTimeline,
-  MAX_INLINE_FOLLOWER_COUNT,
+  FOLLOWER_PAGE_SIZE,
   removeAuthorFromTimeline,
   runFanOutJob,
 } from '../../../functions/src/domain/feed/timelines.js';
 import {createIsolatedBackend} from '../../support/backend.js';
-import {createAuthorWithReader} from '../../support/feed.js';
+import {
+  createAuthorWithReader,
+  createNumberedTexts,
+} from '../../support/feed.js';
 
 const backend = createIsolatedBackend();
 const {context, db, clock} = backend;
@@ -26,6 +29,9 @@ beforeEach(async () => {
 
 const readEntryIds = async ({userId}, name = 'timeline') =>
   (await backend.readCollection(`users/${userId}/${name}`)).map(({id}) => id);
+
+const readTimelineAuthors = () =>
+  backend.readCollection(`users/${reader.userId}/timelineAuthors`);
 
 const publishPhotoStory = async () => {
   const picture = await uploadPicture(author, {width: 32, height: 32});
@@ -52,28 +58,100 @@ test('keeps a neighborhood post off timelines', async () => {
   expect(await readEntryIds(reader)).toEqual([]);
 });
 
-test('reaches every follower of a large account through a repeatable job', async () => {
-  const batch = db.batch();
-  for (let index = 0; index < MAX_INLINE_FOLLOWER_COUNT; index += 1) {
-    batch.create(db.collection('follows').doc(), {
-      followerId: `follower-${index}`,
-      followeeId: author.userId,
-    });
-  }
-  await batch.commit();
-  const postId = await publishPost(author, {text: 'Hello'});
-  const [job] = await backend.readCollection('fanOutJobs');
+describe('a large account', () => {
+  beforeEach(() => {
+    const batch = db.batch();
+    for (let index = 0; index < FOLLOWER_PAGE_SIZE; index += 1) {
+      batch.create(db.collection('follows').doc(), {
+        followerId: `follower-${index}`,
+        followeeId: author.userId,
+      });
+    }
+    return batch.commit();
+  });
 
-  await runFanOutJob(context, job.id);
-  await runFanOutJob(context, job.id);
+  const publishWithJob = async () => {
+    const postId = await publishPost(author, {text: 'Hello'});
+    const job = (await backend.readCollection('fanOutJobs')).find(
+      ({documentPath}) => documentPath === `posts/${postId}`,
+    );
+    return {postId, runJob: () => runFanOutJob(context, job.id)};
+  };
 
-  const entries = await db
-    .collectionGroup('timeline')
-    .where('publicationId', '==', postId)
-    .get();
-  expect(entries.size).toBe(
-    MAX_INLINE_FOLLOWER_COUNT + [author, reader].length,
-  );
+  test('reaches every follower through a repeatable job', async () => {
+    const {postId, runJob} = await publishWithJob();
+
+    await runJob();
+    await runJob();
+
+    const entries = await db
+      .collectionGroup('timeline')
+      .where('publicationId', '==', postId)
+      .get();
+    expect(entries.size).toBe(FOLLOWER_PAGE_SIZE + [author, reader].length);
+  });
+
+  test('keeps the latest lastPostAt when jobs run out of order', async () => {
+    const olderPost = await publishWithJob();
+    clock.advance(1000);
+    const newerPost = await publishWithJob();
+
+    await newerPost.runJob();
+    await olderPost.runJob();
+
+    expect(await readTimelineAuthors()).toMatchObject([
+      {lastPostAt: clock.now()},
+    ]);
+  });
+});
+
+describe('concurrent requests', () => {
+  const publishPosts = () =>
+    Promise.all(
+      createNumberedTexts('Status', 8).map(text => publishPost(author, {text})),
+    );
+
+  test('delivers the posts that are published during a follow', async () => {
+    const follower = await backend.createUser();
+
+    const [postIds] = await Promise.all([
+      publishPosts(),
+      follower.call('followUser', {userId: author.userId}),
+    ]);
+
+    expect(await readEntryIds(follower)).toEqual(postIds.sort());
+  });
+
+  test('keeps no post that is published during an unfollow', async () => {
+    await Promise.all([
+      publishPosts(),
+      reader.call('unfollowUser', {userId: author.userId}),
+    ]);
+
+    expect(await readEntryIds(reader)).toEqual([]);
+  });
+
+  test('keeps no post that is deleted during a follow', async () => {
+    const follower = await backend.createUser();
+    const postId = await publishPost(author, {text: 'Hello'});
+
+    await Promise.all([
+      author.call('deletePost', {postId}),
+      follower.call('followUser', {userId: author.userId}),
+    ]);
+
+    expect(await readEntryIds(follower)).toEqual([]);
+  });
+});
+
+test('keeps a story seen when a follow is repeated', async () => {
+  const {storyId} = await publishPhotoStory();
+  const entryPath = `users/${reader.userId}/storyTimeline/${storyId}`;
+  await db.doc(entryPath).update({isSeen: true});
+
+  await reader.call('followUser', {userId: author.userId});
+
+  expect((await backend.readDocument(entryPath)).isSeen).toBe(true);
 });
 
 test('backfills the posts and current stories of a new followee', async () => {
@@ -109,9 +187,9 @@ test('resets lastPostAt to the previous post when the latest is deleted', async 
 
   await author.call('deletePost', {postId});
 
-  expect(
-    await backend.readCollection(`users/${reader.userId}/timelineAuthors`),
-  ).toMatchObject([{lastPostAt: firstPostTimeMs}]);
+  expect(await readTimelineAuthors()).toMatchObject([
+    {lastPostAt: firstPostTimeMs},
+  ]);
 });
 
 describe('stories', () => {

@@ -1,4 +1,4 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {DomainError} from '../../../functions/shared/errors';
 import PostScreen from '../../../src/screens/feed/PostScreen';
 import {
@@ -39,6 +39,50 @@ test.each([
 
   expect(await screen.findByText(notice)).toBeOnTheScreen();
   expect(isOriginalMediaRendered()).toBe(false);
+});
+
+describe('a cached post', () => {
+  const cachedPost = createPostFixture({media: [PHOTO]});
+
+  /** Returns a function that delivers the server's version of the photo. */
+  const renderCachedPost = async deviceState => {
+    const subscribeToPost = jest.fn(() => () => {});
+    await renderScreen(PostScreen, {
+      params: {postId: 'post', cachedPost},
+      deviceState,
+      repositories: {posts: {subscribeToPost}},
+    });
+    await screen.findByText(cachedPost.text);
+    return photo =>
+      act(async () =>
+        subscribeToPost.mock.lastCall[1].onValue({
+          ...cachedPost,
+          media: [photo],
+        }),
+      );
+  };
+
+  test('does not load a photo before the server confirms its flags', async () => {
+    await renderCachedPost();
+
+    expect(isOriginalMediaRendered()).toBe(false);
+  });
+
+  test('loads a photo that the server confirms', async () => {
+    const emitPhoto = await renderCachedPost();
+
+    await emitPhoto(PHOTO);
+
+    expect(await screen.findByLabelText('Open photo 1')).toBeOnTheScreen();
+  });
+
+  test('loads a photo after a tap when offline', async () => {
+    await renderCachedPost({isOnline: false});
+
+    await pressButton('Not checked yet. Tap to view');
+
+    expect(isOriginalMediaRendered()).toBe(true);
+  });
 });
 
 test('loads a sensitive photo after a tap', async () => {

@@ -2,8 +2,8 @@ import {groupStoryEntries} from '../../../src/utils/storyGroups';
 
 const ENTRIES = [
   {id: 'e', authorId: 'jonas', isSeen: true},
-  {id: 'd', authorId: 'maya', isSeen: false},
-  {id: 'c', authorId: 'priya', isSeen: false},
+  {id: 'd', authorId: 'maya'},
+  {id: 'c', authorId: 'priya'},
   {id: 'b', authorId: 'maya', isSeen: true},
   {id: 'a', authorId: 'alex', isSeen: true},
 ];

@@ -1,10 +1,10 @@
 const MODEL_INPUT_SIZE = 224;
 const BLURRED_IMAGE_SIZE = 32;
 const BLUR_SIGMA = 3;
-const MAX_PIXEL_COUNT = 50000000;
+const MAX_PIXEL_COUNT = 4096 * 4096;
 
-// These libraries load on first use, so that only the classifying functions pay
-// for their memory and start-up time.
+// These libraries load on first use, so that only the functions that need them
+// pay for their memory and start-up time.
 const loadModel = async () => {
   const tf = await import('@tensorflow/tfjs');
   await import('@tensorflow/tfjs-backend-wasm');

@@ -16,6 +16,16 @@ const NOTICES = {
  */
 const ConcealedMedia = ({item: {type, blurredUri}, reason, onReveal}) => {
   const styles = useThemedStyles(createStyles);
+  const blurredImage = blurredUri && (
+    <Image
+      source={{uri: blurredUri}}
+      resizeMode="stretch"
+      style={StyleSheet.absoluteFill}
+    />
+  );
+  if (reason === 'loading') {
+    return blurredImage;
+  }
   const {icon, title} = NOTICES[reason];
   const hint = type === 'audio' ? 'Tap to listen' : 'Tap to view';
 
@@ -25,13 +35,7 @@ const ConcealedMedia = ({item: {type, blurredUri}, reason, onReveal}) => {
       pressedScale={1}
       onPress={onReveal}
       style={[StyleSheet.absoluteFill, styles.cover]}>
-      {blurredUri && (
-        <Image
-          source={{uri: blurredUri}}
-          resizeMode="stretch"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {blurredImage}
       <View style={styles.notice}>
         <Icon name={icon} size={28} color="onFill" />
         <AppText

@@ -41,7 +41,11 @@ const PostCard = ({
             <PostText text={post.text} isCollapsible={!isDetail} />
           ) : null}
           {post.media.length > 0 && (
-            <PostMedia media={post.media} isOwn={post.authorId === userId} />
+            <PostMedia
+              postId={post.id}
+              media={post.media}
+              isOwn={post.authorId === userId}
+            />
           )}
         </View>
         <PostActions post={post} onCommentPress={onCommentPress} />

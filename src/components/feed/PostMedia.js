@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import {getStillImageUrl} from '../../../functions/shared/feed';
-import {useMediaConcealment} from '../../hooks/feed/useMediaConcealment';
+import {usePostMedia} from '../../hooks/feed/usePostMedia';
 import {ROUTES} from '../../navigation/routes';
 import AudioPlayer from '../common/AudioPlayer';
 import SpringPressable from '../common/SpringPressable';
@@ -10,9 +10,13 @@ import MediaGrid from './MediaGrid';
 import MediaThumbnail from './MediaThumbnail';
 
 /** The photos, video or recording of a post. isOwn is true for its author. */
-const PostMedia = ({media, isOwn = false}) => {
+const PostMedia = ({postId, media: cachedMedia, isOwn = false}) => {
   const navigation = useNavigation();
-  const {revealedUrls, getReason, revealItem} = useMediaConcealment(isOwn);
+  const {media, revealedUrls, getReason, revealItem} = usePostMedia({
+    postId,
+    cachedMedia,
+    isOwn,
+  });
   const [firstItem] = media;
 
   if (firstItem.type === 'audio' && !getReason(firstItem)) {
@@ -27,10 +31,11 @@ const PostMedia = ({media, isOwn = false}) => {
 
   const handleOpen = initialIndex =>
     navigation.navigate(ROUTES.POST_MEDIA, {
-      media,
+      postId,
+      cachedMedia: media,
       initialIndex,
       isOwn,
-      revealedUrls,
+      initialRevealedUrls: revealedUrls,
     });
 
   const renderItem = (item, index) =>

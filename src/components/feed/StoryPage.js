@@ -20,7 +20,9 @@ import StoryTapAreas from './StoryTapAreas';
 /** One story. authorEntries holds the entries of all stories by its author. */
 const StoryPage = ({entry, authorEntries, onNext, onPrevious, onClose}) => {
   const {data: story, isLoading, error, retry} = useViewedStory(entry);
-  const concealment = useMediaConcealment(entry.authorId === useUserId());
+  const concealment = useMediaConcealment({
+    isOwn: entry.authorId === useUserId(),
+  });
   const [progress] = useState(() => new Animated.Value(0));
   const [isPaused, setIsPaused] = useState(false);
   const item = story && getStoryMedia(story);

@@ -4,13 +4,15 @@ import AppText from '../../components/common/AppText';
 import IconButton from '../../components/common/IconButton';
 import ConcealedMedia from '../../components/feed/ConcealedMedia';
 import FullMedia from '../../components/feed/FullMedia';
+import MediaStatus from '../../components/feed/MediaStatus';
 import ViewerFrame from '../../components/feed/ViewerFrame';
-import {useMediaConcealment} from '../../hooks/feed/useMediaConcealment';
+import {usePostMedia} from '../../hooks/feed/usePostMedia';
 import {spacing} from '../../theme/tokens';
 
+/** The route has initialIndex and the options of usePostMedia. */
 const PostMediaScreen = ({navigation, route}) => {
-  const {media, initialIndex, isOwn, revealedUrls} = route.params;
-  const {getReason, revealItem} = useMediaConcealment(isOwn, revealedUrls);
+  const {initialIndex, ...options} = route.params;
+  const {media, isDeleted, getReason, revealItem} = usePostMedia(options);
   const [index, setIndex] = useState(initialIndex);
   const item = media[index];
   const reason = getReason(item);
@@ -26,6 +28,26 @@ const PostMediaScreen = ({navigation, route}) => {
       onPress={() => handleStep(step)}
     />
   );
+
+  const renderMedia = () => {
+    if (isDeleted) {
+      return <MediaStatus message="This post was deleted." />;
+    }
+    return reason ? (
+      <ConcealedMedia
+        item={item}
+        reason={reason}
+        onReveal={() => revealItem(item)}
+      />
+    ) : (
+      <FullMedia
+        type={item.type}
+        uri={item.url}
+        hasControls
+        onSwipe={handleStep}
+      />
+    );
+  };
 
   return (
     <ViewerFrame>
@@ -48,20 +70,7 @@ const PostMediaScreen = ({navigation, route}) => {
         )}
       </View>
       <View key={item.url} style={styles.page}>
-        {reason ? (
-          <ConcealedMedia
-            item={item}
-            reason={reason}
-            onReveal={() => revealItem(item)}
-          />
-        ) : (
-          <FullMedia
-            type={item.type}
-            uri={item.url}
-            hasControls
-            onSwipe={handleStep}
-          />
-        )}
+        {renderMedia()}
       </View>
     </ViewerFrame>
   );

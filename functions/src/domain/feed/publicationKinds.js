@@ -12,10 +12,7 @@ const KINDS_BY_COLLECTION = {
   stories: {
     timelineName: 'storyTimeline',
     subcollectionNames: [],
-    getEntryFields: story => ({
-      isSeen: false,
-      expiresAt: new Date(story.expiresAt),
-    }),
+    getEntryFields: story => ({expiresAt: new Date(story.expiresAt)}),
     getMedia: story => [getStoryMedia(story)],
     getMediaFields: ([{url, ...fields}]) => ({...fields, mediaUrl: url}),
   },

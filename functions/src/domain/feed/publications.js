@@ -2,11 +2,12 @@ import {Timestamp} from 'firebase-admin/firestore';
 import {convertTimestamps} from '../../../shared/documents.js';
 import {DomainError} from '../../../shared/errors.js';
 import {tryCommitBatch} from '../common/batches.js';
+import {retryOnConflict} from '../common/compareAndSet.js';
 import {deleteMatches, readDocument} from '../common/documents.js';
 import {attachMedia, deleteMedia} from '../media/uploads.js';
 import {incrementUserCount} from '../people/userCounts.js';
 import {getPublicationKind, isOnTimelines} from './publicationKinds.js';
-import {addClassificationJob} from './sensitiveMedia.js';
+import {addClassificationJob, createBlurredUri} from './sensitiveMedia.js';
 import {addFanOutWrites, removeFromTimelines} from './timelines.js';
 
 const listUploads = media =>
@@ -15,16 +16,14 @@ const listUploads = media =>
     ...(posterUrl ? [{url: posterUrl, contentTypePrefix: 'image/'}] : []),
   ]);
 
-const createPostCountBatch = (context, {authorId, scope}, amount) => {
-  const batch = context.db.batch();
+const incrementPostCount = (context, writer, {authorId, scope}, amount) => {
   if (scope === 'status') {
-    incrementUserCount(context, batch, {
+    incrementUserCount(context, writer, {
       userId: authorId,
       field: 'postCount',
       amount,
     });
   }
-  return batch;
 };
 
 export const assertAuthor = ({id, authorId}, userId) => {
@@ -36,64 +35,88 @@ export const assertAuthor = ({id, authorId}, userId) => {
   }
 };
 
-/**
- * Creates a post or story with its timeline entries and classification job in
- * one batch. A replay writes nothing. Times in fields are Timestamps.
- */
-export const createPublication = async (
+/** Attaches the uploads of media, and returns the items to store. */
+const prepareMedia = async (
   context,
   userId,
-  {reference, fields, media, isSensitive},
+  {reference, media, isSensitive},
 ) => {
-  const existingPublication = await readDocument(reference);
-  if (existingPublication) {
-    assertAuthor(existingPublication, userId);
-    return;
-  }
   await Promise.all(
     listUploads(media).map(upload =>
       attachMedia(context, userId, {...upload, documentPath: reference.path}),
     ),
   );
-  const storedMedia = media.map(item => ({
-    ...item,
-    sensitive: isSensitive,
-    isClassified: item.type === 'audio',
-    blurredUri: null,
-  }));
-  const publication = {
-    authorId: userId,
-    createdAt: Timestamp.fromMillis(context.clock.now()),
-    ...fields,
-    ...getPublicationKind(reference).getMediaFields(storedMedia),
-  };
-  const batch = createPostCountBatch(context, publication, 1);
-  batch.create(reference, publication);
-  if (storedMedia.some(item => !item.isClassified)) {
-    addClassificationJob(context, batch, reference);
-  }
-  if (isOnTimelines(publication)) {
-    const document = convertTimestamps(publication);
-    await addFanOutWrites(context, batch, reference, document);
-  }
-  await tryCommitBatch(batch);
+  return Promise.all(
+    media.map(async item => {
+      const isAudio = item.type === 'audio';
+      return {
+        ...item,
+        sensitive: isSensitive,
+        isClassified: isAudio,
+        blurredUri: isAudio ? null : await createBlurredUri(context, item),
+      };
+    }),
+  );
 };
 
-/** Deletes the document last, so that a repeated call finishes the work. */
+const commitPublication = (context, userId, {reference, fields, media}) =>
+  context.db.runTransaction(async transaction => {
+    const publication = {
+      authorId: userId,
+      createdAt: Timestamp.fromMillis(context.clock.now()),
+      ...fields,
+      ...getPublicationKind(reference).getMediaFields(media),
+    };
+    if (isOnTimelines(publication)) {
+      const document = convertTimestamps(publication);
+      await addFanOutWrites(transaction, reference, document);
+    }
+    transaction.create(reference, publication);
+    incrementPostCount(context, transaction, publication, 1);
+    if (media.some(item => !item.isClassified)) {
+      addClassificationJob(context, transaction, reference);
+    }
+  });
+
+/**
+ * Creates a post or story with its timeline entries and classification job.
+ * draft is `{reference, fields, media, isSensitive}`, and times in fields are
+ * Timestamps. A replay writes nothing.
+ */
+export const createPublication = (context, userId, draft) =>
+  retryOnConflict(async () => {
+    const existingPublication = await readDocument(draft.reference);
+    if (existingPublication) {
+      assertAuthor(existingPublication, userId);
+      return;
+    }
+    const media = await prepareMedia(context, userId, draft);
+    await commitPublication(context, userId, {...draft, media});
+  });
+
+const removeDependentDocuments = async (context, reference, publication) => {
+  if (isOnTimelines(publication)) {
+    await removeFromTimelines(context, reference, publication);
+  }
+  for (const name of getPublicationKind(reference).subcollectionNames) {
+    await deleteMatches(reference.collection(name));
+  }
+};
+
+/** Deletes the document after its data, so that a repeated call resumes. */
 export const removePublication = async (context, reference) => {
   const publication = await readDocument(reference);
   if (!publication) {
     return;
   }
-  const {getMedia, subcollectionNames} = getPublicationKind(reference);
-  const uploads = listUploads(getMedia(publication));
-  await Promise.all(uploads.map(({url}) => deleteMedia(context, url)));
-  if (isOnTimelines(publication)) {
-    await removeFromTimelines(context, reference, publication);
-  }
-  for (const name of subcollectionNames) {
-    await deleteMatches(reference.collection(name));
-  }
-  const batch = createPostCountBatch(context, publication, -1);
-  await tryCommitBatch(batch.delete(reference, {exists: true}));
+  const media = getPublicationKind(reference).getMedia(publication);
+  await Promise.all(
+    listUploads(media).map(({url}) => deleteMedia(context, url)),
+  );
+  await removeDependentDocuments(context, reference, publication);
+  const batch = context.db.batch().delete(reference, {exists: true});
+  incrementPostCount(context, batch, publication, -1);
+  await tryCommitBatch(batch);
+  // Entries, comments and likes can be added until the document is deleted.
+  await removeDependentDocuments(context, reference, publication);
 };

@@ -1,10 +1,14 @@
+import {DomainError} from '../../../shared/errors.js';
 import {getStillImageUrl} from '../../../shared/feed.js';
+import {MEGABYTE} from '../../../shared/plans.js';
 import {MINUTE_MS} from '../../../shared/time.js';
 import {readDocument, readQuery} from '../common/documents.js';
 import {findMedia} from '../media/uploads.js';
 import {getPublicationKind} from './publicationKinds.js';
 
 export const MAX_CLASSIFICATION_ATTEMPT_COUNT = 10;
+// The app scales photos to 1,600 pixels, which stays well below this size.
+export const MAX_IMAGE_SIZE_BYTES = 8 * MEGABYTE;
 const EXPLICIT_THRESHOLD = 0.5;
 const SUGGESTIVE_THRESHOLD = 0.7;
 const RETRY_BATCH_SIZE = 100;
@@ -38,22 +42,31 @@ export const flagAsSensitive = ({db}, documentPath) =>
 export const setFlaggedByReports = ({db}, documentPath, isFlaggedByReports) =>
   updateMediaItems(db.doc(documentPath), () => ({isFlaggedByReports}));
 
-export const addClassificationJob = ({db, clock}, batch, reference) =>
-  batch.create(db.collection('classificationJobs').doc(), {
+export const addClassificationJob = ({db, clock}, transaction, reference) =>
+  transaction.create(db.collection('classificationJobs').doc(), {
     documentPath: reference.path,
     attemptCount: 0,
     retryAt: getRetryTime(clock, 0),
   });
 
 /** Reads by object key, so the server never requests a client's URL. */
-const classifyItem = async (context, item) => {
-  const {objectStorage, imageClassifier} = context;
-  const upload = await findMedia(context, getStillImageUrl(item));
-  const image = await objectStorage.readObject(upload.id);
-  return {
-    isFlagged: hasSensitiveScores(await imageClassifier.classifyImage(image)),
-    blurredUri: await imageClassifier.createBlurredUri(image),
-  };
+const readStillImage = async (context, item) => {
+  const {id, sizeBytes} = await findMedia(context, getStillImageUrl(item));
+  if (sizeBytes > MAX_IMAGE_SIZE_BYTES) {
+    throw new DomainError(
+      'image-unsupported',
+      `sizeBytes ${sizeBytes} exceeds ${MAX_IMAGE_SIZE_BYTES}`,
+    );
+  }
+  return context.objectStorage.readObject(id);
+};
+
+/** Returns a blurred copy of a photo or poster frame, as a data URI. */
+export const createBlurredUri = async (context, item) => {
+  const image = await readStillImage(context, item);
+  return context.imageClassifier.createBlurredUri(image).catch(error => {
+    throw new DomainError('image-unsupported', error.message);
+  });
 };
 
 const classifyPublication = async (context, reference) => {
@@ -62,14 +75,15 @@ const classifyPublication = async (context, reference) => {
     ? getPublicationKind(reference).getMedia(publication)
     : [];
   for (const pendingItem of media.filter(item => !item.isClassified)) {
-    const {isFlagged, blurredUri} = await classifyItem(context, pendingItem);
+    const scores = await context.imageClassifier.classifyImage(
+      await readStillImage(context, pendingItem),
+    );
     await updateMediaItems(
       reference,
       ({url, sensitive}) =>
         url === pendingItem.url && {
-          sensitive: sensitive || isFlagged,
+          sensitive: sensitive || hasSensitiveScores(scores),
           isClassified: true,
-          blurredUri,
         },
     );
   }

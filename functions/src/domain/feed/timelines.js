@@ -1,3 +1,8 @@
+import {FieldPath} from 'firebase-admin/firestore';
+import {
+  readWithPrecondition,
+  retryOnConflict,
+} from '../common/compareAndSet.js';
 import {
   deleteMatches,
   forEachSnapshot,
@@ -6,7 +11,11 @@ import {
 } from '../common/documents.js';
 import {getPublicationKind} from './publicationKinds.js';
 
-export const MAX_INLINE_FOLLOWER_COUNT = 200;
+// Entries are written in the transaction that reads their follows or
+// publications. A concurrent follow, unfollow or deletion is thus either seen by
+// that transaction, or commits after it and finds what it wrote.
+
+export const FOLLOWER_PAGE_SIZE = 200;
 const BACKFILL_COUNT = 100;
 export const TIMELINE_COLLECTIONS = [
   'timeline',
@@ -15,21 +24,28 @@ export const TIMELINE_COLLECTIONS = [
 ];
 
 const getFollowersQuery = (db, authorId) =>
-  db.collection('follows').where('followeeId', '==', authorId);
+  db
+    .collection('follows')
+    .where('followeeId', '==', authorId)
+    .orderBy(FieldPath.documentId())
+    .limit(FOLLOWER_PAGE_SIZE);
 
-const readLatestStatusPosts = (db, authorId, maxCount) =>
-  readQuery(
-    db
-      .collection('posts')
-      .where('authorId', '==', authorId)
-      .where('scope', '==', 'status')
-      .orderBy('createdAt', 'desc')
-      .limit(maxCount),
-  );
+const getStatusPostsQuery = (db, authorId, maxCount) =>
+  db
+    .collection('posts')
+    .where('authorId', '==', authorId)
+    .where('scope', '==', 'status')
+    .orderBy('createdAt', 'desc')
+    .limit(maxCount);
 
-const setEntry = (batch, ownerId, reference, publication) => {
+/** One document per author lets an aggregation count the people who posted. */
+const getTimelineAuthorReference = (db, ownerId, authorId) =>
+  db.doc(`users/${ownerId}/timelineAuthors/${authorId}`);
+
+/** Merges, so that a repeated write keeps `isSeen`. */
+const setEntry = (transaction, ownerId, reference, publication) => {
   const {timelineName, getEntryFields} = getPublicationKind(reference);
-  batch.set(
+  transaction.set(
     reference.firestore.doc(`users/${ownerId}/${timelineName}/${reference.id}`),
     {
       publicationId: reference.id,
@@ -37,43 +53,105 @@ const setEntry = (batch, ownerId, reference, publication) => {
       createdAt: new Date(publication.createdAt),
       ...getEntryFields(publication, ownerId),
     },
+    {merge: true},
   );
 };
 
-/** One document per author lets an aggregation count the people who posted. */
-const setLastPostTime = (db, batch, ownerId, {authorId, createdAt}) =>
-  batch.set(db.doc(`users/${ownerId}/timelineAuthors/${authorId}`), {
+const setLastPostTime = (db, transaction, ownerId, {authorId, createdAt}) =>
+  transaction.set(getTimelineAuthorReference(db, ownerId, authorId), {
     authorId,
     lastPostAt: new Date(createdAt),
   });
 
-const setFollowerEntries = (batch, followerId, reference, publication) => {
-  setEntry(batch, followerId, reference, publication);
-  if (publication.scope === 'status') {
-    setLastPostTime(reference.firestore, batch, followerId, publication);
+/** latestPost is the author's newest status post, and is absent for a story. */
+const setFollowerEntries = (
+  transaction,
+  follows,
+  {reference, publication, latestPost},
+) => {
+  for (const {followerId} of follows) {
+    setEntry(transaction, followerId, reference, publication);
+    if (latestPost) {
+      setLastPostTime(reference.firestore, transaction, followerId, latestPost);
+    }
   }
 };
 
 /**
- * Adds the timeline entries of a new publication to batch. Above
- * MAX_INLINE_FOLLOWER_COUNT followers, it adds a job that writes theirs.
+ * Adds the timeline entries of a new publication to transaction, which must have
+ * no writes yet. From FOLLOWER_PAGE_SIZE followers on, a job writes theirs.
  */
-export const addFanOutWrites = async ({db}, batch, reference, publication) => {
-  const {authorId} = publication;
-  const follows = await readQuery(
-    getFollowersQuery(db, authorId).limit(MAX_INLINE_FOLLOWER_COUNT + 1),
-  );
-  setEntry(batch, authorId, reference, publication);
-  if (follows.length > MAX_INLINE_FOLLOWER_COUNT) {
-    batch.create(db.collection('fanOutJobs').doc(), {
+export const addFanOutWrites = async (transaction, reference, publication) => {
+  const db = reference.firestore;
+  const {authorId, scope} = publication;
+  const follows = await readQuery(getFollowersQuery(db, authorId), transaction);
+  setEntry(transaction, authorId, reference, publication);
+  if (follows.length === FOLLOWER_PAGE_SIZE) {
+    transaction.create(db.collection('fanOutJobs').doc(), {
       documentPath: reference.path,
     });
-    return;
-  }
-  for (const {followerId} of follows) {
-    setFollowerEntries(batch, followerId, reference, publication);
+  } else {
+    const latestPost = scope === 'status' ? publication : null;
+    setFollowerEntries(transaction, follows, {
+      reference,
+      publication,
+      latestPost,
+    });
   }
 };
+
+/** Returns true if the job has more followers to process. */
+const fanOutNextPage = (db, jobReference) =>
+  db.runTransaction(async transaction => {
+    const job = await readDocument(jobReference, transaction);
+    const reference = job && db.doc(job.documentPath);
+    const publication = job && (await readDocument(reference, transaction));
+    if (!publication) {
+      return false;
+    }
+    const {authorId, scope} = publication;
+    const query = getFollowersQuery(db, authorId);
+    const follows = await readQuery(
+      job.lastFollowId ? query.startAfter(job.lastFollowId) : query,
+      transaction,
+    );
+    const [latestPost] =
+      scope === 'status'
+        ? await readQuery(getStatusPostsQuery(db, authorId, 1), transaction)
+        : [];
+    setFollowerEntries(transaction, follows, {
+      reference,
+      publication,
+      latestPost,
+    });
+    const hasNextPage = follows.length === FOLLOWER_PAGE_SIZE;
+    if (hasNextPage) {
+      transaction.update(jobReference, {lastFollowId: follows.at(-1).id});
+    }
+    return hasNextPage;
+  });
+
+/** A repeated run resumes after the last page that was committed. */
+export const runFanOutJob = async ({db}, jobId) => {
+  const jobReference = db.doc(`fanOutJobs/${jobId}`);
+  let hasNextPage = true;
+  while (hasNextPage) {
+    hasNextPage = await fanOutNextPage(db, jobReference);
+  }
+  await jobReference.delete();
+};
+
+/** Sets lastPostAt to previousTimeMs, unless a post newer than post set it. */
+const revertLastPostTime = (reference, post, previousTimeMs) =>
+  retryOnConflict(async () => {
+    const timelineAuthor = await readWithPrecondition(reference);
+    if (timelineAuthor?.lastPostAt === post.createdAt) {
+      await reference.update(
+        {lastPostAt: new Date(previousTimeMs)},
+        timelineAuthor.precondition,
+      );
+    }
+  });
 
 export const removeFromTimelines = async ({db}, reference, publication) => {
   const {authorId, scope} = publication;
@@ -84,65 +162,42 @@ export const removeFromTimelines = async ({db}, reference, publication) => {
     await deleteMatches(entriesQuery);
     return;
   }
-  const latestPosts = await readLatestStatusPosts(db, authorId, 2);
-  const createdAt =
+  const latestPosts = await readQuery(getStatusPostsQuery(db, authorId, 2));
+  const previousTimeMs =
     latestPosts.find(({id}) => id !== reference.id)?.createdAt ?? 0;
-  await forEachSnapshot(entriesQuery, entry => {
-    const ownerId = entry.ref.parent.parent.id;
-    const batch = db.batch().delete(entry.ref);
-    if (ownerId !== authorId) {
-      setLastPostTime(db, batch, ownerId, {authorId, createdAt});
-    }
-    return batch.commit();
+  await forEachSnapshot(entriesQuery, async ({ref}) => {
+    await revertLastPostTime(
+      getTimelineAuthorReference(db, ref.parent.parent.id, authorId),
+      publication,
+      previousTimeMs,
+    );
+    await ref.delete();
   });
 };
 
-export const runFanOutJob = async (context, jobId) => {
-  const {db} = context;
-  const jobReference = db.doc(`fanOutJobs/${jobId}`);
-  const job = await readDocument(jobReference);
-  const reference = job && db.doc(job.documentPath);
-  const publication = reference && (await readDocument(reference));
-  if (publication) {
-    const followersQuery = getFollowersQuery(db, publication.authorId);
-    await forEachSnapshot(followersQuery, follow => {
-      const batch = db.batch();
-      const followerId = follow.get('followerId');
-      setFollowerEntries(batch, followerId, reference, publication);
-      return batch.commit();
-    });
-    const wasDeletedDuringFanOut = !(await readDocument(reference));
-    if (wasDeletedDuringFanOut) {
-      await removeFromTimelines(context, reference, publication);
-    }
-  }
-  await jobReference.delete();
-};
-
 /** Copies the followee's latest posts and current stories. Idempotent. */
-export const backfillTimeline = async ({db, clock}, followerId, followeeId) => {
-  const [posts, stories] = await Promise.all([
-    readLatestStatusPosts(db, followeeId, BACKFILL_COUNT),
-    readQuery(
-      db
-        .collection('stories')
-        .where('authorId', '==', followeeId)
-        .where('expiresAt', '>', new Date(clock.now()))
-        .limit(BACKFILL_COUNT),
-    ),
-  ]);
-  const batch = db.batch();
-  for (const post of posts) {
-    setEntry(batch, followerId, db.doc(`posts/${post.id}`), post);
-  }
-  for (const story of stories) {
-    setEntry(batch, followerId, db.doc(`stories/${story.id}`), story);
-  }
-  if (posts.length > 0) {
-    setLastPostTime(db, batch, followerId, posts[0]);
-  }
-  await batch.commit();
-};
+export const backfillTimeline = ({db, clock}, followerId, followeeId) =>
+  db.runTransaction(async transaction => {
+    const [posts, stories] = await Promise.all(
+      [
+        getStatusPostsQuery(db, followeeId, BACKFILL_COUNT),
+        db
+          .collection('stories')
+          .where('authorId', '==', followeeId)
+          .where('expiresAt', '>', new Date(clock.now()))
+          .limit(BACKFILL_COUNT),
+      ].map(query => readQuery(query, transaction)),
+    );
+    for (const post of posts) {
+      setEntry(transaction, followerId, db.doc(`posts/${post.id}`), post);
+    }
+    for (const story of stories) {
+      setEntry(transaction, followerId, db.doc(`stories/${story.id}`), story);
+    }
+    if (posts.length > 0) {
+      setLastPostTime(db, transaction, followerId, posts[0]);
+    }
+  });
 
 /** Removes the followee's posts and stories from one timeline. Idempotent. */
 export const removeAuthorFromTimeline = async (
