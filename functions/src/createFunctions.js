@@ -19,7 +19,8 @@ export const createFunctions = createContext => {
   );
 
   return Object.assign(
-    {api: createCallable({getContext, operations})},
+    // Publishing a post decodes its photos.
+    {api: createCallable({getContext, operations, options: {memory: '1GiB'}})},
     ...scheduledFunctions,
     ...controllers.map(controller => controller.createFunctions?.(getContext)),
   );
