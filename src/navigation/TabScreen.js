@@ -24,6 +24,7 @@ const TabScreen = ({route}) => {
         role="heading"
         variant="title"
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.15}
         style={styles.title}>
         {route.name}
