@@ -20,6 +20,7 @@ import {createBrowserRecorder} from './adapters/recorder.js';
 import VideoPlayer from './adapters/VideoPlayer.js';
 import VideoTrackView from './adapters/VideoTrackView.js';
 import {createBrowserWebRtc} from './adapters/webrtc.js';
+import {correctListenStreams} from './listenStream.js';
 
 // `id` separates the storage of phones. `state` is the device state as JSON, and
 // `signedIn` skips the sign-in screen; both apply to the first launch only.
@@ -30,6 +31,7 @@ const storedState = localStorage.getItem(stateKey);
 
 const device = createDevice(JSON.parse(storedState ?? parameters.get('state')));
 simulateNetwork(device);
+correctListenStreams();
 
 const {keyValueStorage, keychain} = createFakeStorage(localStorage, phoneId);
 const files = createBrowserFiles(device);
