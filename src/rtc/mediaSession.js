@@ -97,7 +97,7 @@ export const createMediaSession = rtc => {
       },
     });
     peer.setVolume(1);
-    peersByUserId.set(remoteUserId, peer);
+    peersByUserId.set(remoteUserId, {...peer, isOfferer: options.isOfferer});
     updateRemote(remoteUserId, {});
   };
 
@@ -110,12 +110,17 @@ export const createMediaSession = rtc => {
 
   /**
    * Keeps exactly the peers of peerOptions, each `{remoteUserId, scope, scopeId,
-   * direction, isOfferer, isStranger}`.
+   * direction, isOfferer, isStranger}`. A peer whose isOfferer has changed is
+   * replaced, as when a participant leaves and rejoins between two snapshots.
    */
   const setPeers = peerOptions => {
-    [...peersByUserId.keys()]
-      .filter(id => !peerOptions.some(({remoteUserId}) => remoteUserId === id))
-      .forEach(removePeer);
+    const isRequired = userId =>
+      peerOptions.some(
+        ({remoteUserId, isOfferer}) =>
+          remoteUserId === userId &&
+          isOfferer === peersByUserId.get(userId).isOfferer,
+      );
+    [...peersByUserId.keys()].filter(id => !isRequired(id)).forEach(removePeer);
     peerOptions
       .filter(({remoteUserId}) => !peersByUserId.has(remoteUserId))
       .forEach(addPeer);

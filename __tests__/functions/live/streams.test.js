@@ -4,6 +4,8 @@ import {
   STREAM_HEARTBEAT_TIMEOUT_MS,
 } from '../../../functions/shared/live.js';
 import controller from '../../../functions/src/controllers/live.js';
+import {GRPC_STATUS} from '../../../functions/src/domain/common/documents.js';
+import {getStreamReference, requireStream} from '../../../functions/src/domain/live/documents.js';
 import {createIsolatedBackend} from '../../support/backend.js';
 import {addViewers, createStreamUser, startStream} from '../../support/live.js';
 
@@ -159,6 +161,21 @@ describe('viewers', () => {
 
     await expect(joinStream(streamId)).rejects.toMatchObject({
       code: 'stream-viewer-removed',
+    });
+  });
+
+  test('a removal fails the commit of a concurrent join', async () => {
+    const streamId = await startStream(host);
+    const {precondition} = await requireStream(context, streamId);
+    await host.call('removeStreamViewer', {streamId, viewerId: viewer.userId});
+
+    const commit = getStreamReference(context, streamId).update(
+      {viewerIds: [viewer.userId]},
+      precondition,
+    );
+
+    await expect(commit).rejects.toMatchObject({
+      code: GRPC_STATUS.FAILED_PRECONDITION,
     });
   });
 

@@ -236,6 +236,31 @@ describe('during a call', () => {
     expect(phone.getSession().phase).toBe(expected);
   });
 
+  test('answers a participant who rejoined between two snapshots', async () => {
+    const phone = await createPhoneInCall();
+
+    await phone.emitCall({
+      ...getAnsweredCall(phone.call),
+      participantIds: ['alex', 'maya'],
+      revision: 4,
+    });
+
+    expect(phone.getPeers()).toMatchObject([{isOfferer: false}]);
+  });
+
+  test('does not connect to a member who is still ringing', async () => {
+    const phone = await createPhoneInCall();
+
+    await phone.emitCall({
+      ...getAnsweredCall(phone.call),
+      memberIds: ['maya', 'alex', 'theo'],
+      ringingIds: ['theo'],
+      revision: 3,
+    });
+
+    expect(phone.getPeers()).toMatchObject([{remoteUserId: 'maya'}]);
+  });
+
   test('continues with audio if the camera is denied', async () => {
     const deviceState = {deniedPermissions: ['camera']};
 

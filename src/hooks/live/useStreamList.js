@@ -1,6 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useMemo} from 'react';
+import {useSelector} from 'react-redux';
 import {getNearbyAreaCells} from '../../../functions/shared/liveAreas';
+import {selectIsForeground} from '../../store/common/shellSlice';
 import {
   getFollowedStreamIds,
   getNearbyStreams,
@@ -13,10 +15,14 @@ import {useListener} from '../common/useListener';
 import {useIsHidden} from '../moderation/useIsHidden';
 import {useCoarseLocation} from '../neighborhood/useCoarseLocation';
 
+export const FOLLOWED_POLL_INTERVAL_MS = 20000;
+
 /** Unlike currentData, data keeps the previous rows while the next ones load. */
 const useFollowedStreams = () => {
+  const isForeground = useSelector(selectIsForeground);
   const request = getFollowedStreamIds.useQuery(undefined, {
-    skip: !useIsFocused(),
+    skip: !useIsFocused() || !isForeground,
+    pollingInterval: FOLLOWED_POLL_INTERVAL_MS,
     refetchOnMountOrArgChange: true,
     refetchOnReconnect: true,
   });

@@ -88,7 +88,12 @@ export const removeStreamViewer = async (
   await context.db
     .batch()
     .set(getBanReference(context, streamId, viewerId), {userId: viewerId})
-    .update(reference, getRemovalFields([viewerId]))
+    .update(reference, {
+      ...getRemovalFields([viewerId]),
+      // Fails the precondition of a joinStream that has already read the ban,
+      // even if viewerIds is unchanged.
+      banRevision: FieldValue.increment(1),
+    })
     .commit();
   await deleteMatches(
     reference.collection('streamMessages').where('authorId', '==', viewerId),
