@@ -50,9 +50,10 @@ export const createFakePeerConnections = () => {
       createDataChannel: () => connection.dataChannel,
       addTransceiver: () => {},
       getTransceivers: () => transceivers,
-      createOffer: async () => ({type: 'offer', sdp}),
-      createAnswer: async () => ({type: 'answer', sdp}),
-      setLocalDescription: async () => {},
+      setLocalDescription: async () => {
+        const type = connection.remote ? 'answer' : 'offer';
+        connection.localDescription = {type, sdp};
+      },
       setRemoteDescription: async description => {
         connection.remote = connections[description.sdp];
         if (connection.remote.remote === connection && !network.isBlocked) {

@@ -1,9 +1,13 @@
+import {createEmitter} from '../utils/emitter';
 import {applyTimeout, createSerialQueue} from '../utils/promises';
 import {configureSender} from './senders';
 
 const CANDIDATE_BATCH_DELAY_MS = 10;
-// Negotiation on a disposed native connection never settles.
 const STEP_TIMEOUT_MS = 10000;
+
+// An active TCP candidate is gathered late, and would cost a second signal write.
+const acceptsConnections = ({candidate}) =>
+  !candidate.includes('tcptype active');
 
 /**
  * One RTCPeerConnection, negotiated once. Any failure calls onFailure, and
@@ -23,6 +27,7 @@ export const createConnection = ({
     id: 0,
   });
   const runInOrder = createSerialQueue();
+  const closeEvents = createEmitter();
   const sendersByKind = {};
   const localCandidates = [];
   let localDescription = null;
@@ -34,9 +39,17 @@ export const createConnection = ({
   const notify = (callbackName, value) =>
     !isClosed && callbacks[callbackName](value);
 
+  // A request that is pending when the connection closes never settles.
+  const resolveOnClose = (request, fallbackValue) =>
+    new Promise((resolve, reject) => {
+      const unsubscribe = closeEvents.subscribe(() => resolve(fallbackValue));
+      request.then(resolve, reject).finally(unsubscribe);
+    });
+
   const runStep = step =>
     runInOrder(
-      async () => !isClosed && applyTimeout(step(), STEP_TIMEOUT_MS),
+      async () =>
+        !isClosed && applyTimeout(resolveOnClose(step()), STEP_TIMEOUT_MS),
     ).catch(error => notify('onFailure', error));
 
   const schedulePublish = () => {
@@ -54,15 +67,16 @@ export const createConnection = ({
     configureSender(sendersByKind[kind], getOutgoingMedia(kind));
 
   // An answerer's encodings exist only once its local description is set.
-  const applyLocalDescription = async description => {
-    await connection.setLocalDescription(description);
+  const createLocalDescription = async () => {
+    await connection.setLocalDescription();
+    const description = connection.localDescription;
     for (const {sender, receiver} of connection.getTransceivers()) {
       const {kind} = receiver.track;
       if (directions[kind]?.startsWith('send')) {
         sendersByKind[kind] = sender;
-        await applyOutgoingMedia(kind);
       }
     }
+    await Promise.all(Object.keys(sendersByKind).map(applyOutgoingMedia));
     localDescription = description;
     schedulePublish();
   };
@@ -74,12 +88,12 @@ export const createConnection = ({
         transceiver.direction =
           directions[transceiver.receiver.track.kind] ?? 'inactive';
       }
-      await applyLocalDescription(await connection.createAnswer());
+      await createLocalDescription();
     }
   };
 
   connection.addEventListener('icecandidate', ({candidate}) => {
-    if (candidate?.candidate) {
+    if (candidate?.candidate && acceptsConnections(candidate)) {
       localCandidates.push(candidate.toJSON());
       schedulePublish();
     }
@@ -103,7 +117,7 @@ export const createConnection = ({
         for (const [kind, direction] of Object.entries(directions)) {
           connection.addTransceiver(kind, {direction});
         }
-        await applyLocalDescription(await connection.createOffer());
+        await createLocalDescription();
       }),
 
     /** Applies a description once, and the candidates that are new. */
@@ -129,13 +143,14 @@ export const createConnection = ({
       return isOpen;
     },
 
-    getStats: () => connection.getStats(),
+    getStats: () => resolveOnClose(connection.getStats(), new Map()),
 
     closeConnection: () => {
       if (!isClosed) {
         isClosed = true;
         clearTimeout(publishTimer);
         connection.close();
+        closeEvents.emit();
       }
     },
   };

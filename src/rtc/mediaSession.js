@@ -85,6 +85,7 @@ export const createMediaSession = rtc => {
     };
     const peer = createPeer(rtc, {
       ...options,
+      expectsOffer: !options.isOfferer,
       getScope: () => ({scope, scopeId}),
       directions: {audio: direction, video: direction},
       onStateChange: handleStateChange,

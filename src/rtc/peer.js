@@ -3,6 +3,8 @@ import {createId} from '../utils/ids';
 import {createConnection} from './connection';
 import {getReconnectDelayMs, NEGOTIATION_TIMEOUT_MS} from './retryPolicy';
 
+const EXPECTED_OFFER_TIMEOUT_MS = 1000;
+
 const messageSchema = v.pipe(v.string(), v.parseJson(), v.looseObject({}));
 
 /**
@@ -12,6 +14,7 @@ const messageSchema = v.pipe(v.string(), v.parseJson(), v.looseObject({}));
  *
  * - getScope(): `{scope: 'channel'|'call'|'stream', scopeId}`, for the rules
  * - isStranger: true hides the IP address behind the relay
+ * - expectsOffer: true delays the first request, as an offer is in transit
  * - directions: this side's transceivers, such as `{audio: 'sendrecv'}`
  * - onStateChange(state): `connecting`, `connected` or `failed`
  * - onVideoTrack(track): the remote video track, or null after it is gone
@@ -188,7 +191,9 @@ export const createPeer = (
     onSignal: signal => handlersByType[signal.type]?.(signal),
   });
   route.deliverStoredSignal();
-  if (!attempt) {
+  if (!attempt && options.expectsOffer) {
+    startTimer(startNegotiation, EXPECTED_OFFER_TIMEOUT_MS);
+  } else if (!attempt) {
     startNegotiation();
   }
 

@@ -92,6 +92,31 @@ test.each([
   expect(peer.getState()).toBe('connected');
 });
 
+test.each([
+  [999, 0],
+  [1000, 1],
+])(
+  '%i ms without an expected offer produce %i requests',
+  async (delayMs, expectedCount) => {
+    const {inboxes, startAnswerer} = setUpPair();
+
+    startAnswerer({expectsOffer: true});
+    await jest.advanceTimersByTimeAsync(delayMs);
+
+    expect(inboxes.offerer.signals.size).toBe(expectedCount);
+  },
+);
+
+test('does not answer an offer from a user who has no peer', async () => {
+  const {inboxes, startOfferer} = setUpPair();
+
+  startOfferer();
+  await jest.advanceTimersByTimeAsync(60000);
+
+  expect(inboxes.answerer.signals.size).toBe(1);
+  expect(inboxes.offerer.signals.size).toBe(0);
+});
+
 test('deletes both signals once connected', async () => {
   const {inboxes} = await connectPair();
 
@@ -134,6 +159,30 @@ test('keeps sending its track after a reconnection', async () => {
 
   expect(getOpenConnections()[0].getTransceivers()[0].sender.track).toBe(track);
 });
+
+test.each([
+  ['setOutgoingTrack', undefined],
+  ['getStats', new Map()],
+])(
+  'a pending %s resolves when the connection closes',
+  async (methodName, expected) => {
+    const {
+      offerer,
+      connections: [connection],
+    } = await connectPair();
+    const createPendingRequest = () => new Promise(() => {});
+    connection.getStats = createPendingRequest;
+    connection.getTransceivers()[0].sender.replaceTrack = createPendingRequest;
+    const onResolved = jest.fn();
+    offerer[methodName]('audio', {kind: 'audio'}).then(onResolved);
+    await jest.advanceTimersByTimeAsync(0);
+
+    offerer.reconnectPeer();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(onResolved).toHaveBeenCalledWith(expected);
+  },
+);
 
 test('delivers a data channel message', async () => {
   const onMessage = jest.fn();
