@@ -23,7 +23,7 @@ const OFFLINE_NOTICE = {
 };
 
 const StreamBroadcast = ({stream, mediaSession, onEnd}) => {
-  const {capture} = useMediaState(mediaSession);
+  const capture = useMediaState(mediaSession, 'capture');
   const {isOnline} = useConnectivity();
   const [isConfirming, setIsConfirming] = useState(false);
   const [areSettingsVisible, setAreSettingsVisible] = useState(false);
@@ -52,7 +52,10 @@ const StreamBroadcast = ({stream, mediaSession, onEnd}) => {
 
   const footer = (
     <>
-      <StreamComposer stream={stream} />
+      <StreamComposer
+        streamId={stream.id}
+        isChatEnabled={stream.isChatEnabled}
+      />
       <CaptureControls mediaSession={mediaSession}>
         <ActionTile
           icon="tune-variant"

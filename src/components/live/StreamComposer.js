@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useThemedStyles} from '../../hooks/common/useThemedStyles';
 import {useStreamComposer} from '../../hooks/live/useStreamChat';
@@ -8,15 +9,15 @@ import Footnote from '../common/Footnote';
 import IconButton from '../common/IconButton';
 import CommunityRulesSheet from '../moderation/CommunityRulesSheet';
 
-const StreamComposer = ({stream}) => {
+const StreamComposer = ({streamId, isChatEnabled}) => {
   const styles = useThemedStyles(createStyles);
   const rulesGate = useRulesGate();
-  const composer = useStreamComposer(stream.id);
+  const composer = useStreamComposer(streamId);
 
   const handleSend = () =>
     composer.canSend && rulesGate.runAfterAcceptance(composer.sendMessage);
 
-  if (!stream.isChatEnabled) {
+  if (!isChatEnabled) {
     return <Footnote icon="message-off-outline">Chat is off</Footnote>;
   }
   return (
@@ -60,4 +61,4 @@ const createStyles = colors =>
     },
   });
 
-export default StreamComposer;
+export default memo(StreamComposer);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {useStreamMessages} from '../../hooks/live/useStreamChat';
 import StreamMessage from './StreamMessage';
@@ -16,4 +17,4 @@ const StreamMessageList = ({streamId}) => (
 
 const styles = StyleSheet.create({list: {flexGrow: 0, maxHeight: '42%'}});
 
-export default StreamMessageList;
+export default memo(StreamMessageList);

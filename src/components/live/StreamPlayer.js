@@ -1,14 +1,13 @@
 import {useUser} from '../../hooks/auth/useUser';
-import {useConnectivity} from '../../hooks/common/useConnectivity';
 import {usePlayback} from '../../hooks/live/useStreamMedia';
 import {getErrorMessage} from '../../utils/errorMessages';
 import DarkTheme from '../calls/DarkTheme';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
+import ReceivedVideo from './ReceivedVideo';
 import StreamActions from './StreamActions';
 import StreamComposer from './StreamComposer';
 import StreamNotice from './StreamNotice';
-import StreamVideo from './StreamVideo';
 
 const FINAL_ERROR_CODES = [
   'not-allowed',
@@ -16,22 +15,9 @@ const FINAL_ERROR_CODES = [
   'stream-viewer-removed',
 ];
 
-const getNotice = ({host, isInCall, isOnline}) => {
-  if (isInCall) {
-    return {icon: 'phone-in-talk', title: 'Paused during your call'};
-  }
-  if (host?.isConnected && isOnline) {
-    return null;
-  }
-  return host?.hasConnected
-    ? {tone: 'warning', icon: 'sync', title: 'Reconnecting…'}
-    : {icon: 'broadcast', title: 'Connecting…'};
-};
-
 const StreamPlayer = ({stream}) => {
   const {displayName} = useUser(stream.hostId);
-  const {isOnline} = useConnectivity();
-  const {host, isInCall, error, retry} = usePlayback(stream);
+  const {mediaSession, isInCall, error, retry} = usePlayback(stream);
 
   if (error) {
     const isFull = error.code === 'stream-full';
@@ -53,11 +39,16 @@ const StreamPlayer = ({stream}) => {
             <StreamActions stream={stream} />
           </ScreenHeader>
         }
-        footer={<StreamComposer stream={stream} />}>
-        <StreamVideo
+        footer={
+          <StreamComposer
+            streamId={stream.id}
+            isChatEnabled={stream.isChatEnabled}
+          />
+        }>
+        <ReceivedVideo
           stream={stream}
-          source={host}
-          notice={getNotice({host, isInCall, isOnline})}
+          mediaSession={mediaSession}
+          isInCall={isInCall}
         />
       </Screen>
     </DarkTheme>

@@ -27,7 +27,7 @@ const StreamPreview = ({
   onStarted,
 }) => {
   const userId = useUserId();
-  const {capture} = useMediaState(mediaSession);
+  const capture = useMediaState(mediaSession, 'capture');
   const permissions = {
     camera: usePermission('camera'),
     microphone: usePermission('microphone'),

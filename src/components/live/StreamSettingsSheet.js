@@ -23,7 +23,7 @@ const OPTIONS_BY_QUALITY = {
 };
 
 const StreamSettingsSheet = ({stream, mediaSession, ...props}) => {
-  const {quality} = useMediaState(mediaSession);
+  const quality = useMediaState(mediaSession, 'quality');
   const [setStreamChat] = useOperation('setStreamChat');
   return (
     <BottomSheet title="Stream settings" {...props}>

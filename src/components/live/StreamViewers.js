@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {MAX_VIEWER_COUNT} from '../../../functions/shared/live';
 import {useUser, useUserId} from '../../hooks/auth/useUser';
@@ -81,4 +81,4 @@ const styles = StyleSheet.create({
   badge: {gap: spacing.xs},
 });
 
-export default StreamViewers;
+export default memo(StreamViewers);

@@ -30,7 +30,8 @@ export const useCall = () => {
   const session = useSelector(selectCallSession);
   const isSpeakerOn = useSelector(selectCallRoute) === 'speaker';
   const mediaSession = dispatch(getCallMedia());
-  const {capture, remotesByUserId} = useMediaState(mediaSession);
+  const capture = useMediaState(mediaSession, 'capture');
+  const remotesByUserId = useMediaState(mediaSession, 'remotesByUserId');
   if (!session) {
     return null;
   }

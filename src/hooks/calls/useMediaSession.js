@@ -3,14 +3,18 @@ import {useDispatch} from 'react-redux';
 import {requestCapturePermission} from '../../store/calls/mediaSessions';
 import {useToast} from '../common/useToast';
 
-export const useMediaState = mediaSession =>
-  useSyncExternalStore(mediaSession.subscribe, mediaSession.getState);
+/** Returns one field of the state, so a change of another causes no render. */
+export const useMediaState = (mediaSession, fieldName) =>
+  useSyncExternalStore(
+    mediaSession.subscribe,
+    () => mediaSession.getState()[fieldName],
+  );
 
 /** Returns the capture state of mediaSession and the actions that change it. */
 export const useCaptureControls = mediaSession => {
   const dispatch = useDispatch();
   const {showError} = useToast();
-  const {capture} = useMediaState(mediaSession);
+  const capture = useMediaState(mediaSession, 'capture');
   const isMountedRef = useRef(false);
 
   useEffect(() => {

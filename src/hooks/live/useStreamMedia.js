@@ -7,7 +7,6 @@ import {startBroadcasting} from '../../store/live/broadcasting';
 import {createStreamMedia} from '../../store/live/streamMedia';
 import {startWatching} from '../../store/live/watching';
 import {useIsInCall} from '../calls/useCall';
-import {useMediaState} from '../calls/useMediaSession';
 import {useToast} from '../common/useToast';
 
 const useStreamMediaSession = () => {
@@ -87,7 +86,7 @@ export const usePlayback = ({id: streamId, hostId}) => {
   );
 
   return {
-    host: useMediaState(mediaSession).remotesByUserId[hostId],
+    mediaSession,
     isInCall,
     error,
     retry: () => setError(null),
