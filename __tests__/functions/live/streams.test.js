@@ -5,7 +5,10 @@ import {
 } from '../../../functions/shared/live.js';
 import controller from '../../../functions/src/controllers/live.js';
 import {GRPC_STATUS} from '../../../functions/src/domain/common/documents.js';
-import {getStreamReference, requireStream} from '../../../functions/src/domain/live/documents.js';
+import {
+  getStreamReference,
+  requireStream,
+} from '../../../functions/src/domain/live/documents.js';
 import {createIsolatedBackend} from '../../support/backend.js';
 import {addViewers, createStreamUser, startStream} from '../../support/live.js';
 
