@@ -70,8 +70,12 @@ export const publishIdentitySchema = v.object({
   previousIdentityKey: v.nullable(identityKeySchema),
 });
 
-export const publishChatKeySchema = createChatSchema({
+export const keyReferenceSchema = createChatSchema({
   keyVersion: createIntegerSchema(1, Number.MAX_SAFE_INTEGER),
+});
+
+export const publishChatKeySchema = v.object({
+  ...keyReferenceSchema.entries,
   wrappedKeys: v.pipe(
     v.record(idSchema, createBase64Schema(81)),
     v.maxEntries(MAX_GROUP_SIZE),

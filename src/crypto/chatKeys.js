@@ -16,6 +16,8 @@ import {
   signBytes,
 } from './identity.js';
 
+const WRAPPED_KEY_BYTES = 80;
+
 const getWrappingOptions = ({chatId, keyVersion}, memberId) => ({
   info: encodeContext('wrapped-key', chatId, keyVersion, memberId),
 });
@@ -36,6 +38,20 @@ const getSignedBytes = (
     base64.encode(sha256(secret)),
   );
 
+/** An invalid identityKey gets zero bytes, so that it excludes only its owner. */
+const wrapSecret = async (secret, identityKey, options) => {
+  try {
+    const {encapsulatedSecret, ciphertext} = await hpkeSuite.Seal(
+      await importEncryptionKey(identityKey),
+      secret,
+      options,
+    );
+    return encodeVersioned(encapsulatedSecret, ciphertext);
+  } catch {
+    return encodeVersioned(new Uint8Array(WRAPPED_KEY_BYTES));
+  }
+};
+
 /**
  * Returns `{wrappedKeys, signature}` for a new random key. header is
  * `{chatId, keyVersion, creatorId, identityKeys}`, and identity is the creator's.
@@ -44,12 +60,11 @@ export const createChatKey = async (header, identity) => {
   const secret = randomBytes(KEY_BYTES);
   const wrappedKeys = {};
   for (const [memberId, identityKey] of Object.entries(header.identityKeys)) {
-    const {encapsulatedSecret, ciphertext} = await hpkeSuite.Seal(
-      await importEncryptionKey(identityKey),
+    wrappedKeys[memberId] = await wrapSecret(
       secret,
+      identityKey,
       getWrappingOptions(header, memberId),
     );
-    wrappedKeys[memberId] = encodeVersioned(encapsulatedSecret, ciphertext);
   }
   const signature = signBytes(identity, getSignedBytes(header, secret));
   return {wrappedKeys, signature};

@@ -14,12 +14,13 @@ export const createKeyring = ({userId, keychain, cache, repository}) => {
   const chatKeysByPath = new Map();
   let identityPromise = null;
 
-  const readStoredIdentity = async () => {
-    const recoveryCode =
-      (await keychain.getSecret(secretName)) ??
-      (await keychain.getSecret(secretName, SYNCED));
+  const readIdentity = async options => {
+    const recoveryCode = await keychain.getSecret(secretName, options);
     return recoveryCode ? deriveIdentity(recoveryCode) : null;
   };
+
+  const readStoredIdentity = async () =>
+    (await readIdentity()) ?? readIdentity(SYNCED);
 
   /** Returns the identity that this phone holds, or null. */
   const loadIdentity = () => {
@@ -65,8 +66,17 @@ export const createKeyring = ({userId, keychain, cache, repository}) => {
 
     saveIdentity: async identity => {
       await keychain.setSecret(secretName, identity.recoveryCode);
-      await keychain.setSecret(secretName, identity.recoveryCode, SYNCED);
       identityPromise = Promise.resolve(identity);
+    },
+
+    readSyncedIdentity: () => readIdentity(SYNCED),
+
+    /** Replaces the copy in iCloud Keychain, on every phone of the user. */
+    backUpIdentity: async () => {
+      const {recoveryCode} = await loadIdentity();
+      if (recoveryCode !== (await keychain.getSecret(secretName, SYNCED))) {
+        await keychain.setSecret(secretName, recoveryCode, SYNCED);
+      }
     },
 
     /** The copy in iCloud Keychain stays: it is the backup of every phone. */

@@ -6,6 +6,9 @@ export const MAX_ATTACHMENT_CACHE_BYTES = 500 * MEGABYTE;
 const MAX_ENTRY_COUNT = 500;
 const INDEX_KEY = 'attachmentIndex';
 
+/** A signature covers key but not url, so url alone cannot identify a file. */
+const getFileId = ({url, key}) => `${url}#${key}`;
+
 /** Returns the longest prefix of entries that is within both limits. */
 const applyLimits = entries => {
   let totalBytes = 0;
@@ -17,12 +20,12 @@ const applyLimits = entries => {
 
 /**
  * Keeps the most recent attachments as decrypted files in the app's private
- * storage. An entry is `{url, messageId, localFileKey, sizeBytes}`.
+ * storage. An entry is `{url, key, messageId, localFileKey, sizeBytes}`.
  */
 export const createAttachmentCache = ({services, encryptedStorage}) => {
   const {files} = services;
   const runInOrder = createSerialQueue();
-  const downloadsByUrl = new Map();
+  const downloadsByFileId = new Map();
   let loadedEntries = null;
 
   const readEntries = async () => {
@@ -66,25 +69,25 @@ export const createAttachmentCache = ({services, encryptedStorage}) => {
     }
     const sizeBytes = await files.getSize(targetUri);
     const localFileKey = await files.persistFile(targetUri);
-    await addEntry({url, messageId, localFileKey, sizeBytes});
+    await addEntry({url, key, messageId, localFileKey, sizeBytes});
     return localFileKey;
   };
 
   const loadLocalFileKey = async (attachment, onProgress) => {
-    const {url} = attachment;
+    const fileId = getFileId(attachment);
     const entries = await runInOrder(readEntries);
-    const entry = entries.find(other => other.url === url);
+    const entry = entries.find(other => getFileId(other) === fileId);
     if (entry) {
       return entry.localFileKey;
     }
-    if (!downloadsByUrl.has(url)) {
+    if (!downloadsByFileId.has(fileId)) {
       const download = downloadAttachment(attachment, onProgress);
-      downloadsByUrl.set(
-        url,
-        download.finally(() => downloadsByUrl.delete(url)),
+      downloadsByFileId.set(
+        fileId,
+        download.finally(() => downloadsByFileId.delete(fileId)),
       );
     }
-    return downloadsByUrl.get(url);
+    return downloadsByFileId.get(fileId);
   };
 
   return {

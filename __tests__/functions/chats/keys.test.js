@@ -63,3 +63,23 @@ test('refuses a second first identity', async () => {
     code: 'identity-conflict',
   });
 });
+
+test('supersedes an unusable key once', async () => {
+  const {alex, maya, chatId} = await createAcceptedChat(backend);
+
+  await alex.call('rotateChatKey', {chatId, keyVersion: 1});
+  await maya.call('rotateChatKey', {chatId, keyVersion: 1});
+
+  expect(await backend.readDocument(`chats/${chatId}`)).toMatchObject({
+    keyVersion: 2,
+  });
+});
+
+test('refuses a rotation by a user outside the chat', async () => {
+  const {chatId} = await createAcceptedChat(backend);
+  const outsider = await backend.createUser();
+
+  await expect(
+    outsider.call('rotateChatKey', {chatId, keyVersion: 1}),
+  ).rejects.toMatchObject({code: 'not-allowed'});
+});

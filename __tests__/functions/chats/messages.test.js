@@ -160,6 +160,19 @@ describe('deleteMessage', () => {
     expect((await fetch(url)).status).toBe(404);
   });
 
+  test('deletes the upload of a message that is not yet processed', async () => {
+    const {alex, chatId} = await createAcceptedChat(backend);
+    const {id: messageId, fields} = await alex.createMessage(
+      chatId,
+      createFileContent('Plan.txt', 'Plan'),
+    );
+    await db.doc(`chats/${chatId}/messages/${messageId}`).set(fields);
+
+    await alex.call('deleteMessage', {chatId, messageId});
+
+    expect((await fetch(fields.mediaUrls[0])).status).toBe(404);
+  });
+
   test('keeps an upload of another user that the message names', async () => {
     const {alex, maya, chatId} = await createAcceptedChat(backend);
     const {url} = await sendFile(alex, chatId);

@@ -1,4 +1,5 @@
 import {createMemoryFiles} from '../../../dev/fakes/memoryFiles';
+import {encodeVersioned} from '../../../src/crypto/encoding';
 import {encryptFile} from '../../../src/crypto/fileCipher';
 import {
   createAttachmentCache,
@@ -80,4 +81,15 @@ test('evicts the oldest file above the size limit', async () => {
   });
 
   expect(readStoredTexts()).toEqual(['Large']);
+});
+
+test('does not return a cached file for the same URL under another key', async () => {
+  const {attachment, openCache} = await setUpCache();
+  const cache = openCache();
+  await cache.loadUri(attachment);
+  const key = encodeVersioned(new Uint8Array(32));
+
+  await expect(cache.loadUri({...attachment, key})).rejects.toMatchObject({
+    code: 'ciphertext-invalid',
+  });
 });

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {createChatKey, unwrapChatKey} from '../../../src/crypto/chatKeys';
+import {encodeVersioned} from '../../../src/crypto/encoding';
 import {
   decryptMessage,
   encryptMessage,
@@ -110,6 +111,21 @@ test('keeps the largest text within the ciphertext limit of the rules', () => {
   });
 
   expect(ciphertext.length).toBeLessThanOrEqual(36000);
+});
+
+test('wraps a key for the others when one identity is a low-order point', async () => {
+  const {keyRecord, identities} = fixture;
+  const theo = encodeVersioned(new Uint8Array(64));
+  const header = {
+    ...keyRecord,
+    identityKeys: {...keyRecord.identityKeys, theo},
+  };
+
+  const fields = await createChatKey(header, identities.alex);
+
+  expect(
+    await unwrapChatKey({...header, ...fields}, 'maya', identities.maya),
+  ).toMatchObject({secret: expect.any(String)});
 });
 
 describe('unwrapChatKey', () => {

@@ -9,6 +9,7 @@ import {
   selectIsLocked,
 } from '../../../src/store/chats/identitySlice';
 import {restoreIdentity} from '../../../src/store/chats/identityThunks';
+import {foregroundChanged} from '../../../src/store/common/shellSlice';
 import {
   createChatFixture,
   deriveTestIdentity,
@@ -17,37 +18,46 @@ import {createTestSession, emitValue} from '../../support/testSession';
 
 const SECRET_NAME = getRecoveryCodeSecretName('alex');
 
-const SYNCED_KEYCHAIN = {
-  getSecret: async (name, options) =>
-    name === SECRET_NAME && options?.isSynced
-      ? getTestRecoveryCode('alex')
-      : null,
+/** Returns a keychain that holds the recovery code in codes.local and .synced. */
+const createSyncingKeychain = codes => {
+  const getField = (name, options) =>
+    name === SECRET_NAME ? (options?.isSynced ? 'synced' : 'local') : name;
+  return {
+    getSecret: async (name, options) => codes[getField(name, options)] ?? null,
+    setSecret: async (name, value, options) => {
+      codes[getField(name, options)] = value;
+    },
+  };
 };
 
 const startSession = async ({publishedIdentity, keychain, chats}) => {
   const publishedKeys = [];
+  const subscribeToIdentity = jest.fn(emitValue(publishedIdentity));
   const session = await createTestSession({
     services: {keychain},
     repositories: {
       chats,
       auth: {signOut: async () => {}},
-      chatKeys: {subscribeToIdentity: emitValue(publishedIdentity)},
+      chatKeys: {subscribeToIdentity},
       callOperation: async (name, input) =>
         name === 'publishIdentity' && publishedKeys.push(input.identityKey),
     },
   });
-  return {...session, publishedKeys};
+  return {...session, publishedKeys, subscribeToIdentity};
 };
 
-const startNewUser = async () => {
-  const session = await startSession({publishedIdentity: null});
+const startNewUser = async keychain => {
+  const session = await startSession({publishedIdentity: null, keychain});
   await waitFor(() => expect(session.publishedKeys).toHaveLength(1));
   return session;
 };
 
-const startLockedPhone = async () => {
+const startLockedPhone = async keychain => {
   const {identityKey} = await deriveTestIdentity('alex');
-  const session = await startSession({publishedIdentity: {identityKey}});
+  const session = await startSession({
+    publishedIdentity: {identityKey},
+    keychain,
+  });
   await waitFor(() =>
     expect(selectIsLocked(session.store.getState())).toBe(true),
   );
@@ -107,7 +117,7 @@ test('takes the identity from iCloud Keychain', async () => {
 
   const {store} = await startSession({
     publishedIdentity: {identityKey},
-    keychain: SYNCED_KEYCHAIN,
+    keychain: createSyncingKeychain({synced: getTestRecoveryCode('alex')}),
   });
 
   await waitFor(() =>
@@ -115,20 +125,45 @@ test('takes the identity from iCloud Keychain', async () => {
   );
 });
 
+test('unlocks when iCloud Keychain delivers the code after the start', async () => {
+  const codes = {};
+  const {store} = await startLockedPhone(createSyncingKeychain(codes));
+  store.dispatch(foregroundChanged(false));
+  codes.synced = getTestRecoveryCode('alex');
+
+  store.dispatch(foregroundChanged(true));
+
+  await waitFor(() => expect(selectIsLocked(store.getState())).toBe(false));
+});
+
+test('does not back up a code that the server has not confirmed', async () => {
+  const codes = {};
+
+  await startNewUser(createSyncingKeychain(codes));
+
+  expect(codes.synced).toBeUndefined();
+});
+
+test('backs up a code that the server has confirmed', async () => {
+  const codes = {};
+  const {publishedKeys, subscribeToIdentity} = await startNewUser(
+    createSyncingKeychain(codes),
+  );
+
+  subscribeToIdentity.mock.lastCall[0].onValue({identityKey: publishedKeys[0]});
+
+  await waitFor(() => expect(codes.synced).toBe(codes.local));
+});
+
 test('publishes again when a chat lacks the current identity', async () => {
   const {chat, identities} = await createChatFixture();
   const {identityKey} = identities.alex;
-  const subscribeToChats = jest.fn(() => () => {});
-  const {store, publishedKeys} = await startSession({
-    publishedIdentity: {identityKey},
-    keychain: SYNCED_KEYCHAIN,
-    chats: {subscribeToChats},
-  });
-  await waitFor(() =>
-    expect(selectIdentityKey(store.getState())).toBe(identityKey),
-  );
 
-  subscribeToChats.mock.lastCall[1].onValue([{...chat, identityKeys: {}}]);
+  const {publishedKeys} = await startSession({
+    publishedIdentity: {identityKey},
+    keychain: createSyncingKeychain({local: getTestRecoveryCode('alex')}),
+    chats: {subscribeToChats: emitValue([{...chat, identityKeys: {}}])},
+  });
 
   await waitFor(() => expect(publishedKeys).toEqual([identityKey]));
 });

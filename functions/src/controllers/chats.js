@@ -9,7 +9,11 @@ import {
   removeGroupMember,
   renameGroup,
 } from '../domain/chats/groups.js';
-import {publishChatKey, publishIdentity} from '../domain/chats/keys.js';
+import {
+  publishChatKey,
+  publishIdentity,
+  rotateChatKey,
+} from '../domain/chats/keys.js';
 import {processMessage} from '../domain/chats/messageProcessing.js';
 import {checkMessageWrite, deleteMessage} from '../domain/chats/messages.js';
 import {acceptChat} from '../domain/chats/requests.js';
@@ -61,6 +65,11 @@ export default {
     publishChatKey: {
       schema: schemas.publishChatKeySchema,
       handler: publishChatKey,
+    },
+    rotateChatKey: {
+      schema: schemas.keyReferenceSchema,
+      handler: rotateChatKey,
+      rateLimit: createHourlyLimit(30),
     },
   },
 

@@ -5,6 +5,7 @@ import {encryptMessage} from '../../crypto/messageCipher';
 import {isTransientError} from '../../utils/errors';
 
 const MAX_WRITE_COUNT = 4;
+const UNUSABLE_KEY_CODES = ['ciphertext-invalid', 'format-unsupported'];
 
 const uploadEncryptedFile = async (
   {services, repositories},
@@ -89,7 +90,7 @@ const writeMessage = async (extra, chat, {mediaUrls, ...message}, signal) => {
   });
 };
 
-/** A refusal can mean a replay or an outdated copy of the chat. */
+/** A refusal can mean a replay, an outdated copy of the chat or an unusable key. */
 const deliverMessage = async (extra, chatId, message, signal) => {
   const {repositories} = extra;
   let chat = await repositories.chats.readChat(chatId);
@@ -101,6 +102,10 @@ const deliverMessage = async (extra, chatId, message, signal) => {
     } catch (error) {
       if (isTransientError(error) || writeCount === MAX_WRITE_COUNT) {
         throw error;
+      }
+      if (UNUSABLE_KEY_CODES.includes(error.code)) {
+        const {keyVersion} = chat;
+        await repositories.callOperation('rotateChatKey', {chatId, keyVersion});
       }
       ({isStored, chat} = await repositories.callOperation(
         'checkMessageWrite',
@@ -131,9 +136,10 @@ export const createSendMessageHandler = extra => ({
     if (uploads.length > 0 && !attempt.signal.aborted) {
       await Promise.all([
         attempt.updatePayload({areFilesCached: true}),
-        ...uploads.map(({url}, index) =>
+        ...uploads.map(({url, key}, index) =>
           extra.attachmentCache.addEntry({
             url,
+            key,
             messageId: message.id,
             localFileKey: payload.localFileKeys[index],
             sizeBytes: payload.content.files[index].sizeBytes,

@@ -73,8 +73,10 @@ export const {
 const selectChatsEntry = getChats.select(CHAT_PAGE_SIZE);
 const selectReceiptsEntry = getOwnChatReceipts.select(CHAT_PAGE_SIZE);
 
+export const selectListedChats = state => selectChatsEntry(state).data?.value;
+
 export const selectListedChat = (state, chatId) =>
-  selectChatsEntry(state).data?.value?.find(({id}) => id === chatId);
+  selectListedChats(state)?.find(({id}) => id === chatId);
 
 export const selectOwnReceipt = (state, chatId) =>
   selectReceiptsEntry(state).data?.value?.find(

@@ -1,53 +1,12 @@
 import {CHAT_PAGE_SIZE} from '../../../functions/shared/chats';
 import {ignoreError} from '../../utils/promises';
 import {observeListener, observeState} from '../common/observers';
-import {errorReported, toastRequested} from '../common/shellSlice';
+import {toastRequested} from '../common/shellSlice';
 import {getChats, getOwnChatReceipts} from './chatEndpoints';
-import {selectIdentityKey, selectPublishedKey} from './identitySlice';
-import {
-  enqueueIdentityPublication,
-  loadIdentity,
-  publishFirstIdentity,
-} from './identityThunks';
-import {getPublishedIdentity} from './keyEndpoints';
 import {selectMessageJobs} from './messageJobs';
 
 const observeChats = (store, onChats) =>
   observeListener(store, getChats, CHAT_PAGE_SIZE, onChats);
-
-export const initializeIdentity = store => {
-  const runThunk = thunk =>
-    store.dispatch(thunk).catch(error => store.dispatch(errorReported(error)));
-  let isFirstValue = true;
-
-  runThunk(loadIdentity());
-  return observeListener(store, getPublishedIdentity, undefined, identity => {
-    // An identity that disappears later belongs to a deleted account.
-    const isNewUser = isFirstValue && identity === null;
-    isFirstValue = false;
-    if (isNewUser) {
-      runThunk(publishFirstIdentity());
-    }
-  });
-};
-
-/** A chat created during a change of identity can hold the previous one. */
-export const repairChatIdentities = (store, {userId}) =>
-  observeChats(store, chats => {
-    const identityKey = selectIdentityKey(store.getState());
-    if (
-      identityKey &&
-      identityKey === selectPublishedKey(store.getState()) &&
-      chats.some(
-        chat =>
-          !chat.deletedMemberId && chat.identityKeys[userId] !== identityKey,
-      )
-    ) {
-      store
-        .dispatch(enqueueIdentityPublication(identityKey))
-        .catch(ignoreError);
-    }
-  });
 
 export const acknowledgeDeliveries = (store, {userId, repositories}) => {
   const acknowledgedTimesByChatId = new Map();

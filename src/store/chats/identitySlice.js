@@ -65,6 +65,12 @@ const selectPublishedEntry = getPublishedIdentity.select();
 export const selectPublishedKey = state =>
   selectPublishedEntry(state).data?.value?.identityKey ?? null;
 
+/** Returns the identityKey of this phone if it is the account's, or else null. */
+export const selectConfirmedKey = state =>
+  selectPublishedKey(state) === selectIdentityKey(state)
+    ? selectPublishedKey(state)
+    : null;
+
 /** True if the account's identity is one that this phone does not hold. */
 export const selectIsLocked = state =>
   selectIdentityKey(state) !== undefined &&

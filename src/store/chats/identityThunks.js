@@ -9,15 +9,17 @@ import {
   selectPublishedKey,
 } from './identitySlice';
 
-const createIdentity =
-  () =>
+const adoptIdentity =
+  (identity, isCodeSaved) =>
   async (dispatch, getState, {keyring}) => {
-    const identity = await deriveIdentity(createRecoveryCode());
     const {identityKey} = identity;
     await keyring.saveIdentity(identity);
-    dispatch(identityReplaced({identityKey, isCodeSaved: false}));
+    dispatch(identityReplaced({identityKey, isCodeSaved}));
     return identityKey;
   };
+
+const createIdentity = () => async dispatch =>
+  dispatch(adoptIdentity(await deriveIdentity(createRecoveryCode()), false));
 
 export const loadIdentity =
   () =>
@@ -43,19 +45,24 @@ export const publishFirstIdentity = () => async dispatch => {
   await dispatch(enqueueIdentityPublication(identityKey));
 };
 
-export const restoreIdentity =
-  text =>
+export const restoreIdentity = text => async (dispatch, getState) => {
+  const identity = await deriveIdentity(parseRecoveryCode(text));
+  if (identity.identityKey !== selectPublishedKey(getState())) {
+    throw new DomainError(
+      'recovery-code-mismatch',
+      'The recovery code does not derive the published identity',
+    );
+  }
+  await dispatch(adoptIdentity(identity, true));
+};
+
+export const restoreSyncedIdentity =
+  () =>
   async (dispatch, getState, {keyring}) => {
-    const identity = await deriveIdentity(parseRecoveryCode(text));
-    const {identityKey} = identity;
-    if (identityKey !== selectPublishedKey(getState())) {
-      throw new DomainError(
-        'recovery-code-mismatch',
-        'The recovery code does not derive the published identity',
-      );
+    const identity = await keyring.readSyncedIdentity();
+    if (identity?.identityKey === selectPublishedKey(getState())) {
+      await dispatch(adoptIdentity(identity, false));
     }
-    await keyring.saveIdentity(identity);
-    dispatch(identityReplaced({identityKey, isCodeSaved: true}));
   };
 
 /** Replaces an identity whose recovery code is lost. */

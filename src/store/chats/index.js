@@ -10,12 +10,16 @@ import {createAttachmentCache} from '../../storage/attachmentCache';
 import {
   acknowledgeDeliveries,
   discardRefusedMessages,
-  initializeIdentity,
   removeDeletedAttachments,
-  repairChatIdentities,
 } from './chatTasks';
 import draftsSlice, {persistedDraftsSchema} from './draftsSlice';
 import identitySlice, {persistedIdentitySchema} from './identitySlice';
+import {
+  backUpConfirmedIdentity,
+  initializeIdentity,
+  repairChatIdentities,
+  unlockFromBackup,
+} from './identityTasks';
 import {MESSAGE_JOB_TYPE} from './messageJobs';
 
 const storageName = 'encryptedStorage';
@@ -49,6 +53,8 @@ export default {
   },
   tasks: [
     initializeIdentity,
+    backUpConfirmedIdentity,
+    unlockFromBackup,
     repairChatIdentities,
     acknowledgeDeliveries,
     removeDeletedAttachments,

@@ -5,12 +5,24 @@ import {
   readDocument,
 } from '../common/documents.js';
 import {requireUser} from '../common/users.js';
-import {createEventEntry, requireChat, updateChat} from './chatDocuments.js';
+import {
+  assertChatMember,
+  createEventEntry,
+  readIdentityKeys,
+  requireChat,
+  updateChat,
+} from './chatDocuments.js';
 
-const copyIdentityToChat = (context, chatId, userId, identityKey) =>
-  updateChat(context, chatId, chat => {
+/** Reads the identity after the chat, so a delayed call cannot revert a change. */
+const copyIdentityToChat = (context, chatId, userId) =>
+  updateChat(context, chatId, async chat => {
+    const {[userId]: identityKey} = await readIdentityKeys(context, [userId]);
     const previousKey = chat?.identityKeys[userId];
-    if (!chat?.memberIds.includes(userId) || previousKey === identityKey) {
+    if (
+      !identityKey ||
+      !chat?.memberIds.includes(userId) ||
+      previousKey === identityKey
+    ) {
       return null;
     }
     return {
@@ -46,7 +58,7 @@ export const publishIdentity = async (context, userId, input) => {
   });
   await forEachSnapshot(
     db.collection('chats').where('memberIds', 'array-contains', userId),
-    ({id}) => copyIdentityToChat(context, id, userId, identityKey),
+    ({id}) => copyIdentityToChat(context, id, userId),
   );
 };
 
@@ -77,3 +89,12 @@ export const publishChatKey = async (context, userId, input) => {
   });
   return readDocument(reference);
 };
+
+/** Supersedes a key that userId cannot unwrap. A replay changes nothing. */
+export const rotateChatKey = (context, userId, {chatId, keyVersion}) =>
+  updateChat(context, chatId, chat => {
+    assertChatMember(chat, userId);
+    return chat.keyVersion === keyVersion
+      ? {fields: {keyVersion: keyVersion + 1}}
+      : null;
+  });

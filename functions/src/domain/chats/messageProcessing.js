@@ -10,7 +10,7 @@ import {getAcceptanceFields} from './requests.js';
 export const MESSAGE_RATE_LIMIT = {maxCount: 600, windowMs: MINUTE_MS};
 
 /** A URL that is not a free upload of the sender stays with its owner. */
-const attachUploads = (context, documentPath, {senderId, mediaUrls}) =>
+export const attachUploads = (context, documentPath, {senderId, mediaUrls}) =>
   Promise.all(
     mediaUrls.map(url =>
       attachMedia(context, senderId, {

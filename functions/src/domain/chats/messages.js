@@ -9,6 +9,7 @@ import {
 } from './chatDocuments.js';
 import {deleteMatchingMedia} from './deletion.js';
 import {assertPeerReachable} from './directChats.js';
+import {attachUploads} from './messageProcessing.js';
 
 const MAX_DELETED_ID_COUNT = 30;
 
@@ -45,12 +46,17 @@ export const deleteMessage = async (context, userId, {chatId, messageId}) => {
   const path = getMessagePath(chatId, messageId);
   await updateChat(context, chatId, async chat => {
     assertChatMember(chat, userId);
-    const {id, type, senderId, sentAt} = await requireDocument(db.doc(path));
+    const message = await requireDocument(db.doc(path));
+    const {id, type, senderId, sentAt} = message;
     if (senderId !== userId || !['encrypted', 'deleted'].includes(type)) {
       throw new DomainError(
         'not-allowed',
         `messageId "${id}" is not a message of userId "${userId}"`,
       );
+    }
+    if (type === 'encrypted') {
+      // processMessage can run later, and the tombstone has no mediaUrls.
+      await attachUploads(context, path, message);
     }
     const entry = {id, type: 'deleted', senderId, sentAt};
     // Phones listen only to the latest page, and learn of older deletions here.
