@@ -15,6 +15,7 @@ const getSecret = async name =>
 /** Renders the direct chat of alex, in which maya has written "East gate". */
 export const renderChat = async ({
   chatFields,
+  subscribeToReceipts = emitValue([]),
   repositories,
   services,
   ...options
@@ -45,7 +46,7 @@ export const renderChat = async ({
         readChat: async () => currentChat,
       },
       chatKeys: {fetchKeyRecord: async () => keyRecord},
-      chatReceipts: {markRead},
+      chatReceipts: {markRead, subscribeToReceipts},
       messages: {subscribeToMessages, writeMessage},
       ...repositories,
     },

@@ -6,6 +6,15 @@ export const isUnreadMessage = (message, userId, readAt) =>
   message.sentAt > readAt &&
   countsAsUnread(message);
 
+/** Returns the id of the oldest message that was unread at openedAt. */
+export const findFirstUnreadId = (messages, userId, {readAt, openedAt}) =>
+  messages
+    .filter(
+      message =>
+        message.sentAt <= openedAt && isUnreadMessage(message, userId, readAt),
+    )
+    .at(-1)?.id;
+
 export const isSystemEntry = ({type}) => type === 'event' || type === 'call';
 
 /** Returns the time up to which userId has read chat. receipt can be missing. */

@@ -73,12 +73,46 @@ test('deletes a message and its quote for everyone', async ({
   await expect(phone.getText('The code is 4711')).toHaveCount(0);
 });
 
-test('loads earlier messages on scrolling', async ({backend, openPhone}) => {
+/** Opens a thread of 33 lines, of which the first readCount have been read. */
+const openLongThread = async (backend, openPhone, readCount) => {
   const {alex, maya, chatId} = await createAcceptedChat(backend);
+  const batch = backend.db.batch();
+  const startMs = Date.now();
   for (let index = 1; index <= 33; index += 1) {
-    await maya.sendText(chatId, `Line ${index}`);
+    const content = {kind: 'text', text: `Line ${index}`};
+    const {id, fields} = await maya.createMessage(chatId, content);
+    batch.set(backend.db.doc(`chats/${chatId}/messages/${id}`), {
+      ...fields,
+      sentAt: new Date(startMs + index),
+    });
   }
-  const phone = await openChatPhone(openPhone, alex, chatId);
+  const {userId} = alex;
+  const readAt = new Date(startMs + readCount);
+  await batch
+    .set(backend.db.doc(`chats/${chatId}/chatReceipts/${userId}`), {
+      chatId,
+      userId,
+      readAt,
+      deliveredAt: readAt,
+    })
+    .commit();
+  return openChatPhone(openPhone, alex, chatId);
+};
+
+test('opens at a first unread message that is on an earlier page', async ({
+  backend,
+  openPhone,
+}) => {
+  const phone = await openLongThread(backend, openPhone, 2);
+
+  await expect(phone.getText('New messages')).toBeInViewport();
+  await expect(phone.getText('Line 3')).toBeInViewport();
+  await phone.getButton('Scroll to the latest message').click();
+  await expect(phone.getText('Line 33')).toBeInViewport();
+});
+
+test('loads earlier messages on scrolling', async ({backend, openPhone}) => {
+  const phone = await openLongThread(backend, openPhone, 33);
 
   await expect(async () => {
     await phone

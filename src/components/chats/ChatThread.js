@@ -14,7 +14,10 @@ const ChatThread = ({chat}) => {
 
   const handleSent = () => {
     setReplyToId(undefined);
-    listRef.current?.scrollToOffset({offset: 0, animated: false});
+    // Scrolling forces a layout, which would delay the network write.
+    requestAnimationFrame(() =>
+      listRef.current?.scrollToOffset({offset: 0, animated: false}),
+    );
   };
 
   return (

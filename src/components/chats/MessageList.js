@@ -1,7 +1,8 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useUserId} from '../../hooks/auth/useUser';
 import {useThread} from '../../hooks/chats/useThread';
+import {useThreadScroll} from '../../hooks/chats/useThreadScroll';
 import {useToday} from '../../hooks/chats/useToday';
 import {spacing} from '../../theme/tokens';
 import {formatDayLabel} from '../../utils/chatLabels';
@@ -26,22 +27,10 @@ const MessageList = ({chat, range, listRef, onSelect}) => {
   const thread = useThread(chat, range);
   const {messages, receiptTimes, firstUnreadId} = thread;
   const [isScrolledUp, setIsScrolledUp] = useState(false);
-
-  // The handler keeps its identity, so that a new message renders one row.
-  const messagesRef = useRef(messages);
-  useEffect(() => {
-    messagesRef.current = messages;
-  });
-  const handleQuotePress = useCallback(
-    messageId => {
-      const index = messagesRef.current.findIndex(({id}) => id === messageId);
-      if (index < 0) {
-        listRef.current.scrollToEnd();
-      } else {
-        listRef.current.scrollToIndex({index, viewPosition: 0.5});
-      }
-    },
-    [listRef],
+  const {scrollToMessage, listProps} = useThreadScroll(
+    listRef,
+    chat.id,
+    thread,
   );
 
   const renderMessage = ({item: message, index}) => {
@@ -61,7 +50,7 @@ const MessageList = ({chat, range, listRef, onSelect}) => {
         isGroup={chat.kind === 'group'}
         isRequest={isChatRequest(chat, userId)}
         onSelect={onSelect}
-        onQuotePress={handleQuotePress}
+        onQuotePress={scrollToMessage}
       />
     );
   };
@@ -82,9 +71,7 @@ const MessageList = ({chat, range, listRef, onSelect}) => {
         onScroll={({nativeEvent}) =>
           setIsScrolledUp(nativeEvent.contentOffset.y > SCROLLED_UP_OFFSET)
         }
-        onScrollToIndexFailed={({index, averageItemLength}) =>
-          listRef.current.scrollToOffset({offset: index * averageItemLength})
-        }
+        {...listProps}
         ListHeaderComponent={
           <TypingIndicator chatId={chat.id} messages={messages} />
         }

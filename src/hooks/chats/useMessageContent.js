@@ -1,8 +1,5 @@
-import {useSelector} from 'react-redux';
 import {decryptMessage} from '../../crypto/messageCipher';
-import {selectIdentityKey} from '../../store/chats/identitySlice';
-import {getChatKey} from '../../store/chats/keyEndpoints';
-import {useListener} from '../common/useListener';
+import {useChatKey} from './useChatKey';
 
 // Plaintext lives only as long as its message is in memory.
 const resultsByMessage = new WeakMap();
@@ -25,19 +22,11 @@ const decryptOnce = (message, chatKey) => {
  * rendered messages are decrypted.
  */
 export const useMessageContent = (chatId, message) => {
-  const identityKey = useSelector(selectIdentityKey);
-  const isEncrypted = message?.type === 'encrypted';
-  const {data} = useListener(
-    getChatKey,
-    {chatId, keyVersion: message?.keyVersion, identityKey},
-    {skip: !isEncrypted || !identityKey},
-  );
-  if (!isEncrypted) {
+  const {chatKey, errorCode = 'loading'} = useChatKey(chatId, message);
+  if (message?.type !== 'encrypted') {
     return message?.type === 'queued'
       ? {content: message.content}
       : {noticeCode: message ? 'deleted' : 'missing'};
   }
-  return data?.chatKey
-    ? decryptOnce(message, data.chatKey)
-    : {noticeCode: data?.errorCode ?? 'loading'};
+  return chatKey ? decryptOnce(message, chatKey) : {noticeCode: errorCode};
 };

@@ -33,7 +33,7 @@ export const useMessagePages = range => {
     }
   }, [dispatch, hasLostMembership, range.chatId]);
 
-  const [fetchPage] = useAction(
+  const [fetchPage, isLoadingMore] = useAction(
     oldestMessage => fetchOlderMessages(range, oldestMessage),
     {
       onSuccess: (page, oldestMessage) => {
@@ -65,6 +65,7 @@ export const useMessagePages = range => {
     error: listener.data ? pageError : listener.error,
     retry: listener.data ? loadMore : listener.retry,
     hasMore,
+    isLoadingMore,
     loadMore,
   };
 };

@@ -4,6 +4,7 @@ import {useDispatch, useSelector, useStore} from 'react-redux';
 import {selectOwnReceipt} from '../../store/chats/chatEndpoints';
 import {markChatRead} from '../../store/chats/chatThunks';
 import {selectIsLocked} from '../../store/chats/identitySlice';
+import {getServerTime} from '../../store/common/serverTime';
 import {selectIsForeground} from '../../store/common/shellSlice';
 import {
   getReadAt,
@@ -14,9 +15,10 @@ import {useUserId} from '../auth/useUser';
 
 /**
  * Marks messages as read while the user can see them, except in a request.
- * Returns the id of the oldest message that was unread when the chat was opened.
+ * Returns `{readAt, openedAt}` as of the opening of the chat, or null until the
+ * user's receipt is known. receipts is undefined while it loads.
  */
-export const useReadPosition = (chat, messages) => {
+export const useReadPosition = (chat, messages, receipts) => {
   const dispatch = useDispatch();
   const store = useStore();
   const userId = useUserId();
@@ -24,21 +26,26 @@ export const useReadPosition = (chat, messages) => {
   const isReadable = useSelector(
     state => selectIsForeground(state) && !selectIsLocked(state),
   );
-  const getStoredReadAt = () =>
-    getReadAt(chat, userId, selectOwnReceipt(store.getState(), chat.id));
-  const [initialTimes] = useState(() => ({
-    readAt: getStoredReadAt(),
-    lastIncomingAt: chat.members[userId].lastIncomingAt,
-  }));
+  const [position, setPosition] = useState(null);
 
-  const unreadMessages = messages.filter(message =>
-    isUnreadMessage(message, userId, initialTimes.readAt),
-  );
-  const newestTimeMs = unreadMessages[0]?.sentAt ?? 0;
+  const receipt =
+    selectOwnReceipt(store.getState(), chat.id) ??
+    receipts?.find(({id}) => id === userId);
+  const readAt = getReadAt(chat, userId, receipt);
+  if (!position && (receipt || receipts)) {
+    const {lastIncomingAt} = chat.members[userId];
+    const openedAt = Math.max(dispatch(getServerTime()), lastIncomingAt);
+    setPosition({readAt, openedAt});
+  }
+
+  const newestTimeMs =
+    position &&
+    messages.find(message => isUnreadMessage(message, userId, position.readAt))
+      ?.sentAt;
   const canMarkRead = isFocused && isReadable && !isChatRequest(chat, userId);
 
   const markRead = useEffectEvent(() => {
-    if (newestTimeMs > getStoredReadAt()) {
+    if (newestTimeMs > readAt) {
       dispatch(markChatRead(chat.id, newestTimeMs));
     }
   });
@@ -48,7 +55,5 @@ export const useReadPosition = (chat, messages) => {
     }
   }, [canMarkRead, newestTimeMs]);
 
-  return unreadMessages
-    .filter(({sentAt}) => sentAt <= initialTimes.lastIncomingAt)
-    .at(-1)?.id;
+  return position;
 };

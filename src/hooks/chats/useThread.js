@@ -1,7 +1,5 @@
 import {useMemo} from 'react';
-import {shallowEqual, useSelector} from 'react-redux';
 import {getChatReceipts} from '../../store/chats/chatEndpoints';
-import {selectChatJobs} from '../../store/chats/messageJobs';
 import {
   applyDeletions,
   getQueuedMessage,
@@ -12,6 +10,8 @@ import {removeDuplicateIds} from '../../utils/collections';
 import {useBlockedUserIds} from '../auth/useBlockedUserIds';
 import {useUserId} from '../auth/useUser';
 import {useListener} from '../common/useListener';
+import {useChatJobs} from './useChatJobs';
+import {useFirstUnreadId} from './useFirstUnreadId';
 import {useMessagePages} from './useMessagePages';
 import {useReadPosition} from './useReadPosition';
 
@@ -26,13 +26,10 @@ export const useThreadRange = chat => {
 export const useThread = (chat, range) => {
   const userId = useUserId();
   const pages = useMessagePages(range);
-  const jobs = useSelector(
-    state => selectChatJobs(state, chat.id),
-    shallowEqual,
-  );
-  const {data: receipts = []} = useListener(getChatReceipts, chat.id);
+  const jobs = useChatJobs(chat.id);
+  const {data: receipts} = useListener(getChatReceipts, chat.id);
   const blockedUserIds = useBlockedUserIds();
-  const firstUnreadId = useReadPosition(chat, pages.messages);
+  const position = useReadPosition(chat, pages.messages, receipts);
 
   const isVisible = message =>
     chat.kind === 'direct' ||
@@ -45,10 +42,12 @@ export const useThread = (chat, range) => {
     ...applyDeletions(pages.messages, chat.deletedMessageIds).filter(isVisible),
   ]);
 
+  const firstUnreadId = useFirstUnreadId(pages, messages, position);
+
   return {
     ...pages,
     messages,
     firstUnreadId,
-    receiptTimes: getReceiptTimes(chat, userId, receipts),
+    receiptTimes: getReceiptTimes(chat, userId, receipts ?? []),
   };
 };
