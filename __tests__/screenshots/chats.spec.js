@@ -117,6 +117,17 @@ test('sending states', async ({backend, openPhone}) => {
   await captureWithText(phone, /^0:0[2-9]$/, 'recording');
 });
 
+test('unread messages', async ({backend, openPhone}) => {
+  const {alex, maya, chatId} = await createAcceptedChat(backend);
+  await alex.sendText(chatId, 'Send me the cues when you have them');
+  for (let index = 1; index <= 20; index += 1) {
+    await maya.sendText(chatId, `Cue ${index} is checked`);
+  }
+  const phone = await openChatPhone(openPhone, alex, chatId);
+  await phone.getButton('Scroll to the latest message').waitFor();
+  await captureScreen(phone, 'chats/unread');
+});
+
 test('a changed safety code', async ({backend, openPhone}) => {
   const {alex, maya, chatId} = await createAcceptedChat(backend);
   await maya.sendText(chatId, `https://example.com/${'long'.repeat(20)}`);

@@ -34,6 +34,7 @@ export const renderChat = async ({
   const currentChat = {...chat, lastMessage: message, ...chatFields};
   const subscribeToMessages = jest.fn(emitValue([message]));
   const writeMessage = jest.fn(async () => {});
+  const fetchMessagesBefore = jest.fn(async () => []);
   const markRead = jest.fn(async () => {});
 
   const session = await renderScreen(ChatScreen, {
@@ -47,18 +48,24 @@ export const renderChat = async ({
       },
       chatKeys: {fetchKeyRecord: async () => keyRecord},
       chatReceipts: {markRead, subscribeToReceipts},
-      messages: {subscribeToMessages, writeMessage},
+      messages: {subscribeToMessages, writeMessage, fetchMessagesBefore},
       ...repositories,
     },
   });
   await screen.findByText(/^(East gate|This message was deleted)$/);
 
+  const emitMessages = messages =>
+    act(async () => subscribeToMessages.mock.lastCall[1].onValue(messages));
   const receiveText = (text, fields) =>
-    act(async () =>
-      subscribeToMessages.mock.lastCall[1].onValue([
-        {...createMessage('second', text), ...fields},
-        message,
-      ]),
-    );
-  return {...session, chatKey, message, writeMessage, markRead, receiveText};
+    emitMessages([{...createMessage('second', text), ...fields}, message]);
+  return {
+    ...session,
+    chatKey,
+    message,
+    writeMessage,
+    fetchMessagesBefore,
+    markRead,
+    emitMessages,
+    receiveText,
+  };
 };

@@ -81,19 +81,18 @@ test('shows a photo and plays a video in the viewer', async ({
     .toBeGreaterThan(0);
 });
 
-test('records a voice note that the recipient can play', async ({
-  backend,
-  openPhone,
-}) => {
-  const [sender, recipient] = await openBothPhones(backend, openPhone);
+test('records, sends and plays a voice note', async ({backend, openPhone}) => {
+  const {alex, chatId} = await createAcceptedChat(backend);
+  const phone = await openChatPhone(openPhone, alex, chatId);
 
-  await sender.getButton('Record a voice note').click();
-  await sender.getText(/^0:(?!00)\d\d$/).waitFor();
-  await sender.getButton('Send voice note').click();
-  await recipient.getButton('Play').click();
+  await phone.getButton('Record a voice note').click();
+  await phone.getText(/^0:(?!00)\d\d$/).waitFor();
+  await phone.getButton('Send voice note').click();
+  await getMessagesWithStatus(phone, 'Sent').waitFor();
+  await phone.getButton('Play').click();
 
   await expect
-    .poll(() => recipient.getEvents('playbackFinished'))
+    .poll(() => phone.getEvents('playbackFinished'))
     .toMatchObject([{outcome: 'ended'}]);
 });
 

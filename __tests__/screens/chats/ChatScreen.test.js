@@ -4,10 +4,11 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import {MESSAGE_PAGE_SIZE} from '../../../functions/shared/chats';
 import {DomainError} from '../../../functions/shared/errors';
 import {decryptMessage} from '../../../src/crypto/messageCipher';
 import {useMessageContent} from '../../../src/hooks/chats/useMessageContent';
-import {selectDraft} from '../../../src/store/chats/draftsSlice';
+import {draftChanged, selectDraft} from '../../../src/store/chats/draftsSlice';
 import {selectMessageJobs} from '../../../src/store/chats/messageJobs';
 import {renderChat} from '../../support/renderChat';
 import {emitValue} from '../../support/testSession';
@@ -97,6 +98,36 @@ test('keeps a draft when the screen closes', async () => {
   await screen.unmountAsync();
 
   expect(selectDraft(store.getState(), 'alex--maya')).toBe('Half a thought');
+});
+
+test('keeps a draft that a second screen of the chat has saved', async () => {
+  const {store} = await renderChat();
+  const draft = {chatId: 'alex--maya', text: 'Half a thought'};
+  await act(async () => store.dispatch(draftChanged(draft)));
+
+  await screen.unmountAsync();
+
+  expect(selectDraft(store.getState(), draft.chatId)).toBe(draft.text);
+});
+
+test('requests the previous page at the end of the list', async () => {
+  const {emitMessages, fetchMessagesBefore} = await renderChat();
+  const messages = Array.from({length: MESSAGE_PAGE_SIZE}, (_, index) => ({
+    id: `deleted-${index}`,
+    type: 'deleted',
+    senderId: 'maya',
+    sentAt: 0,
+  }));
+  await emitMessages(messages);
+
+  await fireEventAsync(
+    screen.getAllByText('This message was deleted')[0],
+    'endReached',
+  );
+
+  expect(fetchMessagesBefore.mock.calls).toEqual([
+    [{chatId: 'alex--maya', sinceMs: 0}, messages.at(-1)],
+  ]);
 });
 
 test('copies the text of a message', async () => {

@@ -16,9 +16,12 @@ import MessageRow from './MessageRow';
 import ThreadStart from './ThreadStart';
 import TypingIndicator from './TypingIndicator';
 
-const SCROLLED_UP_OFFSET = 300;
-// A new message scrolls into view unless the user is reading older ones.
-const SCROLL_ANCHOR = {minIndexForVisible: 0, autoscrollToTopThreshold: 80};
+// Up to this offset a new message scrolls into view. Above it, a button appears.
+const SCROLLED_UP_OFFSET = 40;
+const SCROLL_ANCHOR = {
+  minIndexForVisible: 0,
+  autoscrollToTopThreshold: SCROLLED_UP_OFFSET,
+};
 
 /** The inverted list of a thread. onSelect receives a long-pressed message. */
 const MessageList = ({chat, range, listRef, onSelect}) => {

@@ -1,6 +1,7 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useStore} from 'react-redux';
 import {draftChanged, selectDraft} from '../../store/chats/draftsSlice';
+import {observeState} from '../../store/common/observers';
 
 const SAVE_DELAY_MS = 300;
 
@@ -8,9 +9,29 @@ const SAVE_DELAY_MS = 300;
 export const useDraft = chatId => {
   const store = useStore();
   const [text, setText] = useState(() => selectDraft(store.getState(), chatId));
+  const savedTextRef = useRef(text);
   const saveDraft = useEffectEvent(() => {
-    store.dispatch(draftChanged({chatId, text}));
+    if (text !== savedTextRef.current) {
+      savedTextRef.current = text;
+      store.dispatch(draftChanged({chatId, text}));
+    }
   });
+
+  // A profile can open a second screen of the same chat above this one.
+  useEffect(
+    () =>
+      observeState(
+        store,
+        state => selectDraft(state, chatId),
+        draft => {
+          if (draft.trim() !== savedTextRef.current.trim()) {
+            savedTextRef.current = draft;
+            setText(draft);
+          }
+        },
+      ),
+    [chatId, store],
+  );
 
   useEffect(() => {
     const timer = setTimeout(() => saveDraft(), text ? SAVE_DELAY_MS : 0);
