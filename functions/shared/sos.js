@@ -20,21 +20,13 @@ export const getEventPosition = ({lastLat, lastLng, accuracyM, locatedAt}) =>
     ? null
     : {lat: lastLat, lng: lastLng, accuracyM, measuredAt: locatedAt};
 
-export const phoneContactSchema = v.pipe(
+const regionalNumberSchema = v.pipe(
   v.object({
-    name: createTextSchema({
-      maxLength: 40,
-      requiredMessage: 'Enter their name.',
-    }),
     phoneNumber: v.pipe(
       v.string(),
       v.maxLength(MAX_PHONE_INPUT_LENGTH, 'Enter only the number.'),
     ),
     regionCode: v.pipe(v.string(), v.length(2)),
-    smsConsent: v.pipe(
-      v.boolean(),
-      v.value(true, 'Tick the box to confirm that they agreed.'),
-    ),
   }),
   v.forward(
     v.check(
@@ -45,6 +37,21 @@ export const phoneContactSchema = v.pipe(
     ['phoneNumber'],
   ),
 );
+
+// One object would check the number only after every other field is valid.
+export const phoneContactSchema = v.intersect([
+  regionalNumberSchema,
+  v.object({
+    name: createTextSchema({
+      maxLength: 40,
+      requiredMessage: 'Enter their name.',
+    }),
+    smsConsent: v.pipe(
+      v.boolean(),
+      v.value(true, 'Tick the box to confirm that they agreed.'),
+    ),
+  }),
+]);
 
 export const userContactSchema = v.object({userId: idSchema});
 

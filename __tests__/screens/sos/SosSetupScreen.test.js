@@ -57,6 +57,14 @@ test('shows the country of a pasted international number', async () => {
   expect(screen.getByText('Germany')).toBeOnTheScreen();
 });
 
+test('reports an invalid number before the consent box is ticked', async () => {
+  await renderScreen(SosAddPhoneScreen, {params: {phoneNumber: '555'}});
+
+  await fireEventAsync.press(screen.getByText('Save and send code'));
+
+  expect(await screen.findByText(/isn’t a valid number/)).toBeOnTheScreen();
+});
+
 test('points to Settings when the phone’s contacts are denied', async () => {
   await renderScreen(SosPhoneContactsScreen, {
     deviceState: {deniedPermissions: ['contacts']},
