@@ -84,11 +84,15 @@ test('does not call an old position live', async () => {
 test.each([true, false])(
   'points from an ended event with isTest %p to a newer SOS',
   async isTest => {
-    await renderAlert(emitValue({...EVENT, state: 'resolved', isTest}), [
-      {...EVENT, id: 'newer'},
-    ]);
+    const {navigations} = await renderAlert(
+      emitValue({...EVENT, state: 'resolved', isTest}),
+      [{...EVENT, id: 'newer'}],
+    );
 
-    expect(await screen.findByText('A newer SOS is active')).toBeOnTheScreen();
+    await pressButton('Open the new alert');
+
+    expect(screen.getByText('A newer SOS is active')).toBeOnTheScreen();
+    expect(navigations).toMatchObject([{params: {eventId: 'newer'}}]);
   },
 );
 

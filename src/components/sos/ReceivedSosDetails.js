@@ -2,22 +2,18 @@ import {format} from 'date-fns/format';
 import {StyleSheet} from 'react-native';
 import {getEventPosition} from '../../../functions/shared/sos';
 import {useUser} from '../../hooks/auth/useUser';
-import {useActiveReceivedEvents} from '../../hooks/sos/useReceivedSos';
 import {spacing} from '../../theme/tokens';
 import ScrollContent from '../common/ScrollContent';
 import SenderLocationCard from './SenderLocationCard';
 import SenderSummary from './SenderSummary';
 import SosHero from './SosHero';
 
-const ReceivedSosDetails = ({event}) => {
+const ReceivedSosDetails = ({event, isSuperseded}) => {
   const name = useUser(event.ownerId).displayName || 'Your contact';
   const time = format(event.startedAt, "p 'on' MMM d");
-  const hasActiveSos = useActiveReceivedEvents().some(
-    ({id, ownerId}) => ownerId === event.ownerId && id !== event.id,
-  );
 
   const renderContent = () => {
-    if (event.state !== 'active' && hasActiveSos) {
+    if (isSuperseded) {
       return (
         <SosHero
           color="danger"

@@ -19,6 +19,13 @@ export const useActiveReceivedEvents = () =>
     ({state}) => state === 'active',
   ) ?? [];
 
+/** Returns the sender's active SOS if event is a test or has ended. */
+export const useNewerSosEvent = event =>
+  useActiveReceivedEvents().find(
+    ({id, ownerId}) =>
+      ownerId === event?.ownerId && id !== event.id && event.state !== 'active',
+  );
+
 export const useSosEvent = eventId => useListener(getSosEvent, eventId);
 
 export const useOpenUrl = () => useAction(openUrl);

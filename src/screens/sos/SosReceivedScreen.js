@@ -8,10 +8,12 @@ import Skeleton from '../../components/common/Skeleton';
 import ReceivedSosDetails from '../../components/sos/ReceivedSosDetails';
 import ResponseActions from '../../components/sos/ResponseActions';
 import {
+  useNewerSosEvent,
   useSosAcknowledgement,
   useSosAlarm,
   useSosEvent,
 } from '../../hooks/sos/useReceivedSos';
+import {ROUTES} from '../../navigation/routes';
 
 /** "Seen" takes a press, because this screen also opens on an unattended phone. */
 const SosReceivedScreen = ({navigation, route}) => {
@@ -22,6 +24,7 @@ const SosReceivedScreen = ({navigation, route}) => {
     retry,
   } = useSosEvent(route.params.eventId);
   const {isUnseen, acknowledgeAlert} = useSosAcknowledgement(event);
+  const newerEvent = useNewerSosEvent(event);
   const isActive = event?.state === 'active';
   useSosAlarm(isUnseen && isActive);
 
@@ -32,7 +35,9 @@ const SosReceivedScreen = ({navigation, route}) => {
 
   const renderContent = () => {
     if (event?.startedAt) {
-      return <ReceivedSosDetails event={event} />;
+      return (
+        <ReceivedSosDetails event={event} isSuperseded={Boolean(newerEvent)} />
+      );
     }
     if (isLoading) {
       return <Skeleton rowCount={2} />;
@@ -47,27 +52,40 @@ const SosReceivedScreen = ({navigation, route}) => {
     );
   };
 
-  const footer = isActive ? (
-    <>
-      {isUnseen && (
+  const renderFooter = () => {
+    if (newerEvent) {
+      return (
         <Button
-          label="I’ve seen this"
-          icon="check-all"
-          onPress={acknowledgeAlert}
+          label="Open the new alert"
+          variant="danger"
+          onPress={() =>
+            navigation.navigate(ROUTES.SOS_RECEIVED, {eventId: newerEvent.id})
+          }
         />
-      )}
-      <ResponseActions event={event} onRespond={acknowledgeAlert} />
-    </>
-  ) : (
-    <Button label="Got it" onPress={navigation.goBack} />
-  );
+      );
+    }
+    return isActive ? (
+      <>
+        {isUnseen && (
+          <Button
+            label="I’ve seen this"
+            icon="check-all"
+            onPress={acknowledgeAlert}
+          />
+        )}
+        <ResponseActions event={event} onRespond={acknowledgeAlert} />
+      </>
+    ) : (
+      <Button label="Got it" onPress={navigation.goBack} />
+    );
+  };
+
+  const title = event?.isTest && !newerEvent ? 'Test alert' : 'SOS alert';
 
   return (
     <Screen
-      header={
-        <ScreenHeader title={event?.isTest ? 'Test alert' : 'SOS alert'} />
-      }
-      footer={event && footer}>
+      header={<ScreenHeader title={title} />}
+      footer={event && renderFooter()}>
       {renderContent()}
     </Screen>
   );
