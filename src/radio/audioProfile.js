@@ -6,10 +6,14 @@ const MIN_COMPACT_LISTENER_COUNT = 10;
 const MIN_RETAINED_LISTENER_COUNT = 6;
 const COMPACT_BITRATE_BPS = 15000;
 const COMPACT_PACKET_TIME_MS = 40;
+const DEFAULT_PACKET_TIME_MS = 20;
 
 export const isCompactProfile = (listenerCount, wasCompact = false) =>
   listenerCount >=
   (wasCompact ? MIN_RETAINED_LISTENER_COUNT : MIN_COMPACT_LISTENER_COUNT);
+
+export const getPacketTimeMs = isCompact =>
+  isCompact ? COMPACT_PACKET_TIME_MS : DEFAULT_PACKET_TIME_MS;
 
 export const getAudioEncoding = listenerCount => ({
   maxBitrate: isCompactProfile(listenerCount) ? COMPACT_BITRATE_BPS : undefined,

@@ -34,13 +34,19 @@ export const createBroadcast = ({webrtc, pool, channelId}) => {
     ]);
   };
 
-  const detachLink = async (link, {isComplete}) => {
-    await Promise.all([
-      link.peer.setOutgoingTrack('audio', null),
-      link.peer.setOutgoingTrack('video', null),
+  const stopSending = ({peer}) =>
+    Promise.all([
+      peer.setOutgoingTrack('audio', null),
+      peer.setOutgoingTrack('video', null),
     ]);
-    const stats =
-      isComplete && (await readAudioStats(link.peer, 'outbound-rtp'));
+
+  const detachLink = link => {
+    announce(link, {type: 'end', packetCount: null});
+    return stopSending(link);
+  };
+
+  const announceEnd = async link => {
+    const stats = await readAudioStats(link.peer, 'outbound-rtp');
     announce(link, {type: 'end', packetCount: stats?.packetsSent ?? null});
   };
 
@@ -48,9 +54,7 @@ export const createBroadcast = ({webrtc, pool, channelId}) => {
     const previousLinks = links;
     links = audioTrack && !isClosed ? pool.getLinks(channelId) : [];
     return Promise.all([
-      ...previousLinks
-        .filter(link => !links.includes(link))
-        .map(link => detachLink(link, {isComplete: isClosed})),
+      ...previousLinks.filter(link => !links.includes(link)).map(detachLink),
       ...links.filter(link => !previousLinks.includes(link)).map(attachLink),
     ]);
   };
@@ -83,10 +87,14 @@ export const createBroadcast = ({webrtc, pool, channelId}) => {
       if (audioTrack) {
         audioTrack.enabled = false;
       }
-      await Promise.all([updateLinks(), prepared.catch(ignoreError)]);
+      await Promise.all([
+        ...links.map(stopSending),
+        prepared.catch(ignoreError),
+      ]);
       if (audioTrack) {
         webrtc.releaseTrack(audioTrack);
       }
+      await Promise.all(links.map(announceEnd));
     },
   };
 };

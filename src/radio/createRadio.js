@@ -69,6 +69,7 @@ export const createRadio = ({
   });
 
   const receiver = createReceiver({
+    userId,
     pool,
     getChannel,
     canPlay: (channelId, currentChannelId = channelId) =>

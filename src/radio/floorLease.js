@@ -36,8 +36,8 @@ const startHeartbeats = (sendHeartbeat, onLost) => {
 
 /**
  * Returns requestLease(channelId, onLost). A lease's `granted` resolves with the
- * transmissionId, or rejects with `channel-busy`. releaseLease can be called
- * before that, and then releases the floor as soon as it is granted.
+ * transmissionId, or rejects with `channel-busy`. releaseLease(ended) stops the
+ * heartbeats, and frees the floor once `granted` and `ended` have resolved.
  */
 export const createLeaseRequester = updateFloor => {
   // An earlier request that arrived later would replace the current grant.
@@ -51,6 +51,9 @@ export const createLeaseRequester = updateFloor => {
       updateFloor({action, channelId, ...fields});
 
     const granted = runInOrder(async () => {
+      if (isReleased) {
+        throw new Error('The lease was released before its request was sent');
+      }
       const {isGranted, transmissionId} = await sendAction('request');
       if (!isGranted) {
         throw new DomainError(
@@ -65,12 +68,12 @@ export const createLeaseRequester = updateFloor => {
       return transmissionId;
     });
 
-    const releaseLease = () => {
+    const releaseLease = ended => {
       isReleased = true;
       stopHeartbeats?.();
       // The lease lapses by itself if this request fails.
-      granted
-        .then(transmissionId => sendAction('release', {transmissionId}))
+      Promise.all([granted, ended])
+        .then(([transmissionId]) => sendAction('release', {transmissionId}))
         .catch(ignoreError);
     };
 

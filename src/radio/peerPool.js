@@ -2,7 +2,11 @@ import * as v from 'valibot';
 import {MINUTE_MS} from '../../functions/shared/time';
 import {createEmitter} from '../utils/emitter';
 import {announcementSchema} from './announcements';
-import {compactAudioPackets, isCompactProfile} from './audioProfile';
+import {
+  compactAudioPackets,
+  getPacketTimeMs,
+  isCompactProfile,
+} from './audioProfile';
 import {createDeliveryCheck} from './audioStats';
 
 // A peer stops retrying, but a radio outlasts whatever blocked its connection.
@@ -26,7 +30,10 @@ export const createPeerPool = ({userId, openPeer}) => {
   const createLink = entry => ({
     userId: entry.plan.remoteUserId,
     peer: entry.peer,
-    checkDelivery: createDeliveryCheck(entry.peer),
+    checkDelivery: createDeliveryCheck(
+      entry.peer,
+      getPacketTimeMs(entry.isCompact),
+    ),
     getVideoTrack: () => entry.videoTrack,
   });
 

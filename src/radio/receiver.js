@@ -11,6 +11,7 @@ export const DRAIN_MS = 500;
  * - onChange(): getReception or isBusy may have changed
  */
 export const createReceiver = ({
+  userId,
   pool,
   getChannel,
   canPlay,
@@ -28,12 +29,12 @@ export const createReceiver = ({
   const isCurrent = ({link, transmissionId}) =>
     current?.link === link && current.transmissionId === transmissionId;
 
-  // A late floor can still name a speaker who has announced their end.
+  // A late floor can still name the user, or a speaker who announced their end.
   const isContradicted = ({link, channelId}) => {
     const {floor} = getChannel(channelId);
     return (
       floor !== null &&
-      floor.holderId !== link.userId &&
+      ![link.userId, userId].includes(floor.holderId) &&
       floor.transmissionId !== endedIdsByChannelId.get(channelId)
     );
   };

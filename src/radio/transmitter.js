@@ -23,6 +23,8 @@ export const createTransmitter = ({
   onError,
 }) => {
   let current = null;
+  // A listener who gets the next `start` before `end` would repeat the clip.
+  let endAnnounced = null;
   let cameraSettings = {isCameraOn: false};
 
   const camera = createLocalCapture(webrtc, ({videoTrack}) => {
@@ -58,8 +60,11 @@ export const createTransmitter = ({
     }
     current = null;
     Object.values(transmission.timers).forEach(timer => clearTimeout(timer));
-    transmission.broadcast.closeBroadcast().catch(onError);
-    transmission.lease.releaseLease();
+    const closed = transmission.broadcast.closeBroadcast().catch(onError);
+    if (transmission.transmissionId) {
+      endAnnounced = closed;
+    }
+    transmission.lease.releaseLease(endAnnounced);
     saveClip(transmission);
     updateCamera();
     if (error) {
@@ -71,9 +76,12 @@ export const createTransmitter = ({
     onChange(null);
   };
 
+  // The server's limit starts before the microphone opens, so it can end first.
   const handleLeaseLost = () =>
     endTransmission(
-      new DomainError('transmission-interrupted', 'The floor lease lapsed'),
+      Date.now() - current.requestedAt < MAX_TRANSMISSION_MS
+        ? new DomainError('transmission-interrupted', 'The floor lease lapsed')
+        : undefined,
     );
 
   const handleGrant = transmissionId => {
@@ -103,10 +111,22 @@ export const createTransmitter = ({
     const lease = requestLease(channelId, handleLeaseLost);
     const broadcast = createBroadcast({webrtc, pool, channelId});
     const recording = createClipRecording(recorder);
-    const transmission = {channelId, lease, broadcast, recording, timers: {}};
+    const transmission = {
+      channelId,
+      lease,
+      broadcast,
+      recording,
+      requestedAt: Date.now(),
+      timers: {},
+    };
     current = transmission;
     onChange({channelId, status: 'requesting', startedAt: null});
-    Promise.all([lease.granted, broadcast.prepared, recording.prepared]).then(
+    Promise.all([
+      lease.granted,
+      broadcast.prepared,
+      recording.prepared,
+      endAnnounced,
+    ]).then(
       ([id]) => transmission === current && handleGrant(id),
       error => transmission === current && endTransmission(error),
     );

@@ -2,6 +2,7 @@ import {
   audioFocusReleased,
   audioFocusRequested,
 } from '../../../src/store/common/audioFocusSlice';
+import {activityChanged} from '../../../src/store/radio/activitySlice';
 import {REVEAL_DELAY_MS} from '../../../src/store/radio/channelTasks';
 import {selectUnreadClips} from '../../../src/store/radio/clipSelectors';
 import {
@@ -9,7 +10,10 @@ import {
   MAX_AUTOMATIC_CLIP_AGE_MS,
 } from '../../../src/store/radio/clipTasks';
 import {transmissionsHeard} from '../../../src/store/radio/heardSlice';
-import {radioSettingsChanged} from '../../../src/store/radio/radioSettingsSlice';
+import {
+  radioSettingsChanged,
+  selectRadioSettings,
+} from '../../../src/store/radio/radioSettingsSlice';
 import {
   setChannelMuted,
   startTalking,
@@ -46,11 +50,23 @@ const deliverClips = async (...clips) => {
   await advanceTime();
 };
 
-beforeEach(async () => {
+const startSession = async serviceOverrides => {
   const fixture = createRadioFixture({blocks: [{id: 'blocked'}]});
-  session = {...fixture, ...(await createTestSession(fixture.options))};
+  const services = {...fixture.options.services, ...serviceOverrides};
+  session = {
+    ...fixture,
+    ...(await createTestSession({...fixture.options, services})),
+  };
   await advanceTime(10);
-});
+};
+
+const restartSession = async () => {
+  await advanceTime();
+  session.stopSession();
+  await startSession({keyValueStorage: session.services.keyValueStorage});
+};
+
+beforeEach(() => startSession());
 
 describe('an arriving clip', () => {
   test('plays once, although later snapshots repeat it', async () => {
@@ -102,6 +118,15 @@ describe('an arriving clip', () => {
     expect(session.media.getPlayedUris()).toEqual(['url-b']);
   });
 
+  test('does not play after a restart if it was heard live', async () => {
+    markHeard('a');
+    await restartSession();
+
+    await deliverClips(createClip('b'), createClip('a'));
+
+    expect(session.media.getPlayedUris()).toEqual(['url-b']);
+  });
+
   test('stops when the user is removed from its channel', async () => {
     await deliverClips(createClip('a'));
 
@@ -123,6 +148,31 @@ test('saves a cursor once, and never past an unread clip', async () => {
   expect(session.repositories.clips.writeCursor.mock.calls).toEqual([
     ['crew', 1],
   ]);
+});
+
+test('keeps the mutes, the speed and the off switch after a restart', async () => {
+  const settings = {isAllMuted: true, isRadioOn: false, playbackRate: 2};
+  dispatch(setChannelMuted('gate', true));
+  dispatch(radioSettingsChanged(settings));
+
+  await restartSession();
+
+  expect(selectRadioSettings(session.store.getState())).toMatchObject({
+    ...settings,
+    audioByChannelId: {gate: {isMuted: true}},
+  });
+});
+
+test('signals busy during live speech whose floor has not arrived', async () => {
+  dispatch(
+    activityChanged({reception: {channelId: 'crew', speakerId: 'maya'}}),
+  );
+
+  dispatch(startTalking('crew'));
+  await advanceTime();
+
+  expect(session.media.services.player.playTone.mock.calls).toEqual([['busy']]);
+  expect(session.media.tracks).toEqual([]);
 });
 
 test('is online only in the channels that are audible', async () => {

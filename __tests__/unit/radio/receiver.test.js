@@ -38,6 +38,14 @@ test('plays the next speaker while a late floor still names the last one', async
   expect(getAudibleIds()).toContain('theo');
 });
 
+test('plays a reply while a late floor still names the user', () => {
+  radio.updateChannel('crew', {floor: createFloor('alex')});
+
+  radio.announce('maya', {type: 'start'});
+
+  expect(getAudibleIds()).toEqual(['maya']);
+});
+
 test('mutes a speaker whom the floor does not confirm', async () => {
   radio.announce('maya', {type: 'start'});
 
@@ -167,6 +175,31 @@ test('does not count an earlier loss against the next transmission', async () =>
   await radio.endSpeech('maya', {packetCount: 200});
 
   expect(radio.getHeardIds()).toEqual(['maya-1']);
+});
+
+test('detects a loss after a transmission whose statistics were unavailable', async () => {
+  jest.spyOn(radio.peers.maya, 'getStats').mockResolvedValueOnce(new Map());
+  await radio.endSpeech('maya', {transmissionId: 'earlier'});
+  radio.startSpeech('maya');
+  radio.peers.maya.packetCount = 120;
+
+  await radio.endSpeech('maya', {packetCount: 200});
+
+  expect(radio.getHeardIds()).toEqual([]);
+});
+
+test('tolerates half as many lost packets when they are twice as long', async () => {
+  radio.updateChannel('crew', {
+    liveMemberIds: ['alex', 'maya', ...'abcdefghi'],
+  });
+  radio.peers.maya.options.onStateChange('connected');
+  radio.startSpeech('maya');
+  radio.peers.maya.packetCount = 1460;
+
+  await radio.endSpeech('maya', {packetCount: 1500});
+
+  expect(getAudibleIds()).toEqual(['maya']);
+  expect(radio.getHeardIds()).toEqual([]);
 });
 
 test('holds a clip that arrives during live speech until that ends', async () => {

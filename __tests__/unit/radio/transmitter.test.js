@@ -126,6 +126,55 @@ test('frees a floor that is granted after the release', async () => {
   expect(radio.sendClip).not.toHaveBeenCalled();
 });
 
+test('does not request the floor for a press that ended behind a slow request', async () => {
+  const deliverGrant = delayGrant();
+  await pressButton();
+  await releaseButton(0);
+  await pressButton();
+  await releaseButton(0);
+
+  await deliverGrant();
+
+  expect(radio.getFloorActions()).toEqual(['request', 'release']);
+});
+
+describe('while the packet count of the end announcement is pending', () => {
+  let stats;
+
+  const deliverStats = async () => {
+    stats.resolve(new Map());
+    await advanceTime();
+  };
+
+  beforeEach(async () => {
+    stats = createDeferred();
+    radio.peers.maya.getStats = () => stats.promise;
+    await pressButton();
+    await releaseButton();
+  });
+
+  test('has closed the microphone', () => {
+    expect(radio.media.isCapturing()).toBe(false);
+  });
+
+  test('keeps the floor from the next speaker', async () => {
+    expect(radio.getFloorActions()).toEqual(['request']);
+
+    await deliverStats();
+
+    expect(radio.getFloorActions()).toEqual(['request', 'release']);
+  });
+
+  test('delays the start of the next transmission', async () => {
+    await pressButton();
+
+    await deliverStats();
+
+    const types = radio.peers.maya.messages.map(({type}) => type);
+    expect(types).toEqual(['start', 'end', 'start']);
+  });
+});
+
 test('closes a microphone that opens after the release', async () => {
   radio.transmitter.startTransmission('crew');
 
@@ -166,6 +215,21 @@ test.each([
 
   expect(radio.getTones()).toEqual(expected);
   expect(radio.media.isCapturing()).toBe(durationMs < 60000);
+});
+
+test('ends without an error when the server reaches the limit first', async () => {
+  const {openMicrophone} = radio.media.services.webrtc;
+  const microphone = createDeferred();
+  openMicrophone.mockReturnValueOnce(microphone.promise);
+  await pressButton('crew', 500);
+  microphone.resolve(openMicrophone());
+  await advanceTime(59000);
+  radio.updateFloor.mockResolvedValue({isGranted: false});
+
+  await advanceTime(600);
+
+  expect(radio.getTones()).toEqual(['granted', 'warning', 'ended']);
+  expect(radio.getErrorCodes()).toEqual([]);
 });
 
 test.each([

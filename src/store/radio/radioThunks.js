@@ -13,6 +13,7 @@ import {
   selectIsOnline,
   selectUserId,
 } from '../common/shellSlice';
+import {selectActivity} from './activitySlice';
 import {selectUnreadClips} from './clipSelectors';
 import {transmissionsHeard} from './heardSlice';
 import {
@@ -57,8 +58,10 @@ export const startTalking =
       floor !== null &&
       floor.holderId !== selectUserId(state) &&
       dispatch(getServerTime()) <= getLeaseEndMs(floor);
+    const isReceiving =
+      selectActivity(state).reception?.channelId === channelId;
 
-    if (isHeldByOther || selectTalkObstacle(state)) {
+    if (isHeldByOther || isReceiving || selectTalkObstacle(state)) {
       radio.transmitter.signalBusy();
     } else if (selectPermission(state, 'microphone') !== 'granted') {
       // The system's prompt ends the touch, so this press only asks.
