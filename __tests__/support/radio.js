@@ -85,14 +85,27 @@ export const startTalkingTo = (speaker, listener, buttonName) =>
 export const waitForOneSecondOnAir = phone =>
   expect(phone.getButton('Release to finish')).toContainText(/0:(?!00)\d\d/);
 
-export const expectMicrophoneClosed = phone =>
+/** A slow machine can leave a shorter recording without audio. */
+export const talkForOneSecond = async phone => {
+  await startTalking(phone);
+  await waitForOneSecondOnAir(phone);
+  await stopTalking(phone);
+};
+
+const expectEqualEventCounts = (phone, startType, endType) =>
   expect
     .poll(
       async () =>
-        (await getEventCount(phone, 'microphoneOpened')) -
-        (await getEventCount(phone, 'microphoneClosed')),
+        (await getEventCount(phone, startType)) -
+        (await getEventCount(phone, endType)),
     )
     .toBe(0);
+
+export const expectMicrophoneClosed = phone =>
+  expectEqualEventCounts(phone, 'microphoneOpened', 'microphoneClosed');
+
+export const expectLiveAudioEnded = phone =>
+  expectEqualEventCounts(phone, 'liveAudioStarted', 'liveAudioEnded');
 
 export const expectFloorFree = (backend, channelId) =>
   expect

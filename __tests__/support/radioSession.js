@@ -13,12 +13,14 @@ export const CREW = {
   id: 'crew',
   name: 'Crew',
   type: 'private',
+  inviteCode: 'K7M2QX9P',
   videoEnabled: true,
 };
 export const GATE = {
   id: 'gate',
   name: 'Gate',
   type: 'private',
+  inviteCode: 'PWCW48XM',
   videoEnabled: false,
 };
 

@@ -6,12 +6,15 @@ import {
 } from '../../support/channels.js';
 import {expect, test} from '../../support/phones.js';
 import {
+  expectFloorFree,
+  expectLiveAudioEnded,
   getPlayedUrls,
   openChannel,
   openRadioPair,
   startTalking,
   startTalkingTo,
   stopTalking,
+  talkForOneSecond,
   waitForClipPlayed,
   waitForClips,
   waitForEvent,
@@ -23,7 +26,7 @@ test('hears and answers from another tab, through the radio bar', async ({
   backend,
   openPhone,
 }) => {
-  const {alex, maya} = await openRadioPair({backend, openPhone});
+  const {alex, maya, channelId} = await openRadioPair({backend, openPhone});
   await maya.getButton('Back').click();
   await maya.openTab('Profile');
 
@@ -34,6 +37,7 @@ test('hears and answers from another tab, through the radio bar', async ({
     body: 'Alex is talking',
   });
   await stopTalking(alex);
+  await expectFloorFree(backend, channelId);
 
   await startTalkingTo(maya, alex, 'Hold to talk, Crew');
 });
@@ -52,6 +56,7 @@ test('gives the active channel priority, and plays the other one afterwards', as
   await openChannel(jonas, gate.channelId);
   await waitForLiveListeners(jonas);
   await startTalkingTo(jonas, maya);
+  await waitForOneSecondOnAir(jonas);
 
   await startTalking(alex);
   await maya.getText(/^Live · /).waitFor();
@@ -74,6 +79,7 @@ test('sends no audio to someone who shares only another channel', async ({
   const {alex, maya, owner} = await openRadioPair({backend, openPhone});
   await createChannel(owner, {name: 'Leads'});
   await alex.getButton('Next channel, Leads').click();
+  await alex.getByRole('heading', 'Leads').waitFor();
 
   await startTalking(alex);
   await waitForOneSecondOnAir(alex);
@@ -102,7 +108,7 @@ test('cuts live audio and the clip list when a member is removed', async ({
 
   await owner.call('removeChannelMember', {channelId, memberId: member.userId});
 
-  await waitForEvent(maya, 'liveAudioEnded');
+  await expectLiveAudioEnded(maya);
   await expect(maya.getText('You’re not in this channel')).toBeVisible();
   await expect(alex.getText('Recording a clip')).toBeVisible();
   await expect
@@ -133,8 +139,7 @@ test('plays what was said during a phone call after it', async ({
 }) => {
   const {alex, maya, channelId} = await openRadioPair({backend, openPhone});
   await maya.setDevice({isAudioInterrupted: true});
-  await startTalking(alex);
-  await stopTalking(alex);
+  await talkForOneSecond(alex);
   await maya.getButton('Play 1 new').waitFor();
   expect(await getPlayedUrls(maya)).toEqual([]);
 

@@ -1,6 +1,7 @@
 import {expect, test} from '../../support/phones.js';
 import {
   expectFloorFree,
+  expectLiveAudioEnded,
   openRadioPair,
   startTalkingTo,
   stopTalking,
@@ -25,7 +26,8 @@ test('restores live audio after each network change of either phone', async ({
   for (const {phones, networkType} of changes) {
     await Promise.all(phones.map(phone => phone.setDevice({networkType})));
     await startTalkingTo(alex, maya);
-    await waitForNextEvent(maya, 'liveAudioEnded', {}, () => stopTalking(alex));
+    await stopTalking(alex);
+    await expectLiveAudioEnded(maya);
   }
 
   expect(await maya.page.evaluate(() => window.openConnections.size)).toBe(1);
@@ -38,9 +40,8 @@ test('resumes a transmission that was cut, then plays it whole from its clip', a
   const {alex, maya, channelId} = await openRadioPair({backend, openPhone});
   await startTalkingTo(alex, maya);
 
-  await waitForNextEvent(maya, 'liveAudioEnded', {}, () =>
-    maya.setDevice({isOnline: false}),
-  );
+  await maya.setDevice({isOnline: false});
+  await expectLiveAudioEnded(maya);
   await waitForNextEvent(maya, 'liveAudioStarted', {}, () =>
     maya.setDevice({isOnline: true}),
   );

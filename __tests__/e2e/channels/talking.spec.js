@@ -10,6 +10,7 @@ import {
   startTalking,
   startTalkingTo,
   stopTalking,
+  talkForOneSecond,
   waitForClipPlayed,
   waitForClips,
   waitForEvent,
@@ -86,7 +87,10 @@ test(
 
     await startTalkingTo(alex, maya);
 
-    await expect(alex.getButton('Hold to talk')).toBeVisible({timeout: 80000});
+    await expect
+      .poll(() => getEventCount(alex, 'microphoneClosed'), {timeout: 80000})
+      .toBeGreaterThan(0);
+    await expect(alex.getButton('Hold to talk')).toBeVisible();
     await expectMicrophoneClosed(alex);
     await expectFloorFree(backend, channelId);
     const [clip] = await waitForClips(backend, channelId, 1);
@@ -165,8 +169,7 @@ test('plays every transmission exactly once when WebRTC is blocked', async ({
   await maya.getText('Not live. You hear each other as clips.').waitFor();
 
   for (let index = 0; index < 3; index += 1) {
-    await startTalking(alex);
-    await stopTalking(alex);
+    await talkForOneSecond(alex);
   }
 
   const clips = await waitForClips(backend, channelId, 3);
@@ -184,8 +187,7 @@ test('sends a clip whose upload failed, also after a restart', async ({
     {backend, openPhone},
     {deviceState: {isWebRtcBlocked: true, uploadMode: 'failing'}},
   );
-  await startTalking(alex);
-  await stopTalking(alex);
+  await talkForOneSecond(alex);
   await alex.getButton('Your clip, Not sent yet').waitFor();
 
   await alex.restartApp();
