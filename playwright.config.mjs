@@ -10,6 +10,7 @@ export default defineConfig({
   forbidOnly: true,
   reporter: 'list',
   globalSetup: './__tests__/support/chromium.js',
+  globalTeardown: './__tests__/support/globalTeardown.js',
   use: {
     baseURL: `http://${HOST}:${getPorts(process.env.EARSHOT_PORT_OFFSET).preview}`,
     actionTimeout: 20000,

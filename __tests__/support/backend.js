@@ -36,7 +36,7 @@ export const createBackend = projectId => {
   };
 };
 
-const ISOLATED_PROJECT_ID = `demo-${createUniqueId()}`;
+export const ISOLATED_PROJECT_ID = `demo-${createUniqueId()}`;
 
 /** Like createBackend, in a project that only the calling test file uses. */
 export const createIsolatedBackend = () => createBackend(ISOLATED_PROJECT_ID);

@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 import {createDeviceCodec, removeDeviceKey} from '../crypto/deviceKey';
+import {getRecoveryCodeSecretName} from '../crypto/recoveryCode';
 import {createCache} from './cache';
 import {createJsonStorage} from './jsonStorage';
+import {removePhoneNumbers} from './phoneNumbers';
 
 const ACCOUNT_KEY = 'account';
 
@@ -32,12 +34,14 @@ export const createStorages = async (services, ownerId) => {
   };
 };
 
-/** Removes the values in storages, the device key and the files of userId. */
+/** Removes the values in storages, the local secrets and the files of userId. */
 export const removeAccountData = async (services, userId, storages) => {
   await Promise.all([
     storages.storage.destroyStorage(),
     storages.encryptedStorage.destroyStorage(),
     removeDeviceKey(services.keychain, userId),
+    services.keychain.removeSecret(getRecoveryCodeSecretName(userId)),
+    removePhoneNumbers({services, userId}),
     services.files.removeAllFiles(),
   ]);
   await storages.deviceStorage.removeValue(ACCOUNT_KEY);

@@ -1,5 +1,6 @@
 import {act, renderHookAsync} from '@testing-library/react-native';
 import {Linking} from 'react-native';
+import {getRecoveryCodeSecretName} from '../../../src/crypto/recoveryCode';
 import {useSession} from '../../../src/hooks/common/useSession';
 import {createAuthRepository} from '../../../src/repositories/auth';
 import {signOut} from '../../../src/store/auth/authThunks';
@@ -118,6 +119,18 @@ describe('after a revocation', () => {
 
     expect(selectJobs(app.getState()).map(({id}) => id)).toContain(jobId);
   });
+
+  test.each([getRecoveryCodeSecretName('alex'), 'sos-phone-numbers.alex'])(
+    'removes the secret %s when another account signs in',
+    async name => {
+      const app = await launchApp();
+      await app.services.keychain.setSecret(name, 'secret');
+
+      await app.reportUserIds('alex', null, 'maya');
+
+      expect(await app.services.keychain.getSecret(name)).toBeNull();
+    },
+  );
 
   test('removes the data when another account signs in', async () => {
     const app = await launchApp();

@@ -14,7 +14,6 @@ import {
   startPositionTracking,
   startPositionUploads,
 } from './locationSharing';
-import {removePhoneNumbers} from './phoneNumbers';
 import {createPositionTracker} from './positionTracker';
 import {observeReceivedEvents, startAlertPresentation} from './receivedAlerts';
 import {getSosContacts} from './sosEndpoints';
@@ -48,5 +47,5 @@ export default {
     observeReceivedEvents,
     startAlertPresentation,
   ],
-  prepareSignOut: [runRequiredJob, removePhoneNumbers],
+  prepareSignOut: runRequiredJob,
 };

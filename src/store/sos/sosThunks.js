@@ -5,7 +5,7 @@ import {getEmergencyNumber} from '../../utils/emergencyNumbers';
 import {selectCurrentUser} from '../auth/userEndpoints';
 import {selectListenerValue} from '../common/observers';
 import {callOperation} from '../common/requestEndpoints';
-import {readPhoneNumbers, writePhoneNumber} from './phoneNumbers';
+import {readPhoneNumbers, writePhoneNumber} from '../../storage/phoneNumbers';
 import {getSosContacts} from './sosEndpoints';
 import {
   countdownCancelled,

@@ -20,5 +20,5 @@ export const writePhoneNumber = async (extra, contactId, phoneNumber) =>
     }),
   );
 
-export const removePhoneNumbers = (store, {services, userId}) =>
+export const removePhoneNumbers = ({services, userId}) =>
   services.keychain.removeSecret(getSecretName(userId));
