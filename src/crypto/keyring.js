@@ -79,9 +79,6 @@ export const createKeyring = ({userId, keychain, cache, repository}) => {
       }
     },
 
-    /** The copy in iCloud Keychain stays: it is the backup of every phone. */
-    removeIdentity: () => keychain.removeSecret(secretName),
-
     loadChatKey: (chatId, keyVersion) =>
       resolveChatKey(chatId, keyVersion, () => {
         throw createCiphertextError(`keyVersion ${keyVersion} has no record`);

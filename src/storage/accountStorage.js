@@ -40,6 +40,7 @@ export const removeAccountData = async (services, userId, storages) => {
     storages.storage.destroyStorage(),
     storages.encryptedStorage.destroyStorage(),
     removeDeviceKey(services.keychain, userId),
+    // The copy in iCloud Keychain stays: it is the backup of every phone.
     services.keychain.removeSecret(getRecoveryCodeSecretName(userId)),
     removePhoneNumbers({services, userId}),
     services.files.removeAllFiles(),

@@ -60,5 +60,4 @@ export default {
     removeDeletedAttachments,
     discardRefusedMessages,
   ],
-  prepareSignOut: (store, {keyring}) => keyring.removeIdentity(),
 };
