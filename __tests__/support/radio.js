@@ -49,13 +49,14 @@ export const openRadioPair = async (
   {deviceState, ...channelFields} = {},
 ) => {
   const channel = await createChannelWithMember(backend, channelFields);
-  const phones = await Promise.all(
-    [channel.owner, channel.member].map(async user => {
-      const phone = await openPhone(user, deviceState);
-      await openChannel(phone, channel.channelId);
-      return phone;
-    }),
-  );
+  // In turn, because the emulator can deliver simultaneous writes out of order.
+  const phones = [];
+  for (const user of [channel.owner, channel.member]) {
+    const phone = await openPhone(user, deviceState);
+    phones.push(phone);
+    await openChannel(phone, channel.channelId);
+    await phone.getText(new RegExp(`${phones.length} online$`)).waitFor();
+  }
   if (!deviceState?.isWebRtcBlocked) {
     await Promise.all(phones.map(phone => waitForLiveListeners(phone)));
   }
