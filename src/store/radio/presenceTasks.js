@@ -2,15 +2,21 @@ import {shallowEqual} from 'react-redux';
 import {selectJoinedChannels} from '../channels/channelEndpoints';
 import {observeState} from '../common/observers';
 import {selectIsForeground, selectIsOnline} from '../common/shellSlice';
-import {selectIsAudible} from './radioSelectors';
+import {selectIsAudible, selectIsChannelStateLoading} from './radioSelectors';
 
-/** Returns null while the server is unreachable. */
-const selectPresenceChannelIds = state =>
-  selectIsOnline(state)
-    ? selectJoinedChannels(state)
-        .map(({id}) => id)
-        .filter(id => selectIsAudible(state, id))
-    : null;
+/**
+ * Returns null while offline, and until the floors are known: a phone cannot
+ * play live audio before that.
+ */
+const selectPresenceChannelIds = state => {
+  const channelIds = selectJoinedChannels(state)
+    .map(({id}) => id)
+    .filter(id => selectIsAudible(state, id));
+  const isLoading = channelIds.some(id =>
+    selectIsChannelStateLoading(state, id),
+  );
+  return selectIsOnline(state) && !isLoading ? channelIds : null;
+};
 
 /** A user is online in the channels that they can hear. */
 export const reportPresence = (store, {presence}) => {

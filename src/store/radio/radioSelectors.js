@@ -20,6 +20,11 @@ export const selectChannelState = (state, channelId) =>
   (selectIsOnline(state) && getStateSelector(channelId)(state).data?.value) ||
   UNKNOWN_CHANNEL_STATE;
 
+export const selectIsChannelStateLoading = (state, channelId) => {
+  const entry = getStateSelector(channelId)(state).data;
+  return !entry?.value && !entry?.error;
+};
+
 /** Returns the channel that the user talks on, or undefined without channels. */
 export const selectActiveChannel = state =>
   selectChannel(state, selectRadioSettings(state).activeChannelId) ??
