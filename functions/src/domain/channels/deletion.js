@@ -1,4 +1,7 @@
-import {readWithPrecondition, retryOnConflict} from '../common/compareAndSet.js';
+import {
+  readWithPrecondition,
+  retryOnConflict,
+} from '../common/compareAndSet.js';
 import {deleteMatches, forEachSnapshot} from '../common/documents.js';
 import {deleteChannelRadioData} from '../radio/cleanup.js';
 import {readMember, requireMember} from './access.js';
