@@ -1,9 +1,12 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '../../theme/tokens';
 import AppText from './AppText';
 import Button from './Button';
 import ConcentricRings from './ConcentricRings';
 import Icon from './Icon';
+
+// Below this height, the full-size icon would push the action out of view.
+const COMPACT_WINDOW_HEIGHT = 640;
 
 const EmptyState = ({
   icon,
@@ -12,30 +15,36 @@ const EmptyState = ({
   actionLabel,
   onAction,
   children,
-}) => (
-  <View style={styles.container}>
-    <ConcentricRings size={112} coreSize={72} color="primaryContainer">
-      <Icon name={icon} size={34} color="accent" />
-    </ConcentricRings>
-    {title ? (
-      <AppText variant="heading" isCentered>
-        {title}
+}) => {
+  const scale = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 0.55 : 1;
+  return (
+    <View style={styles.container}>
+      <ConcentricRings
+        size={112 * scale}
+        coreSize={72 * scale}
+        color="primaryContainer">
+        <Icon name={icon} size={34 * scale} color="accent" />
+      </ConcentricRings>
+      {title ? (
+        <AppText variant="heading" isCentered>
+          {title}
+        </AppText>
+      ) : null}
+      <AppText color="secondaryText" isCentered style={styles.message}>
+        {message}
       </AppText>
-    ) : null}
-    <AppText color="secondaryText" isCentered style={styles.message}>
-      {message}
-    </AppText>
-    {onAction && (
-      <Button
-        label={actionLabel}
-        isCompact
-        onPress={onAction}
-        style={styles.action}
-      />
-    )}
-    {children}
-  </View>
-);
+      {onAction && (
+        <Button
+          label={actionLabel}
+          isCompact
+          onPress={onAction}
+          style={styles.action}
+        />
+      )}
+      {children}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   container: {
