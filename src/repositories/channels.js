@@ -1,6 +1,6 @@
 import {collection, doc, query, where} from 'firebase/firestore';
 import {subscribeToDocument} from './common/listeners';
-import {searchDocuments} from './common/reads';
+import {searchDocuments} from './common/search';
 
 /** Follows the user's channel list and each channel that it names. */
 const subscribeToJoinedChannels = (db, userId, {onValue, onError}) => {

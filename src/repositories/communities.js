@@ -9,12 +9,8 @@ import {
 } from 'firebase/firestore';
 import {MAX_JOINED_COMMUNITY_COUNT} from '../../functions/shared/communities';
 import {subscribeToDocument, subscribeToQuery} from './common/listeners';
-import {
-  fetchPage,
-  fetchQuery,
-  PAGE_SIZE,
-  searchDocuments,
-} from './common/reads';
+import {fetchPage, fetchQuery, PAGE_SIZE} from './common/reads';
+import {searchDocuments} from './common/search';
 
 export const createCommunityRepository = ({db, userId}) => ({
   subscribeToCommunity: (communityId, observer) =>

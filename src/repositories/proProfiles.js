@@ -10,12 +10,8 @@ import {removeDuplicateIds} from '../utils/collections';
 import {sortByDistance} from '../utils/distance';
 import {rankCandidates} from '../utils/searchRanking';
 import {subscribeToDocument} from './common/listeners';
-import {
-  createSearchFilter,
-  fetchPage,
-  fetchQuery,
-  fetchSearchCandidates,
-} from './common/reads';
+import {fetchPage, fetchQuery} from './common/reads';
+import {createSearchFilter, fetchSearchCandidates} from './common/search';
 
 const NEARBY_RADIUS_KM = 10;
 const NEARBY_BROWSE_COUNT = 40;

@@ -1,6 +1,6 @@
 import {collection, doc} from 'firebase/firestore';
 import {subscribeToDocument} from './common/listeners';
-import {searchDocuments} from './common/reads';
+import {searchDocuments} from './common/search';
 
 export const createUserRepository = ({db}) => ({
   subscribeToUser: (userId, observer) =>

@@ -4,9 +4,9 @@ import {useUser} from '../../hooks/auth/useUser';
 import {useOperation} from '../../hooks/common/useAction';
 import {spacing} from '../../theme/tokens';
 import AppText from '../common/AppText';
+import DecisionButtons from '../common/DecisionButtons';
 import UserAvatar from '../common/UserAvatar';
 import ChannelCard from './ChannelCard';
-import DecisionButtons from './DecisionButtons';
 
 const InvitationCard = ({invitation, isAccepting, onAccept}) => {
   const {channel, channelId, inviterId} = invitation;

@@ -5,9 +5,9 @@ import {useOperation} from '../../hooks/common/useAction';
 import {spacing} from '../../theme/tokens';
 import {getBanDialogProps} from '../../utils/channels';
 import Card from '../common/Card';
+import DecisionButtons from '../common/DecisionButtons';
 import IconButton from '../common/IconButton';
 import UserListItem from '../common/UserListItem';
-import DecisionButtons from './DecisionButtons';
 import OperationDialog from './OperationDialog';
 
 const JoinRequestCard = ({request: {channelId, userId}}) => {

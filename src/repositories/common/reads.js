@@ -1,23 +1,16 @@
 import {
   documentId,
-  FieldPath,
   getDocFromServer,
   getDocsFromServer,
   limit,
-  or,
   orderBy,
   query,
   startAfter,
-  where,
 } from 'firebase/firestore';
 import {convertTimestamps} from '../../../functions/shared/documents';
-import {getSearchKeyGroups} from '../../../functions/shared/search';
-import {removeDuplicateIds} from '../../utils/collections';
-import {rankCandidates} from '../../utils/searchRanking';
 import {awaitRequest} from './firebaseErrors';
 
 export const PAGE_SIZE = 20;
-const CANDIDATES_PER_QUERY = 20;
 
 /** Returns `{id, ...fields}` with millisecond timestamps, or null. */
 export const convertSnapshot = snapshot => {
@@ -57,27 +50,4 @@ export const fetchPage = async (
       ? {timeMs: lastItem[timeField], id: lastItem.id}
       : null,
   };
-};
-
-export const createSearchFilter = keys =>
-  or(...keys.map(key => where(new FieldPath('searchKeys', key), '==', true)));
-
-/** Fetches a bounded set of documents whose `searchKeys` match searchText. */
-export const fetchSearchCandidates = async (baseQuery, searchText) => {
-  const candidateGroups = await Promise.all(
-    getSearchKeyGroups(searchText).map(keys =>
-      fetchQuery(
-        query(baseQuery, createSearchFilter(keys), limit(CANDIDATES_PER_QUERY)),
-      ),
-    ),
-  );
-  return removeDuplicateIds(candidateGroups.flat());
-};
-
-/** Returns the best matches. Among equal matches, the shortest text is first. */
-export const searchDocuments = async (baseQuery, searchText, getTexts) => {
-  const candidates = await fetchSearchCandidates(baseQuery, searchText);
-  const getLength = candidate => getTexts(candidate).join('').length;
-  candidates.sort((a, b) => getLength(a) - getLength(b));
-  return rankCandidates(candidates, searchText, getTexts);
 };

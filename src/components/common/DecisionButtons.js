@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme/tokens';
-import Button from '../common/Button';
+import Button from './Button';
 
 const DecisionButtons = ({
   acceptLabel,

@@ -1,0 +1,30 @@
+import {FieldPath, limit, or, query, where} from 'firebase/firestore';
+import {getSearchKeyGroups} from '../../../functions/shared/search';
+import {removeDuplicateIds} from '../../utils/collections';
+import {rankCandidates} from '../../utils/searchRanking';
+import {fetchQuery} from './reads';
+
+const CANDIDATES_PER_QUERY = 20;
+
+export const createSearchFilter = keys =>
+  or(...keys.map(key => where(new FieldPath('searchKeys', key), '==', true)));
+
+/** Fetches a bounded set of documents whose `searchKeys` match searchText. */
+export const fetchSearchCandidates = async (baseQuery, searchText) => {
+  const candidateGroups = await Promise.all(
+    getSearchKeyGroups(searchText).map(keys =>
+      fetchQuery(
+        query(baseQuery, createSearchFilter(keys), limit(CANDIDATES_PER_QUERY)),
+      ),
+    ),
+  );
+  return removeDuplicateIds(candidateGroups.flat());
+};
+
+/** Returns the best matches. Among equal matches, the shortest text is first. */
+export const searchDocuments = async (baseQuery, searchText, getTexts) => {
+  const candidates = await fetchSearchCandidates(baseQuery, searchText);
+  const getLength = candidate => getTexts(candidate).join('').length;
+  candidates.sort((a, b) => getLength(a) - getLength(b));
+  return rankCandidates(candidates, searchText, getTexts);
+};
