@@ -80,6 +80,7 @@
  * @property {(uri) => string} persistFile Moves a file to storage that the system
  * never purges, and returns its key. uri is then invalid. Store keys, since iOS
  * changes URIs.
+ * @property {(key, uri) => void} restoreFile Undoes persistFile(uri).
  * @property {(key) => string} getPersistedUri Synchronous.
  * @property {(uri) => number} getSize
  * @property {(uri, offset, length) => Uint8Array} readChunk

@@ -6,6 +6,7 @@ import {
   persistFile,
   removeAllFiles,
   removeFile,
+  restoreFile,
 } from './localFiles';
 import {downloadFile, uploadFile} from './transfers';
 
@@ -18,6 +19,7 @@ export const files = {
   readChunk,
   removeAllFiles,
   removeFile,
+  restoreFile,
   uploadFile,
   writeChunk,
 };

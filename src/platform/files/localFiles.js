@@ -1,6 +1,11 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import {createId} from '../../utils/ids';
-import {convertPathToUri, convertUriToPath, sanitizeFileName} from './paths';
+import {
+  convertPathToUri,
+  convertUriToPath,
+  getDirectory,
+  sanitizeFileName,
+} from './paths';
 
 const TEMPORARY_DIRECTORY = `${fs.CachesDirectoryPath}/files`;
 const PERSISTENT_DIRECTORY = `${fs.DocumentDirectoryPath}/files`;
@@ -56,9 +61,7 @@ export const removeFile = async uri => {
   const hasOwnDirectory = [TEMPORARY_DIRECTORY, PERSISTENT_DIRECTORY].some(
     directory => path.startsWith(`${directory}/`),
   );
-  await removePath(
-    hasOwnDirectory ? path.slice(0, path.lastIndexOf('/')) : path,
-  );
+  await removePath(hasOwnDirectory ? getDirectory(path) : path);
 };
 
 export const removeAllFiles = async () => {
@@ -86,4 +89,11 @@ export const persistFile = async uri => {
   keysByMovedUri.set(uri, key);
   await removeFile(uri);
   return key;
+};
+
+export const restoreFile = async (key, uri) => {
+  const path = convertUriToPath(uri);
+  await fs.mkdir(getDirectory(path));
+  await fs.moveFile(`${PERSISTENT_DIRECTORY}/${key}`, path);
+  await removeFile(getPersistedUri(key));
 };

@@ -9,6 +9,8 @@ export const convertUriToPath = uri =>
 export const convertPathToUri = path =>
   URI_PREFIX + path.split('/').map(encodeURIComponent).join('/');
 
+export const getDirectory = path => path.slice(0, path.lastIndexOf('/'));
+
 /** Returns name as one path segment, with its extension intact. */
 export const sanitizeFileName = name =>
   [...name.replace(/[/\\:\p{C}]/gu, '_')]
