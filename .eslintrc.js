@@ -1,21 +1,24 @@
 const hermesRules = require('./.eslintrc.hermes.js');
 
-const restrict = (group, message) => ({group, message});
+const createRestriction = (group, message) => ({group, message});
 
-const DEV = restrict(['**/dev/**'], 'Production code must not import dev/.');
-const FIREBASE = restrict(
+const DEV = createRestriction(
+  ['**/dev/**'],
+  'Production code must not import dev/.',
+);
+const FIREBASE = createRestriction(
   ['firebase/*'],
   'Only src/repositories imports Firebase.',
 );
-const PLATFORM = restrict(
+const PLATFORM = createRestriction(
   ['**/platform/**'],
   'Only entry points import src/platform. Use an injected service.',
 );
-const SERVER = restrict(
+const SERVER = createRestriction(
   ['**/functions/src/**'],
   'The app imports only functions/shared.',
 );
-const NATIVE = restrict(
+const NATIVE = createRestriction(
   [
     'expo',
     'expo-*',
@@ -38,15 +41,15 @@ const NATIVE = restrict(
   ],
   'Only src/platform imports native-only libraries.',
 );
-const STORE = restrict(
+const STORE = createRestriction(
   ['**/store/**', 'react-redux', '@reduxjs/*'],
   'This layer must not import the store.',
 );
-const DATA_ACCESS = restrict(
+const DATA_ACCESS = createRestriction(
   ['**/repositories/**', '**/outbox/**'],
   'The store receives repositories and the outbox as its extra argument.',
 );
-const REACT = restrict(
+const REACT = createRestriction(
   ['react', 'react-native', '**/hooks/**', '**/components/**'],
   'This layer must not depend on React.',
 );

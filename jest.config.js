@@ -19,6 +19,7 @@ const ES_MODULE_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/__tests__'],
+  resolver: '<rootDir>/__tests__/support/platformResolver.cjs',
   testMatch: ['<rootDir>/__tests__/{unit,screens}/**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupJest.js'],

@@ -12,6 +12,7 @@ export const createFakeServices = (deviceState, overrides = {}) => {
     subtle: crypto.subtle,
     files: {
       persistFile: async uri => uri,
+      restoreFile: async () => {},
       getPersistedUri: key => key,
       removeFile: async uri => device.emitEvent('fileRemoved', {uri}),
       removeAllFiles: async () => device.emitEvent('allFilesRemoved'),

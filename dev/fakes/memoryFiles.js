@@ -15,6 +15,7 @@ export const createMemoryFiles = () => {
     addFile,
     createFile: async name => addFile([], name),
     persistFile: async uri => uri,
+    restoreFile: async () => {},
     getPersistedUri: key => key,
     getSize: async uri => buffersByUri.get(uri).length,
     readChunk: async (uri, offset, length) =>

@@ -51,6 +51,7 @@ export const createBrowserFiles = device => {
     getPersistedUri: getUri,
     createFile: async () => (await saveBlob(new Blob())).uri,
     persistFile: async uri => uri.split('/').at(-1),
+    restoreFile: async () => {},
     removeFile: async uri => {
       await fetch(uri, {method: 'DELETE'});
     },

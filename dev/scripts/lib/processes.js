@@ -17,7 +17,7 @@ let shutdown = null;
 /** Registers cleanup to run at exit, in reverse order of registration. */
 export const addCleanup = cleanup => cleanups.unshift(cleanup);
 
-export const exitScript = exitCode => {
+const exitScript = exitCode => {
   shutdown ??= (async () => {
     for (const cleanup of cleanups) {
       await cleanup();
