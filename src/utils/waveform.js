@@ -1,10 +1,11 @@
 import {WAVEFORM_LEVEL_COUNT} from '../../functions/shared/media';
+import {clampValue} from '../../functions/shared/numbers';
 
 const SILENCE_DECIBELS = -50;
 
 /** Maps a level in dBFS to the range 0 to 1. */
 export const convertDecibelsToLevel = decibels =>
-  Math.min(1, Math.max(0, 1 - decibels / SILENCE_DECIBELS));
+  clampValue(1 - decibels / SILENCE_DECIBELS, 0, 1);
 
 /** Reduces recorded levels (0 to 1) to a fixed number of peaks (0 to 100). */
 export const createWaveform = levels =>

@@ -1,8 +1,8 @@
+import {clampValue} from '../../functions/shared/numbers';
+
 const MAX_SCALE = 5;
 
 export const INITIAL_ZOOM = {scale: 1, x: 0, y: 0};
-
-const clampValue = (value, min, max) => Math.min(max, Math.max(min, value));
 
 /**
  * Returns zoom after one gesture event. The point under the fingers stays there,

@@ -1,0 +1,2 @@
+export const clampValue = (value, min, max) =>
+  Math.min(max, Math.max(min, value));
