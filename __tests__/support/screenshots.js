@@ -1,4 +1,5 @@
 import axe from 'axe-core';
+import {holdRequests} from './heldRequests.js';
 import {expect, test as phoneTest} from './phones.js';
 
 const SIZES = [
@@ -49,9 +50,29 @@ const findAccessibilityViolations = async page => {
   }, ACCESSIBILITY_RULES);
 };
 
+/** Returns the texts and controls that cross the left or right screen edge. */
+const findHorizontalOverflow = page =>
+  page
+    .locator('[dir], [role="button"], input, textarea')
+    .and(page.locator(':not([aria-hidden="true"], [aria-hidden="true"] *)'))
+    .evaluateAll(elements => {
+      const isInScrollView = element =>
+        element !== null &&
+        (getComputedStyle(element).overflowX === 'auto' ||
+          element.ariaLabel === 'Map' ||
+          isInScrollView(element.parentElement));
+      return elements
+        .filter(element => {
+          const {left, right} = element.getBoundingClientRect();
+          const isOutside = left < -1 || right > window.innerWidth + 1;
+          return isOutside && !isInScrollView(element);
+        })
+        .map(element => element.ariaLabel ?? element.textContent);
+    });
+
 /**
  * Writes `screenshots/<name>.<width>.<theme>.png` for both sizes and themes, and
- * fails the test on an unlabelled control or low contrast.
+ * fails the test on an unlabelled control, low contrast or horizontal overflow.
  */
 export const captureScreen = async ({page}, name) => {
   const session = await page.context().newCDPSession(page);
@@ -68,7 +89,31 @@ export const captureScreen = async ({page}, name) => {
         expect.soft(await findAccessibilityViolations(page), name).toEqual([]);
       }
     }
+    expect
+      .soft(await findHorizontalOverflow(page), `${name}.${viewport.width}`)
+      .toEqual([]);
   }
+};
+
+/**
+ * Captures `<name>-loading` and `<name>-error` of the screen that openScreen
+ * opens while the requests that match pattern are held, and then reconnects.
+ */
+export const captureLoadingAndError = async (
+  phone,
+  name,
+  {openScreen, pattern},
+) => {
+  const {expireRequests, releaseRequests} = await holdRequests(phone, pattern);
+  const retryButton = phone.getButton('Try again').first();
+  await openScreen();
+  await expect(phone.page.getByRole('progressbar').first()).toBeVisible();
+  await captureScreen(phone, `${name}-loading`);
+  await expect
+    .poll(() => expireRequests().then(() => retryButton.isVisible()))
+    .toBe(true);
+  await captureScreen(phone, `${name}-error`);
+  await releaseRequests();
 };
 
 /** The phones of this test follow the emulated color scheme. */

@@ -1,0 +1,98 @@
+// The value of REQUEST_TIMEOUT_MS in src/utils/promises.js.
+const REQUEST_TIMEOUT_MS = 15000;
+const LISTEN_URL_PATTERN = /\/Listen\/channel\?(?!.*RID=rpc)/;
+const CALLABLE_URL_PATTERN = '**/earshot-api';
+
+/** Runs in the page. Timers of timeoutMs then expire only on request. */
+const suspendTimeouts = timeoutMs => {
+  if (window.expireTimeouts) {
+    return;
+  }
+  const {setTimeout, clearTimeout} = window;
+  const callbacksByTimer = new Map();
+  window.setTimeout = (callback, delayMs, ...args) => {
+    if (delayMs !== timeoutMs || !sessionStorage.getItem('isHoldingRequests')) {
+      return setTimeout(callback, delayMs, ...args);
+    }
+    const timer = setTimeout(() => {});
+    callbacksByTimer.set(timer, callback);
+    return timer;
+  };
+  window.clearTimeout = timer => {
+    callbacksByTimer.delete(timer);
+    clearTimeout(timer);
+  };
+  window.expireTimeouts = () => {
+    const callbacks = [...callbacksByTimer.values()];
+    callbacksByTimer.clear();
+    callbacks.forEach(callback => callback());
+  };
+};
+
+/**
+ * Returns a WebChannel request body in which each target that matches pattern is
+ * an empty message. The messages are numbered, so none can be removed.
+ */
+const removeTargets = (body, pattern, heldTargetIds) => {
+  const fields = new URLSearchParams(body);
+  for (const [name, value] of [...fields]) {
+    const {database, addTarget, removeTarget} = name.endsWith('___data__')
+      ? JSON.parse(value)
+      : {};
+    if (addTarget && pattern.test(value)) {
+      heldTargetIds.add(addTarget.targetId);
+    }
+    if (heldTargetIds.has(addTarget?.targetId ?? removeTarget)) {
+      fields.set(name, JSON.stringify({database}));
+    }
+  }
+  return fields.toString();
+};
+
+/**
+ * Leaves each later Firestore read and server operation unanswered if its JSON
+ * matches pattern. Returns expireRequests, which makes them time out, and
+ * releaseRequests, which reconnects the phone.
+ */
+export const holdRequests = async ({page, setDevice}, pattern = /./) => {
+  const heldTargetIds = new Set();
+  const handleListen = route =>
+    route.fallback({
+      postData: removeTargets(
+        route.request().postData() ?? '',
+        pattern,
+        heldTargetIds,
+      ),
+    });
+  const handleCallable = route =>
+    pattern.test(route.request().postData()) || route.fallback();
+
+  await page.addInitScript(suspendTimeouts, REQUEST_TIMEOUT_MS);
+  await page.evaluate(suspendTimeouts, REQUEST_TIMEOUT_MS);
+  await page.evaluate(() => sessionStorage.setItem('isHoldingRequests', true));
+  await page.route(LISTEN_URL_PATTERN, handleListen);
+  await page.route(CALLABLE_URL_PATTERN, handleCallable);
+
+  const expireRequests = () => page.evaluate(() => window.expireTimeouts());
+  const releaseRequests = async () => {
+    await page.evaluate(() => sessionStorage.removeItem('isHoldingRequests'));
+    await expireRequests();
+    await setDevice({isOnline: false});
+    await page.unroute(LISTEN_URL_PATTERN, handleListen);
+    await page.unroute(CALLABLE_URL_PATTERN, handleCallable);
+    await setDevice({isOnline: true});
+  };
+  return {expireRequests, releaseRequests};
+};
+
+/** Restarts the app without its cache of server data. */
+export const restartWithoutCache = async ({page}) => {
+  await page.evaluate(() =>
+    window.addEventListener('pagehide', () =>
+      Object.keys(localStorage)
+        .filter(key => key.includes('/cache'))
+        .forEach(key => localStorage.removeItem(key)),
+    ),
+  );
+  await page.reload();
+};
