@@ -4,6 +4,7 @@ import {PaperProvider} from 'react-native-paper';
 import {ReducedMotionProvider} from '../../../src/context/ReducedMotionContext';
 import AndroidDateTimePicker from '../../../src/platform/views/AndroidDateTimePicker';
 import IosDateTimePicker from '../../../src/platform/views/IosDateTimePicker';
+import {convertViewToRegion} from '../../../src/platform/views/mapRegion';
 import MapView from '../../../src/platform/views/MapView';
 import VideoPlayer from '../../../src/platform/views/VideoPlayer';
 import VideoTrackView from '../../../src/platform/views/VideoTrackView';
@@ -47,26 +48,22 @@ describe('MapView', () => {
     renderView(
       <MapView center={{lat: 60, lng: 10}} radiusM={1000} {...props} />,
     );
-    fireEvent(getNativeView('GoogleMap'), 'mapReady');
     animateToRegion.mockClear();
+    fireEvent(getNativeView('GoogleMap'), 'mapReady');
   };
 
   const moveMap = isGesture =>
     fireEvent(
       getNativeView('GoogleMap'),
       'regionChangeComplete',
-      {latitude: 61, longitude: 11},
+      convertViewToRegion({lat: 61, lng: 11, radiusM: 400}),
       {isGesture},
     );
 
-  test('shows radiusM in both directions', () => {
+  test('does not animate to its initial region', () => {
     renderMap();
 
-    const {latitudeDelta, longitudeDelta} =
-      getNativeView('GoogleMap').props.initialRegion;
-
-    expect(latitudeDelta).toBeCloseTo(0.0198, 4);
-    expect(longitudeDelta).toBeCloseTo(0.0395, 4);
+    expect(animateToRegion).not.toHaveBeenCalled();
   });
 
   test('follows a new center', () => {
@@ -75,7 +72,7 @@ describe('MapView', () => {
     screen.rerender(<MapView center={{lat: 61, lng: 11}} radiusM={1000} />);
 
     expect(animateToRegion).toHaveBeenCalledWith(
-      expect.objectContaining({latitude: 61, longitude: 11}),
+      convertViewToRegion({lat: 61, lng: 11, radiusM: 1000}),
     );
   });
 
@@ -86,16 +83,38 @@ describe('MapView', () => {
     moveMap(false);
     moveMap(true);
 
-    expect(onCenterChange.mock.calls).toEqual([[{lat: 61, lng: 11}]]);
+    expect(onCenterChange.mock.calls).toEqual([
+      [{lat: expect.closeTo(61), lng: 11}, expect.closeTo(400)],
+    ]);
   });
 
-  test('keeps the zoom when the dragged center is passed back', () => {
-    renderMap({onCenterChange: jest.fn()});
+  const renderAfterGesture = getRadiusM => {
+    const onCenterChange = jest.fn();
+    renderMap({onCenterChange});
     moveMap(true);
+    const [center, radiusM] = onCenterChange.mock.lastCall;
+    screen.rerender(<MapView center={center} radiusM={getRadiusM(radiusM)} />);
+    return center;
+  };
 
-    screen.rerender(<MapView center={{lat: 61, lng: 11}} radiusM={1000} />);
+  test.each([
+    ['the previous radius', () => 1000],
+    ['the reported radius', radiusM => radiusM],
+  ])(
+    'stays still when the reported center returns with %s',
+    (_, getRadiusM) => {
+      renderAfterGesture(getRadiusM);
 
-    expect(animateToRegion).not.toHaveBeenCalled();
+      expect(animateToRegion).not.toHaveBeenCalled();
+    },
+  );
+
+  test('zooms back to the radius from before a gesture', () => {
+    const center = renderAfterGesture(radiusM => radiusM);
+
+    screen.rerender(<MapView center={center} radiusM={1000} />);
+
+    expect(animateToRegion).toHaveBeenCalledTimes(1);
   });
 
   test('reports the id of a pressed pin', () => {

@@ -2,23 +2,9 @@ import {useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import GoogleMap, {Circle, Marker, PROVIDER_GOOGLE} from 'react-native-maps';
 import {useTheme} from 'react-native-paper';
-
-const METERS_PER_DEGREE = 111320;
-const MARGIN_FACTOR = 1.1;
-// A region that is wider than the world wraps around to a narrow one.
-const MAX_SPAN_DEGREES = 160;
+import {convertRegionToView, convertViewToRegion} from './mapRegion';
 
 const convertPoint = ({lat, lng}) => ({latitude: lat, longitude: lng});
-
-const getRegion = (center, radiusM) => {
-  const spanDegrees = (2 * radiusM * MARGIN_FACTOR) / METERS_PER_DEGREE;
-  const longitudeScale = Math.cos((center.lat * Math.PI) / 180);
-  return {
-    ...convertPoint(center),
-    latitudeDelta: Math.min(spanDegrees, MAX_SPAN_DEGREES),
-    longitudeDelta: Math.min(spanDegrees / longitudeScale, MAX_SPAN_DEGREES),
-  };
-};
 
 const MapView = ({
   center,
@@ -32,24 +18,33 @@ const MapView = ({
   const {colors, dark: isDark} = useTheme();
   const [isReady, setIsReady] = useState(false);
   const mapRef = useRef(null);
-  const draggedCenterRef = useRef(null);
   const {lat, lng} = center;
+  const shownViewRef = useRef({lat, lng, radiusM});
 
+  // Following the center that a gesture reported would undo the user's zoom. The
+  // initial view needs no animation, which throws on Android before layout.
   useEffect(() => {
-    // Following the center that a drag reported would undo the user's zoom.
-    const draggedCenter = draggedCenterRef.current;
-    const isDragResult =
-      draggedCenter?.lat === lat && draggedCenter.lng === lng;
-    draggedCenterRef.current = null;
-    if (isReady && !isDragResult) {
-      mapRef.current.animateToRegion(getRegion({lat, lng}, radiusM));
+    const shownView = shownViewRef.current;
+    const isShown =
+      shownView.lat === lat &&
+      shownView.lng === lng &&
+      [shownView.radiusM, shownView.gestureRadiusM].includes(radiusM);
+    if (isReady) {
+      shownViewRef.current = {lat, lng, radiusM};
+      if (!isShown) {
+        mapRef.current.animateToRegion(
+          convertViewToRegion({lat, lng, radiusM}),
+        );
+      }
     }
   }, [isReady, lat, lng, radiusM]);
 
-  const handleRegionChange = ({latitude, longitude}, {isGesture}) => {
+  const handleRegionChange = (region, {isGesture}) => {
     if (isGesture && onCenterChange) {
-      draggedCenterRef.current = {lat: latitude, lng: longitude};
-      onCenterChange(draggedCenterRef.current);
+      const {radiusM: gestureRadiusM, ...nextCenter} =
+        convertRegionToView(region);
+      shownViewRef.current = {...nextCenter, radiusM, gestureRadiusM};
+      onCenterChange(nextCenter, gestureRadiusM);
     }
   };
 
@@ -58,7 +53,7 @@ const MapView = ({
       <GoogleMap
         ref={mapRef}
         provider={PROVIDER_GOOGLE}
-        initialRegion={getRegion(center, radiusM)}
+        initialRegion={convertViewToRegion({lat, lng, radiusM})}
         userInterfaceStyle={isDark ? 'dark' : 'light'}
         moveOnMarkerPress={false}
         pitchEnabled={false}
