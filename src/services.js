@@ -153,8 +153,11 @@
 /**
  * @typedef {object} Notifications `services.notifications`
  * @property {({id, category, title, body, link}) => void} displayNotification
- * @property {(id) => void} cancelNotification
- * @property {() => void} cancelAllNotifications
+ * @property {({id, category, title, body, link, delayMs}) => void} scheduleNotification
+ * The system displays it even if the app has ended. It replaces a scheduled
+ * notification with the same id.
+ * @property {(id) => void} cancelNotification Displayed or scheduled.
+ * @property {() => void} cancelAllNotifications Displayed and scheduled.
  * @property {(onPress) => Function} subscribeToPresses Reports the link of each
  * pressed notification, including the one that launched the app.
  */
@@ -199,8 +202,8 @@
  * onEnd, onError}`. onLoad receives the duration and onProgress the position, in
  * milliseconds.
  * @property MapView `{center, radiusM, circleRadiusM, pins: {id, lat, lng, label,
- * color}[], onPinPress(id), onCenterChange(center)}`. It shows radiusM around
- * center, and reports the new center after a drag.
+ * color}[], onPinPress(id), onCenterChange(center, radiusM)}`. It shows radiusM
+ * around center, and reports the visible center and radius after a gesture.
  * @property DateTimePicker `{valueMs, minimumMs, onConfirm(valueMs), onCancel}`.
  * It is open while it is mounted.
  */

@@ -48,6 +48,7 @@ const loadServices = platform => {
 describe('notifications', () => {
   test.each([
     'sos',
+    'ownSos',
     'sosUpdates',
     'calls',
     'chats',
@@ -108,6 +109,52 @@ describe('notifications', () => {
     await notifications.cancelNotification(MESSAGE.id);
 
     expect(getDisplayed().id).toBe(MESSAGE.id);
+  });
+
+  test('cancels the oldest routine notifications to leave room for an SOS', async () => {
+    const {notifications, nativeModule} = loadServices('android');
+    const channelIds = ['sos', ...Array(17).fill('chats')];
+    nativeModule.getDisplayedNotifications.mockResolvedValue(
+      channelIds.map((channelId, index) => ({
+        id: `${channelId}-${index}`,
+        date: String(index),
+        notification: {android: {channelId}},
+      })),
+    );
+
+    await notifications.displayNotification(MESSAGE);
+
+    const {calls} = nativeModule.cancelAllNotificationsWithIds.mock;
+    expect(calls.flatMap(([ids]) => ids)).toEqual(['chats-2', 'chats-1']);
+  });
+
+  test('gives the category ownSos a silent Android channel', async () => {
+    const {notifications, nativeModule} = loadServices('android');
+
+    await notifications.displayNotification({...MESSAGE, category: 'ownSos'});
+
+    const [{sound, vibration}] = nativeModule.createChannel.mock.lastCall;
+    expect({sound, vibration}).toEqual({sound: undefined, vibration: false});
+  });
+
+  test('gives the category ownSos no sound on iOS', async () => {
+    const {notifications, getDisplayed} = loadServices('ios');
+
+    await notifications.displayNotification({...MESSAGE, category: 'ownSos'});
+
+    expect(getDisplayed().ios).not.toHaveProperty('sound');
+  });
+
+  test('schedules a notification delayMs from now', async () => {
+    const {notifications, nativeModule} = loadServices('android');
+    const startMs = Date.now();
+
+    await notifications.scheduleNotification({...MESSAGE, delayMs: 90000});
+
+    const [, {timestamp}] =
+      nativeModule.createTriggerNotification.mock.lastCall;
+    expect(timestamp).toBeGreaterThanOrEqual(startMs + 90000);
+    expect(timestamp).toBeLessThanOrEqual(Date.now() + 90000);
   });
 
   test('reports presses and no other event', async () => {

@@ -27,6 +27,16 @@ export const OPTIONS_BY_CATEGORY = {
     loopSound: true,
     timeoutAfter: MINUTE_MS,
   }),
+  // A sound could endanger the sender.
+  ownSos: {
+    isSilent: true,
+    channel: {
+      name: 'Your own SOS',
+      importance: AndroidImportance.HIGH,
+      vibration: false,
+    },
+    ios: {interruptionLevel: 'timeSensitive'},
+  },
   sosUpdates: {
     channel: {
       name: 'SOS contacts and updates',

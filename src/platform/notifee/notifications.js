@@ -1,13 +1,19 @@
-import notifee, {EventType} from '@notifee/react-native';
+import notifee, {EventType, TriggerType} from '@notifee/react-native';
 import {Platform} from 'react-native';
 import {createSerialQueue, ignoreError} from '../../utils/promises';
 import {ANDROID_DEFAULTS, escapeText} from './appearance';
 import {OPTIONS_BY_CATEGORY} from './categories';
+import {limitRoutineNotifications} from './trayLimit';
 
-const displayNotification = async ({id, category, title, body, link}) => {
-  const {channel, android, ios} = OPTIONS_BY_CATEGORY[category];
-  await notifee.createChannel({id: category, sound: 'default', ...channel});
-  await notifee.displayNotification({
+/** Creates the Android channel of category, and returns notifee's options. */
+const prepareNotification = async ({id, category, title, body, link}) => {
+  const {channel, android, ios, isSilent} = OPTIONS_BY_CATEGORY[category];
+  const soundOptions = isSilent ? {} : {sound: 'default'};
+  if (Platform.OS === 'android') {
+    await notifee.createChannel({id: category, ...soundOptions, ...channel});
+    await limitRoutineNotifications().catch(ignoreError);
+  }
+  return {
     id,
     title: escapeText(title),
     body: escapeText(body),
@@ -18,9 +24,19 @@ const displayNotification = async ({id, category, title, body, link}) => {
       showTimestamp: true,
       ...android,
     },
-    ios: {sound: 'default', threadId: category, ...ios},
-  });
+    ios: {...soundOptions, threadId: category, ...ios},
+  };
 };
+
+const displayNotification = async notification =>
+  notifee.displayNotification(await prepareNotification(notification));
+
+// Android's WorkManager needs no alarm permission, but Doze can delay it.
+const scheduleNotification = async ({delayMs, ...notification}) =>
+  notifee.createTriggerNotification(await prepareNotification(notification), {
+    type: TriggerType.TIMESTAMP,
+    timestamp: Date.now() + delayMs,
+  });
 
 export const createNotifications = events => {
   // A cancellation must not overtake the display of the same notification.
@@ -49,10 +65,11 @@ export const createNotifications = events => {
   return {
     displayNotification: notification =>
       runInOrder(() => displayNotification(notification)),
-    cancelNotification: id =>
-      runInOrder(() => notifee.cancelDisplayedNotification(id)),
+    scheduleNotification: notification =>
+      runInOrder(() => scheduleNotification(notification)),
+    cancelNotification: id => runInOrder(() => notifee.cancelNotification(id)),
     cancelAllNotifications: () =>
-      runInOrder(() => notifee.cancelDisplayedNotifications()),
+      runInOrder(() => notifee.cancelAllNotifications()),
 
     subscribeToPresses: onPress => {
       if (!hasReportedLaunch) {
