@@ -15,6 +15,8 @@ export const reactNativeFs = {
   exists: async filePath => fs.existsSync(filePath),
   mkdir: directory => fs.promises.mkdir(directory, {recursive: true}),
   moveFile: fs.promises.rename,
+  readdir: async directory =>
+    fs.existsSync(directory) ? fs.readdirSync(directory) : [],
   stat: fs.promises.stat,
   unlink: filePath => fs.promises.rm(filePath, {recursive: true}),
   writeFile: fs.promises.writeFile,
@@ -57,7 +59,7 @@ export const expoFileSystem = {
 /** Writes a file where a library would create it, and returns its URI. */
 export const writeLibraryFile = (name, content = 'content') => {
   const filePath = path.join(rootDirectory, name);
-  fs.mkdirSync(rootDirectory, {recursive: true});
+  fs.mkdirSync(path.dirname(filePath), {recursive: true});
   fs.writeFileSync(filePath, content);
   return pathToFileURL(filePath).href;
 };

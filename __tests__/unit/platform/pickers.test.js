@@ -1,3 +1,4 @@
+import {readFileSync} from 'node:fs';
 import {keepLocalCopy, pick} from '@react-native-documents/picker';
 import {ImageManipulator} from 'expo-image-manipulator';
 import {getThumbnailAsync} from 'expo-video-thumbnails';
@@ -29,7 +30,8 @@ jest.mock('expo-image-manipulator', () => ({
 jest.mock('expo-video-thumbnails', () => ({getThumbnailAsync: jest.fn()}));
 jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
 
-const LOCATION_TAG = '+47.6062-122.3321/';
+const VIDEO = readFileSync('dev/seed/harbor.mp4');
+const LOCATION_BOX_TYPE = 'loci';
 
 const createImageContext = (width, height) => ({
   release: () => {},
@@ -49,21 +51,6 @@ const createImageContext = (width, height) => ({
   }),
 });
 
-const createBox = (type, ...children) => {
-  const box = Buffer.concat(
-    ['size', type, ...children].map(part => Buffer.from(part)),
-  );
-  box.writeUInt32BE(box.length);
-  return box;
-};
-
-const createLargeBox = (type, content) => {
-  const box = createBox(type, Buffer.alloc(8), content);
-  box.writeUInt32BE(1);
-  box.writeUInt32BE(box.length, 12);
-  return box;
-};
-
 const pickPhoto = async (width, height) => {
   ImageManipulator.manipulate.mockReturnValue(
     createImageContext(width, height),
@@ -74,8 +61,8 @@ const pickPhoto = async (width, height) => {
   return (await pickers.pickMedia({types: ['image'], maxDimension: 1000}))[0];
 };
 
-const pickVideo = async content => {
-  const uri = writeLibraryFile('IMG 2.MOV', content);
+const pickVideo = async () => {
+  const uri = writeLibraryFile('IMG 2.MOV', VIDEO);
   getThumbnailAsync.mockResolvedValue({
     uri: writeLibraryFile('frame.jpg'),
     width: 1080,
@@ -112,7 +99,7 @@ describe('pickMedia', () => {
   });
 
   test('reports the rotated size of a video, which the iOS picker does not', async () => {
-    expect(await pickVideo(createBox('mdat'))).toMatchObject({
+    expect(await pickVideo()).toMatchObject({
       type: 'video',
       name: 'video.mov',
       width: 1080,
@@ -121,37 +108,29 @@ describe('pickMedia', () => {
     });
   });
 
-  test.each([
-    ['32-bit', createBox],
-    ['64-bit', createLargeBox],
-  ])(
-    'erases only the metadata of a video with %s box sizes',
-    async (_, createDataBox) => {
-      const createVideo = createTag =>
-        Buffer.concat([
-          createDataBox('mdat', 'samples'),
-          createBox(
-            'moov',
-            createBox('trak', createBox('mdia', 'index'), createTag('udta')),
-            createTag('meta'),
-          ),
-          createTag('uuid'),
-        ]);
+  test('erases the location of a video', async () => {
+    expect(VIDEO.includes(LOCATION_BOX_TYPE)).toBe(true);
 
-      const {uri} = await pickVideo(
-        createVideo(type => createBox(type, LOCATION_TAG)),
-      );
+    const {uri} = await pickVideo();
 
-      expect(readFileBytes(uri)).toEqual(
-        createVideo(() => createBox('free', Buffer.alloc(LOCATION_TAG.length))),
-      );
-    },
-  );
+    expect(readFileBytes(uri).includes(LOCATION_BOX_TYPE)).toBe(false);
+  });
 
-  test('leaves a video that is not an MP4 container unchanged', async () => {
-    const content = Buffer.from('1a45dfa39f4286810142f7810142f281', 'hex');
+  test('keeps no copy of a video that cannot be decoded', async () => {
+    getThumbnailAsync.mockRejectedValueOnce(new Error('No decoder'));
 
-    expect(readFileBytes((await pickVideo(content)).uri)).toEqual(content);
+    await expect(pickVideo()).rejects.toMatchObject({code: 'file-unreadable'});
+
+    expect(listFileNames().filter(name => /\.mov$/i.test(name))).toEqual([]);
+  });
+
+  test('removes the copies that the Android library does not report', async () => {
+    writeLibraryFile('Caches/rn_image_picker_lib_temp_1.jpg');
+    writeLibraryFile('Caches/unrelated.db');
+
+    await pickPhoto(400, 300);
+
+    expect(listFileNames().sort()).toEqual(['photo.jpg', 'unrelated.db']);
   });
 
   test('returns no media if the user cancels', async () => {

@@ -64,6 +64,15 @@ export const removeFile = async uri => {
   await removePath(hasOwnDirectory ? getDirectory(path) : path);
 };
 
+export const removeCachedFiles = async namePrefix => {
+  const names = await fs.readdir(fs.CachesDirectoryPath);
+  await Promise.all(
+    names
+      .filter(name => name.startsWith(namePrefix))
+      .map(name => removePath(`${fs.CachesDirectoryPath}/${name}`)),
+  );
+};
+
 export const removeAllFiles = async () => {
   await removePath(TEMPORARY_DIRECTORY);
   await removePath(PERSISTENT_DIRECTORY);

@@ -2,8 +2,12 @@ import {launchImageLibrary} from 'react-native-image-picker';
 import {DomainError} from '../../../functions/shared/errors';
 import {removeVideoMetadata} from '../../utils/videoMetadata';
 import {readChunk, writeChunk} from '../files/chunks';
-import {importFile, removeFile} from '../files/localFiles';
+import {importFile, removeCachedFiles, removeFile} from '../files/localFiles';
 import {createThumbnail, measureVideo} from './images';
+
+// On Android the library also leaves copies that it does not report, with their
+// location tags: one of each photo and two of each video.
+const LIBRARY_FILE_PREFIX = 'rn_image_picker_lib_temp_';
 
 const importPhoto = async ({uri}, maxDimension) => ({
   ...(await createThumbnail({type: 'image', uri}, maxDimension)),
@@ -17,14 +21,19 @@ const importVideo = async ({uri, type, duration}) => {
     ? type
     : 'video/mp4';
   const file = await importFile(uri, {contentType});
-  await removeVideoMetadata({readChunk, writeChunk}, file);
-  return {
-    ...file,
-    ...(await measureVideo(file.uri)),
-    type: 'video',
-    name: file.uri.split('/').at(-1),
-    durationMs: Math.round(duration * 1000),
-  };
+  try {
+    await removeVideoMetadata({readChunk, writeChunk}, file);
+    return {
+      ...file,
+      ...(await measureVideo(file.uri)),
+      type: 'video',
+      name: file.uri.split('/').at(-1),
+      durationMs: Math.round(duration * 1000),
+    };
+  } catch (error) {
+    await removeFile(file.uri);
+    throw error;
+  }
 };
 
 const getMediaType = types => {
@@ -60,5 +69,6 @@ export const pickMedia = async ({types, maxCount = 1, maxDimension = 2048}) => {
     return media;
   } finally {
     await Promise.all(assets.map(({uri}) => removeFile(uri)));
+    await removeCachedFiles(LIBRARY_FILE_PREFIX);
   }
 };
