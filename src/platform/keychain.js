@@ -11,9 +11,19 @@ const getScope = (name, {isSynced = false} = {}) => ({
   cloudSync: isSynced,
 });
 
+// When Android's Keystore has lost a key, its secret is gone for good. The
+// library reports that and transient failures under one code.
+const ignoreLostSecret = error => {
+  if (!error.message.includes('Authentication tag verification failed')) {
+    throw error;
+  }
+};
+
 export const keychain = {
   getSecret: async (name, options) => {
-    const credentials = await getGenericPassword(getScope(name, options));
+    const credentials = await getGenericPassword(getScope(name, options)).catch(
+      ignoreLostSecret,
+    );
     return credentials ? credentials.password : null;
   },
 

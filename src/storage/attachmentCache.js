@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import {MEGABYTE} from '../../functions/shared/plans';
 import {decryptFile} from '../crypto/fileCipher';
 import {createSerialQueue} from '../utils/promises';
@@ -5,6 +6,11 @@ import {createSerialQueue} from '../utils/promises';
 export const MAX_ATTACHMENT_CACHE_BYTES = 500 * MEGABYTE;
 const MAX_ENTRY_COUNT = 500;
 const INDEX_KEY = 'attachmentIndex';
+
+const indexSchema = v.fallback(
+  v.array(v.looseObject({localFileKey: v.string(), sizeBytes: v.number()})),
+  [],
+);
 
 /** A signature covers key but not url, so url alone cannot identify a file. */
 const getFileId = ({url, key}) => `${url}#${key}`;
@@ -29,7 +35,10 @@ export const createAttachmentCache = ({services, encryptedStorage}) => {
   let loadedEntries = null;
 
   const readEntries = async () => {
-    loadedEntries ??= (await encryptedStorage.readValue(INDEX_KEY)) ?? [];
+    loadedEntries ??= v.parse(
+      indexSchema,
+      await encryptedStorage.readValue(INDEX_KEY),
+    );
     return loadedEntries;
   };
 
@@ -73,15 +82,35 @@ export const createAttachmentCache = ({services, encryptedStorage}) => {
     return localFileKey;
   };
 
+  const removeEntries = isRemoved =>
+    runInOrder(async () => {
+      const entries = await readEntries();
+      if (entries.some(isRemoved)) {
+        await replaceEntries(
+          entries,
+          entries.filter(entry => !isRemoved(entry)),
+        );
+      }
+    });
+
+  // The index can outlive a file, for example in a backup, which omits files.
+  const hasFile = ({localFileKey}) =>
+    files.getSize(files.getPersistedUri(localFileKey)).then(
+      () => true,
+      () => false,
+    );
+
   const loadLocalFileKey = async (attachment, onProgress) => {
     const fileId = getFileId(attachment);
     const entries = await runInOrder(readEntries);
     const entry = entries.find(other => getFileId(other) === fileId);
-    if (entry) {
+    if (entry && (await hasFile(entry))) {
       return entry.localFileKey;
     }
     if (!downloadsByFileId.has(fileId)) {
-      const download = downloadAttachment(attachment, onProgress);
+      const download = removeEntries(other => other === entry).then(() =>
+        downloadAttachment(attachment, onProgress),
+      );
       downloadsByFileId.set(
         fileId,
         download.finally(() => downloadsByFileId.delete(fileId)),
@@ -101,14 +130,6 @@ export const createAttachmentCache = ({services, encryptedStorage}) => {
       ),
 
     removeMessageFiles: messageIds =>
-      runInOrder(async () => {
-        const entries = await readEntries();
-        const nextEntries = entries.filter(
-          ({messageId}) => !messageIds.has(messageId),
-        );
-        if (nextEntries.length < entries.length) {
-          await replaceEntries(entries, nextEntries);
-        }
-      }),
+      removeEntries(({messageId}) => messageIds.has(messageId)),
   };
 };

@@ -2,21 +2,31 @@ import * as v from 'valibot';
 import {ignoreError} from '../utils/promises';
 
 export const MAX_CACHE_ENTRY_COUNT = 400;
-// Android's AsyncStorage holds 6 MB in total, and the outbox needs its share.
 export const MAX_CACHE_LENGTH = 2000000;
 const MAX_ENTRY_LENGTH = 250000;
 const INDEX_KEY = 'cacheIndex';
 
-const indexSchema = v.fallback(v.array(v.tuple([v.string(), v.number()])), []);
+const indexSchema = v.array(v.tuple([v.string(), v.number()]));
+
+/** Without an index, entries could never be evicted, so they are removed. */
+const loadIndex = async storage => {
+  const index = await storage.readValue(INDEX_KEY);
+  if (v.is(indexSchema, index)) {
+    return index;
+  }
+  await storage
+    .getKeys('cache/')
+    .then(keys => Promise.all(keys.map(storage.removeValue)))
+    .catch(ignoreError);
+  return [];
+};
 
 /**
  * Returns a bounded cache of server data that evicts the least recently written
  * entry that is not pinned. A failed read or write is a cache miss.
  */
 export const createCache = async storage => {
-  const lengthsByKey = new Map(
-    v.parse(indexSchema, await storage.readValue(INDEX_KEY)),
-  );
+  const lengthsByKey = new Map(await loadIndex(storage));
   const pinnedKeys = new Set();
 
   /** Returns the function that unpins key. */
@@ -62,7 +72,7 @@ export const createCache = async storage => {
     if (!lengthsByKey.has(key)) {
       return null;
     }
-    const value = await storage.readValue(`cache/${key}`).catch(() => null);
+    const value = await storage.readValue(`cache/${key}`);
     return JSON.stringify(value).length === lengthsByKey.get(key)
       ? value
       : null;

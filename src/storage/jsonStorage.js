@@ -23,10 +23,10 @@ export const createJsonStorage = (
     getKeys,
     removeValue,
 
-    /** Returns null for a missing or corrupt value. */
+    /** Returns null for a missing, corrupt or unreadable value. */
     readValue: async key => {
-      const text = await keyValueStorage.getItem(prefix + key);
       try {
+        const text = await keyValueStorage.getItem(prefix + key);
         return text === null ? null : JSON.parse(codec.decode(text));
       } catch {
         return null;

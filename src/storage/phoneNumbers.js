@@ -1,21 +1,31 @@
+import * as v from 'valibot';
+
+const numbersSchema = v.fallback(
+  v.pipe(v.string(), v.parseJson(), v.record(v.string(), v.string())),
+  {},
+);
+
 const getSecretName = userId => `sos-phone-numbers.${userId}`;
 
-/** Returns the numbers entered on this phone by contact id, `{}` if unreadable. */
-export const readPhoneNumbers = async ({services, userId}) => {
-  try {
-    const json = await services.keychain.getSecret(getSecretName(userId));
-    return {...JSON.parse(json)};
-  } catch {
-    return {};
-  }
-};
+const loadPhoneNumbers = async ({services, userId}) =>
+  v.parse(
+    numbersSchema,
+    await services.keychain.getSecret(getSecretName(userId)),
+  );
 
-/** An undefined phoneNumber removes the entry of contactId. */
+/** Returns the numbers entered on this phone by contact id, `{}` if unreadable. */
+export const readPhoneNumbers = extra =>
+  loadPhoneNumbers(extra).catch(() => ({}));
+
+/**
+ * An undefined phoneNumber removes the entry of contactId. Rejects if the
+ * keychain is unavailable, since a write would then erase the other numbers.
+ */
 export const writePhoneNumber = async (extra, contactId, phoneNumber) =>
   extra.services.keychain.setSecret(
     getSecretName(extra.userId),
     JSON.stringify({
-      ...(await readPhoneNumbers(extra)),
+      ...(await loadPhoneNumbers(extra)),
       [contactId]: phoneNumber,
     }),
   );

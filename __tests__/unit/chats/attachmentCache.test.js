@@ -25,6 +25,7 @@ const setUpCache = async () => {
   );
   return {
     files,
+    encryptedStorage,
     attachment: {key, url: 'url', name: 'Plan.txt', messageId: 'first'},
     openCache: () => createAttachmentCache({services, encryptedStorage}),
     readStoredTexts: () => [...files.buffersByUri.values()].map(String),
@@ -39,6 +40,27 @@ test('downloads once for parallel requests and after a restart', async () => {
   await openCache().loadUri(attachment);
 
   expect(files.downloadFile).toHaveBeenCalledTimes(1);
+});
+
+test('downloads a missing file again, once', async () => {
+  const {files, attachment, openCache} = await setUpCache();
+  const cache = openCache();
+  await files.removeFile(await cache.loadUri(attachment));
+
+  await cache.loadUri(attachment);
+  await cache.loadUri(attachment);
+
+  expect(files.downloadFile).toHaveBeenCalledTimes(2);
+});
+
+test('downloads again if the index is corrupt', async () => {
+  const {attachment, encryptedStorage, openCache, readStoredTexts} =
+    await setUpCache();
+  await encryptedStorage.writeValue('attachmentIndex', [null]);
+
+  await openCache().loadUri(attachment);
+
+  expect(readStoredTexts()).toEqual(['Plan']);
 });
 
 test('keeps only the decrypted file', async () => {

@@ -5,6 +5,10 @@ import {
 import {createDeviceCodec} from '../../../src/crypto/deviceKey';
 import {createCache, MAX_CACHE_ENTRY_COUNT} from '../../../src/storage/cache';
 import {createJsonStorage} from '../../../src/storage/jsonStorage';
+import {
+  readPhoneNumbers,
+  writePhoneNumber,
+} from '../../../src/storage/phoneNumbers';
 
 const createPhoneStorage = () =>
   createFakeStorage(createMemoryStorage(), 'phone');
@@ -54,6 +58,55 @@ test.each([
   await keyValueStorage.setItem('earshot/v1/user/cache/posts', text);
 
   expect(await cache.readEntry('posts')).toBeNull();
+});
+
+test('treats a value that cannot be read as missing', async () => {
+  const getItem = () => Promise.reject(new Error('Row too big'));
+
+  expect(
+    await createJsonStorage({getItem}, 'user').readValue('key'),
+  ).toBeNull();
+});
+
+test('removes the cache entries of a corrupt index', async () => {
+  const storage = createJsonStorage(
+    createPhoneStorage().keyValueStorage,
+    'user',
+  );
+  await (await createCache(storage)).writeEntry('posts', []);
+  await storage.writeValue('cacheIndex', 42);
+
+  await createCache(storage);
+
+  expect(await storage.getKeys('cache/')).toEqual([]);
+});
+
+describe('the phone numbers of SOS contacts', () => {
+  const createExtra = () => ({services: createPhoneStorage(), userId: 'user'});
+
+  test.each(['{"a":', '"text"', '{"a":7}'])(
+    'are empty if stored as %s',
+    async text => {
+      const extra = createExtra();
+      await extra.services.keychain.setSecret('sos-phone-numbers.user', text);
+
+      expect(await readPhoneNumbers(extra)).toEqual({});
+    },
+  );
+
+  test('survive a write while the keychain cannot be read', async () => {
+    const extra = createExtra();
+    await writePhoneNumber(extra, 'first', '+12065550142');
+    jest
+      .spyOn(extra.services.keychain, 'getSecret')
+      .mockRejectedValueOnce(new Error('Keystore is busy'));
+
+    await expect(
+      writePhoneNumber(extra, 'second', '+14155550178'),
+    ).rejects.toThrow();
+
+    expect(await readPhoneNumbers(extra)).toEqual({first: '+12065550142'});
+  });
 });
 
 test('bounds the number of cache entries', async () => {
