@@ -67,10 +67,11 @@ test('does not let an uploaded object be replaced', async () => {
   expect(await sendPut('other')).toBe(412);
 });
 
-test('removes an upload for its owner', async () => {
+test('removes an upload for its owner, also if the request is repeated', async () => {
   const user = await createUser();
   const url = await uploadPhoto(user);
 
+  await user.call('removeUpload', {url});
   await user.call('removeUpload', {url});
 
   expect((await fetch(url)).status).toBe(404);
@@ -84,13 +85,13 @@ test('refuses to remove another user’s upload', async () => {
   await expect(removal).rejects.toMatchObject({code: 'media-unavailable'});
 });
 
-test('deletes only unattached uploads after 30 days', async () => {
+test('deletes only unattached uploads after 30 days, also in overlapping runs', async () => {
   const user = await createUser();
   const urls = [await uploadPhoto(user), await uploadPhoto(user)];
   await user.call('updateProfile', {displayName: 'Sam', avatarUrl: urls[0]});
   clock.advance(31 * DAY_MS);
 
-  await deleteUnattachedMedia(context);
+  await Promise.all([context, context].map(deleteUnattachedMedia));
 
   const responses = await Promise.all(urls.map(url => fetch(url)));
   expect(responses.map(({status}) => status)).toEqual([200, 404]);

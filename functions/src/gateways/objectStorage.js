@@ -15,7 +15,9 @@ export const createObjectStorage = ({bucketUrl, publicUrl, ...credentials}) => {
       method,
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
-    if (!response.ok) {
+    // S3 answers 204 to the deletion of a missing object, and other stores 404.
+    const isDeleted = method === 'DELETE' && response.status === 404;
+    if (!response.ok && !isDeleted) {
       throw new Error(`Object ${method} returned status ${response.status}`);
     }
     return response;

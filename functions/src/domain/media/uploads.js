@@ -17,15 +17,13 @@ export const findMedia = async ({db, objectStorage}, url) => {
     : null;
 };
 
-const requireOwnedMedia = async (context, userId, url) => {
-  const media = await findMedia(context, url);
+const assertOwnership = (media, userId) => {
   if (media?.ownerId !== userId) {
     throw new DomainError(
       'media-unavailable',
       `url is not an upload of userId "${userId}"`,
     );
   }
-  return media;
 };
 
 const deleteByKey = async ({db, objectStorage}, key) => {
@@ -60,7 +58,8 @@ export const attachMedia = async (
   userId,
   {url, documentPath, contentTypePrefix},
 ) => {
-  const media = await requireOwnedMedia(context, userId, url);
+  const media = await findMedia(context, url);
+  assertOwnership(media, userId);
   if (!media.contentType.startsWith(contentTypePrefix)) {
     throw new DomainError(
       'media-unavailable',
@@ -86,7 +85,11 @@ export const deleteMedia = async (context, url) => {
 };
 
 export const removeUpload = async (context, userId, {url}) => {
-  const media = await requireOwnedMedia(context, userId, url);
+  const media = await findMedia(context, url);
+  if (!media) {
+    return;
+  }
+  assertOwnership(media, userId);
   if (media.attachedTo) {
     throw new DomainError(
       'not-allowed',
