@@ -1,6 +1,7 @@
 import {AudioModule, AudioQuality, IOSOutputFormat} from 'expo-audio';
 import {Platform} from 'react-native';
 import {DomainError} from '../../functions/shared/errors';
+import {ignoreError} from '../utils/promises';
 import {convertDecibelsToLevel} from '../utils/waveform';
 import {importFile, removeFile} from './files/localFiles';
 
@@ -50,7 +51,8 @@ const prepareRecording = async ({onLevel} = {}) => {
     clearInterval(timer);
   };
 
-  const measureLevel = () => {
+  // An exception in a timer would end the app, so a failed resume is retried.
+  const measureLevel = async () => {
     const {isRecording, metering} = nativeRecorder.getStatus();
     if (isRecording) {
       levels.push(convertDecibelsToLevel(metering));
@@ -86,7 +88,10 @@ const prepareRecording = async ({onLevel} = {}) => {
       } catch (error) {
         throw createCaptureError(error);
       }
-      timer = setInterval(measureLevel, LEVEL_INTERVAL_MS);
+      timer = setInterval(
+        () => measureLevel().catch(ignoreError),
+        LEVEL_INTERVAL_MS,
+      );
     },
     stop: () => {
       closeRecording();

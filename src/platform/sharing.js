@@ -15,7 +15,13 @@ export const sharing = {
   copyText: async text => Clipboard.setString(text),
   shareText: text => Share.open({message: text, failOnCancel: false}),
   shareFile: ({uri, contentType}) =>
-    Share.open({url: uri, type: contentType, failOnCancel: false}),
+    Share.open({
+      url: uri,
+      type: contentType,
+      // Android's share sheet lists no viewer by default.
+      showAppsToView: true,
+      failOnCancel: false,
+    }),
   openUrl: url => Linking.openURL(url),
   composeSms: message => Linking.openURL(createSmsUrl(message)),
 };

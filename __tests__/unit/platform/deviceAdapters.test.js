@@ -67,6 +67,22 @@ describe('keychain', () => {
     expect(await keychain.getSecret('key')).toBe(expectedSecret);
   });
 
+  test('treats a secret whose Keystore key is lost as missing', async () => {
+    Keychain.getGenericPassword.mockRejectedValue(
+      new Error('Decryption failed: Authentication tag verification failed.'),
+    );
+
+    expect(await keychain.getSecret('key')).toBeNull();
+  });
+
+  test('rejects a transient failure, so that the secret is not replaced', async () => {
+    Keychain.getGenericPassword.mockRejectedValue(
+      new Error('Keystore is busy'),
+    );
+
+    await expect(keychain.getSecret('key')).rejects.toThrow('Keystore is busy');
+  });
+
   test.each([
     [undefined, {cloudSync: false, accessible: 'thisDevice'}],
     [{isSynced: true}, {cloudSync: true, accessible: 'anyDevice'}],
@@ -126,6 +142,15 @@ describe('sharing', () => {
       expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
     },
   );
+
+  test('offers the apps that can open a file', async () => {
+    await sharing.shareFile({
+      uri: 'file:///a.pdf',
+      contentType: 'application/pdf',
+    });
+
+    expect(Share.open.mock.lastCall[0].showAppsToView).toBe(true);
+  });
 
   test('does not treat a dismissed share sheet as a failure', async () => {
     await sharing.shareText('Hello');

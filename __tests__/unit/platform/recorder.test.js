@@ -87,6 +87,19 @@ test('resumes a recording that Android paused when the screen locked', async () 
   expect(nativeRecorder.record).toHaveBeenCalledTimes(2);
 });
 
+test('retries a resume that throws', async () => {
+  const nativeRecorder = mockNativeRecorder();
+  await startRecording();
+  nativeRecorder.getStatus.mockReturnValue({isRecording: false});
+  nativeRecorder.record.mockClear().mockImplementation(() => {
+    throw new Error('IllegalStateException');
+  });
+
+  jest.advanceTimersByTime(2 * LEVEL_INTERVAL_MS);
+
+  expect(nativeRecorder.record).toHaveBeenCalledTimes(2);
+});
+
 test('releases the microphone, the timer and the file on cancel, once', async () => {
   const nativeRecorder = mockNativeRecorder();
   const recording = await startRecording();
