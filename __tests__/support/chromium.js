@@ -6,6 +6,25 @@ const MICROPHONE_FILE_PATH = fileURLToPath(
   new URL('../../.cache/microphone.wav', import.meta.url),
 );
 
+// This list replaces Playwright's, since Chromium reads only the last one.
+const DISABLED_FEATURES = [
+  // These would address the network beyond loopback.
+  'AimEnabled',
+  'DialMediaRouteProvider',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  'Translate',
+  'WebRtcHideLocalIpsWithMdns',
+  // These start unused renderers, for about 1 s of CPU time per phone.
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+];
+
 export const CHROMIUM_ARGUMENTS = [
   '--disable-background-networking',
   '--disable-component-update',
@@ -14,7 +33,7 @@ export const CHROMIUM_ARGUMENTS = [
   '--disable-gpu',
   '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
   '--allow-loopback-in-peer-connection',
-  '--disable-features=WebRtcHideLocalIpsWithMdns,MediaRouter,DialMediaRouteProvider,OptimizationHints,Translate',
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
   '--autoplay-policy=no-user-gesture-required',
   '--use-fake-device-for-media-stream',
   `--use-file-for-fake-audio-capture=${MICROPHONE_FILE_PATH}`,
