@@ -3,7 +3,7 @@ import {createChatKey, unwrapChatKey} from '../../src/crypto/chatKeys';
 import {deriveIdentity} from '../../src/crypto/identity';
 
 export const deriveTestIdentity = userId =>
-  deriveIdentity(getTestRecoveryCode(userId));
+  deriveIdentity(crypto.subtle, getTestRecoveryCode(userId));
 
 /** Returns an accepted direct chat of alex and maya, with its key. */
 export const createChatFixture = async (keyVersion = 1) => {
@@ -12,12 +12,15 @@ export const createChatFixture = async (keyVersion = 1) => {
   const chatId = 'alex--maya';
   const identityKeys = {alex: alex.identityKey, maya: maya.identityKey};
   const header = {chatId, keyVersion, creatorId: 'alex', identityKeys};
-  const keyRecord = {...header, ...(await createChatKey(header, alex))};
+  const keyRecord = {
+    ...header,
+    ...(await createChatKey(crypto.subtle, header, alex)),
+  };
   const member = {joinedAt: 0, lastIncomingAt: 0};
   return {
     identities: {alex, maya},
     keyRecord,
-    chatKey: await unwrapChatKey(keyRecord, 'maya', maya),
+    chatKey: await unwrapChatKey(crypto.subtle, keyRecord, 'maya', maya),
     chat: {
       id: chatId,
       kind: 'direct',

@@ -21,16 +21,17 @@ export const renderChat = async ({
   ...options
 } = {}) => {
   const {chat, chatKey, keyRecord, identities} = await createChatFixture();
-  const createMessage = (id, text) => ({
+  const createMessage = async (id, text) => ({
     id,
     sentAt: Date.now(),
-    ...encryptMessage(
+    ...(await encryptMessage(
+      crypto.subtle,
       {id, senderId: 'maya', content: {kind: 'text', text}},
       chatKey,
       identities.maya,
-    ),
+    )),
   });
-  const message = createMessage('first', 'East gate');
+  const message = await createMessage('first', 'East gate');
   const currentChat = {...chat, lastMessage: message, ...chatFields};
   const subscribeToMessages = jest.fn(emitValue([message]));
   const writeMessage = jest.fn(async () => {});
@@ -56,8 +57,11 @@ export const renderChat = async ({
 
   const emitMessages = messages =>
     act(async () => subscribeToMessages.mock.lastCall[1].onValue(messages));
-  const receiveText = (text, fields) =>
-    emitMessages([{...createMessage('second', text), ...fields}, message]);
+  const receiveText = async (text, fields) =>
+    emitMessages([
+      {...(await createMessage('second', text)), ...fields},
+      message,
+    ]);
   return {
     ...session,
     chatKey,

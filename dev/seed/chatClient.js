@@ -15,6 +15,7 @@ import {getTestRecoveryCode} from '../fakes/recoveryCodes.js';
 const createUserKeyring = ({db}, user) =>
   createKeyring({
     userId: user.userId,
+    subtle: crypto.subtle,
     keychain: {getSecret: async () => getTestRecoveryCode(user.handle)},
     cache: {
       readEntry: async () => null,
@@ -69,11 +70,12 @@ export const createChatClient = async (context, user) => {
     return {
       id,
       fields: {
-        ...encryptMessage(
+        ...(await encryptMessage(
+          crypto.subtle,
           {id, senderId: user.userId, content},
           chatKey,
           identity,
-        ),
+        )),
         mediaUrls: uploads.map(({url}) => url),
         sentAt: new Date(clock.now()),
       },
@@ -108,7 +110,7 @@ export const createChatClient = async (context, user) => {
         db.doc(getMessagePath(chatId, messageId)),
       );
       const chatKey = await keyring.loadChatKey(chatId, message.keyVersion);
-      return decryptMessage(message, chatKey);
+      return decryptMessage(crypto.subtle, message, chatKey);
     },
   };
 };

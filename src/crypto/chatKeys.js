@@ -9,12 +9,8 @@ import {
   encodeVersioned,
 } from './encoding.js';
 import {hpkeSuite} from './hpkeSuite.js';
-import {
-  assertSignature,
-  importEncryptionKey,
-  KEY_BYTES,
-  signBytes,
-} from './identity.js';
+import {assertSignature, importEncryptionKey, KEY_BYTES} from './identity.js';
+import {signBytes} from './signatures.js';
 
 const WRAPPED_KEY_BYTES = 80;
 
@@ -56,7 +52,7 @@ const wrapSecret = async (secret, identityKey, options) => {
  * Returns `{wrappedKeys, signature}` for a new random key. header is
  * `{chatId, keyVersion, creatorId, identityKeys}`, and identity is the creator's.
  */
-export const createChatKey = async (header, identity) => {
+export const createChatKey = async (subtle, header, identity) => {
   const secret = randomBytes(KEY_BYTES);
   const wrappedKeys = {};
   for (const [memberId, identityKey] of Object.entries(header.identityKeys)) {
@@ -66,7 +62,11 @@ export const createChatKey = async (header, identity) => {
       getWrappingOptions(header, memberId),
     );
   }
-  const signature = signBytes(identity, getSignedBytes(header, secret));
+  const signature = await signBytes(
+    subtle,
+    identity.signingKey,
+    getSignedBytes(header, secret),
+  );
   return {wrappedKeys, signature};
 };
 
@@ -74,7 +74,7 @@ export const createChatKey = async (header, identity) => {
  * Returns the chat key, `{chatId, keyVersion, identityKeys, secret}`. record is
  * a header together with the result of createChatKey.
  */
-export const unwrapChatKey = async (record, userId, identity) => {
+export const unwrapChatKey = async (subtle, record, userId, identity) => {
   const {chatId, keyVersion, creatorId, identityKeys} = record;
   if (identityKeys[userId] !== identity.identityKey) {
     throw new DomainError(
@@ -90,11 +90,11 @@ export const unwrapChatKey = async (record, userId, identity) => {
       wrappedKey.slice(KEY_BYTES),
       getWrappingOptions(record, userId),
     );
-    assertSignature(
-      identityKeys[creatorId],
-      getSignedBytes(record, secret),
-      record.signature,
-    );
+    await assertSignature(subtle, {
+      identityKey: identityKeys[creatorId],
+      bytes: getSignedBytes(record, secret),
+      signature: record.signature,
+    });
     return {chatId, keyVersion, identityKeys, secret: base64.encode(secret)};
   } catch (error) {
     throw convertCipherError(error);

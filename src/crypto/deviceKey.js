@@ -7,12 +7,17 @@ import {
 } from '@noble/ciphers/utils.js';
 import {base64} from '@scure/base';
 
+const ENCODED_KEY_PATTERN = /^[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=$/;
+
 const getSecretName = userId => `device-key.${userId}`;
 
-/** Returns a storage codec that encrypts under a key held in the keychain. */
+/**
+ * Returns a storage codec that encrypts under a key held in the keychain. It
+ * replaces a value that is not 32 bytes in base64, which can decrypt nothing.
+ */
 export const createDeviceCodec = async (keychain, userId) => {
   let encodedKey = await keychain.getSecret(getSecretName(userId));
-  if (!encodedKey) {
+  if (!ENCODED_KEY_PATTERN.test(encodedKey)) {
     encodedKey = base64.encode(randomBytes(32));
     await keychain.setSecret(getSecretName(userId), encodedKey);
   }

@@ -1,15 +1,9 @@
-import {ed25519} from '@noble/curves/ed25519.js';
 import {hkdf} from '@noble/hashes/hkdf.js';
 import {sha256} from '@noble/hashes/sha2.js';
-import {base64} from '@scure/base';
-import {
-  createCiphertextError,
-  decodeVersioned,
-  encodeContext,
-  encodeVersioned,
-} from './encoding.js';
+import {decodeVersioned, encodeContext, encodeVersioned} from './encoding.js';
 import {hpkeSuite} from './hpkeSuite.js';
 import {decodeRecoveryCode} from './recoveryCode.js';
+import {importSigningKey, verifySignature} from './signatures.js';
 
 export const KEY_BYTES = 32;
 
@@ -17,7 +11,7 @@ export const KEY_BYTES = 32;
  * Returns the private keys of recoveryCode, and identityKey, the string that
  * holds both public keys.
  */
-export const deriveIdentity = async recoveryCode => {
+export const deriveIdentity = async (subtle, recoveryCode) => {
   const deriveSeed = purpose =>
     hkdf(
       sha256,
@@ -26,13 +20,16 @@ export const deriveIdentity = async recoveryCode => {
       encodeContext(purpose),
       KEY_BYTES,
     );
-  const signingKey = deriveSeed('signing-key');
+  const {signingKey, publicKeyBytes} = await importSigningKey(
+    subtle,
+    deriveSeed('signing-key'),
+  );
   const encryptionKeyPair = await hpkeSuite.DeriveKeyPair(
     deriveSeed('encryption-key'),
   );
   const identityKey = encodeVersioned(
     await hpkeSuite.SerializePublicKey(encryptionKeyPair.publicKey),
-    ed25519.getPublicKey(signingKey),
+    publicKeyBytes,
   );
   return {recoveryCode, identityKey, signingKey, encryptionKeyPair};
 };
@@ -42,12 +39,10 @@ export const importEncryptionKey = identityKey =>
     decodeVersioned(identityKey).slice(0, KEY_BYTES),
   );
 
-export const signBytes = ({signingKey}, bytes) =>
-  base64.encode(ed25519.sign(bytes, signingKey));
-
-export const assertSignature = (identityKey, bytes, signature) => {
-  const publicKey = decodeVersioned(identityKey).slice(KEY_BYTES);
-  if (!ed25519.verify(base64.decode(signature), bytes, publicKey)) {
-    throw createCiphertextError('signature does not match identityKey');
-  }
-};
+/** Rejects unless the holder of identityKey made signature over bytes. */
+export const assertSignature = (subtle, {identityKey, bytes, signature}) =>
+  verifySignature(subtle, {
+    publicKeyBytes: decodeVersioned(identityKey).slice(KEY_BYTES),
+    bytes,
+    signature,
+  });

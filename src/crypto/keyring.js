@@ -1,22 +1,32 @@
 import {createChatKey, unwrapChatKey} from './chatKeys.js';
 import {createCiphertextError} from './encoding.js';
 import {deriveIdentity} from './identity.js';
-import {getRecoveryCodeSecretName} from './recoveryCode.js';
+import {getRecoveryCodeSecretName, isRecoveryCode} from './recoveryCode.js';
 
 const SYNCED = {isSynced: true};
+
+const getKeyPath = (chatId, keyVersion) => `chats/${chatId}/keys/${keyVersion}`;
 
 /**
  * Holds the identity of userId and the chat keys that it has unwrapped.
  * repository has fetchKeyRecord and publishKeyRecord.
  */
-export const createKeyring = ({userId, keychain, cache, repository}) => {
+export const createKeyring = ({
+  userId,
+  subtle,
+  keychain,
+  cache,
+  repository,
+}) => {
   const secretName = getRecoveryCodeSecretName(userId);
   const chatKeysByPath = new Map();
   let identityPromise = null;
 
   const readIdentity = async options => {
     const recoveryCode = await keychain.getSecret(secretName, options);
-    return recoveryCode ? deriveIdentity(recoveryCode) : null;
+    return isRecoveryCode(recoveryCode)
+      ? deriveIdentity(subtle, recoveryCode)
+      : null;
   };
 
   const readStoredIdentity = async () =>
@@ -33,7 +43,7 @@ export const createKeyring = ({userId, keychain, cache, repository}) => {
 
   /** Reads the record from the cache or the server, or else from createRecord. */
   const resolveChatKey = async (chatId, keyVersion, createRecord) => {
-    const path = `chats/${chatId}/keys/${keyVersion}`;
+    const path = getKeyPath(chatId, keyVersion);
     if (!chatKeysByPath.has(path)) {
       const record =
         (await cache.readEntry(path)) ??
@@ -41,6 +51,7 @@ export const createKeyring = ({userId, keychain, cache, repository}) => {
         (await createRecord());
 
       const chatKey = await unwrapChatKey(
+        subtle,
         {...record, chatId, keyVersion},
         userId,
         await loadIdentity(),
@@ -57,7 +68,7 @@ export const createKeyring = ({userId, keychain, cache, repository}) => {
 
   const publishChatKey = async ({id: chatId, keyVersion, identityKeys}) => {
     const header = {chatId, keyVersion, creatorId: userId, identityKeys};
-    const fields = await createChatKey(header, await loadIdentity());
+    const fields = await createChatKey(subtle, header, await loadIdentity());
     return repository.publishKeyRecord({chatId, keyVersion, ...fields});
   };
 
@@ -78,6 +89,9 @@ export const createKeyring = ({userId, keychain, cache, repository}) => {
         await keychain.setSecret(secretName, recoveryCode, SYNCED);
       }
     },
+
+    getLoadedChatKey: (chatId, keyVersion) =>
+      chatKeysByPath.get(getKeyPath(chatId, keyVersion)),
 
     loadChatKey: (chatId, keyVersion) =>
       resolveChatKey(chatId, keyVersion, () => {

@@ -7,8 +7,9 @@ import {
   encodeContext,
   encodeVersioned,
 } from './encoding.js';
-import {assertSignature, signBytes} from './identity.js';
+import {assertSignature} from './identity.js';
 import {parseMessageContent} from './messageContent.js';
+import {signBytes} from './signatures.js';
 
 const getAddress = ({chatId, keyVersion}, {senderId, id}) => [
   chatId,
@@ -27,7 +28,7 @@ const getSignedBytes = (address, ciphertext) =>
   encodeContext('message-signature', ...address, ciphertext);
 
 /** Returns the encrypted fields of message, `{id, senderId, content}`. */
-export const encryptMessage = (message, chatKey, identity) => {
+export const encryptMessage = async (subtle, message, chatKey, identity) => {
   const address = getAddress(chatKey, message);
   const plaintext = utf8ToBytes(JSON.stringify(message.content));
   const ciphertext = encodeVersioned(
@@ -38,20 +39,24 @@ export const encryptMessage = (message, chatKey, identity) => {
     senderId: message.senderId,
     keyVersion: chatKey.keyVersion,
     ciphertext,
-    signature: signBytes(identity, getSignedBytes(address, ciphertext)),
+    signature: await signBytes(
+      subtle,
+      identity.signingKey,
+      getSignedBytes(address, ciphertext),
+    ),
   };
 };
 
-/** Returns the content, or throws `ciphertext-invalid` or `format-unsupported`. */
-export const decryptMessage = (message, chatKey) => {
+/** Returns the content, or rejects with `ciphertext-invalid` or `format-unsupported`. */
+export const decryptMessage = async (subtle, message, chatKey) => {
   const address = getAddress(chatKey, message);
   try {
     const bytes = decodeVersioned(message.ciphertext);
-    assertSignature(
-      chatKey.identityKeys[message.senderId],
-      getSignedBytes(address, message.ciphertext),
-      message.signature,
-    );
+    await assertSignature(subtle, {
+      identityKey: chatKey.identityKeys[message.senderId],
+      bytes: getSignedBytes(address, message.ciphertext),
+      signature: message.signature,
+    });
     const plaintext = createCipher(chatKey, address).decrypt(bytes);
     return parseMessageContent(JSON.parse(bytesToUtf8(plaintext)));
   } catch (error) {

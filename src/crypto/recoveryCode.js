@@ -13,10 +13,12 @@ export const createRecoveryCode = () =>
 
 export const splitRecoveryCode = recoveryCode => recoveryCode.match(/.{4}/g);
 
+export const isRecoveryCode = text => /^[0-9a-tv-z]{32}$/i.test(text);
+
 /** Ignores letter case and separators, and reads O as 0, and I and L as 1. */
 export const parseRecoveryCode = text => {
   const characters = text.normalize('NFKC').replace(/[^\p{L}\p{N}]/gu, '');
-  if (!/^[0-9a-tv-z]{32}$/i.test(characters)) {
+  if (!isRecoveryCode(characters)) {
     throw new DomainError(
       'recovery-code-malformed',
       'text does not have 32 Crockford base32 characters',

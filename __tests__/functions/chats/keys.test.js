@@ -6,7 +6,8 @@ import {createAcceptedChat, createCrewGroup} from '../../support/chats.js';
 const backend = createIsolatedBackend();
 
 const createIdentityChange = async user => ({
-  identityKey: (await deriveIdentity(createRecoveryCode())).identityKey,
+  identityKey: (await deriveIdentity(crypto.subtle, createRecoveryCode()))
+    .identityKey,
   previousIdentityKey: (await user.keyring.loadIdentity()).identityKey,
 });
 

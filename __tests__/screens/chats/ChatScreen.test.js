@@ -6,20 +6,13 @@ import {
 } from '@testing-library/react-native';
 import {MESSAGE_PAGE_SIZE} from '../../../functions/shared/chats';
 import {DomainError} from '../../../functions/shared/errors';
+import MessageRow from '../../../src/components/chats/MessageRow';
 import {decryptMessage} from '../../../src/crypto/messageCipher';
-import {useMessageContent} from '../../../src/hooks/chats/useMessageContent';
 import {draftChanged, selectDraft} from '../../../src/store/chats/draftsSlice';
 import {selectMessageJobs} from '../../../src/store/chats/messageJobs';
 import {renderChat} from '../../support/renderChat';
+import {trackRowRenders} from '../../support/rowRenders';
 import {emitValue} from '../../support/testSession';
-
-// Every bubble calls this hook once per render.
-jest.mock('../../../src/hooks/chats/useMessageContent', () => ({
-  useMessageContent: jest.fn(
-    jest.requireActual('../../../src/hooks/chats/useMessageContent')
-      .useMessageContent,
-  ),
-}));
 
 const pressButton = async name =>
   fireEventAsync.press(await screen.findByRole('button', {name}));
@@ -33,7 +26,7 @@ const openOptions = () =>
 const readSentContent = async ({writeMessage, chatKey}) => {
   await waitFor(() => expect(writeMessage).toHaveBeenCalled());
   const [, id, fields] = writeMessage.mock.lastCall;
-  return decryptMessage({id, ...fields}, chatKey);
+  return decryptMessage(crypto.subtle, {id, ...fields}, chatKey);
 };
 
 test('sends pasted text trimmed and normalized', async () => {
@@ -167,13 +160,13 @@ test('hides a loaded message that the chat lists as deleted', async () => {
 });
 
 test('renders only the row of an incoming message', async () => {
+  const rows = trackRowRenders(MessageRow, ({message}) => message.id);
   const {receiveText} = await renderChat();
-  useMessageContent.mockClear();
+  rows.clearRenders();
 
   await receiveText('Bring the key');
 
-  const renderedIds = useMessageContent.mock.calls.map(([, {id}]) => id);
-  expect(new Set(renderedIds)).toEqual(new Set(['second']));
+  expect(rows.getRenderedIds()).toEqual(['second']);
 });
 
 test('ends the typing indicator when the message arrives', async () => {

@@ -20,14 +20,21 @@ beforeAll(async () => {
   fixture = await createChatFixture();
 });
 
-const createMessage = (content = TEXT, signer = fixture.identities.alex) => ({
+const createMessage = async (
+  content = TEXT,
+  signer = fixture.identities.alex,
+) => ({
   id: 'first',
-  ...encryptMessage(
+  ...(await encryptMessage(
+    crypto.subtle,
     {id: 'first', senderId: 'alex', content},
     fixture.chatKey,
     signer,
-  ),
+  )),
 });
+
+const readContent = (message, keyFields) =>
+  decryptMessage(crypto.subtle, message, {...fixture.chatKey, ...keyFields});
 
 const changeCiphertext = (message, changeBytes) => ({
   ...message,
@@ -37,28 +44,28 @@ const changeCiphertext = (message, changeBytes) => ({
 });
 
 describe('decryptMessage', () => {
-  test('rejects a change to any byte after the version', () => {
-    const original = createMessage();
-    fc.assert(
-      fc.property(fc.integer({min: 1, max: 70}), changedIndex => {
+  test('rejects a change to any byte after the version', async () => {
+    const original = await createMessage();
+    await fc.assert(
+      fc.asyncProperty(fc.integer({min: 1, max: 70}), async changedIndex => {
         const message = changeCiphertext(original, bytes =>
           bytes.map((byte, index) =>
             index === changedIndex ? byte + 1 : byte,
           ),
         );
 
-        expect(() => decryptMessage(message, fixture.chatKey)).toThrow(INVALID);
+        await expect(readContent(message)).rejects.toEqual(INVALID);
       }),
       {seed: 1, numRuns: 20},
     );
   });
 
-  test('rejects truncated ciphertext', () => {
-    const message = changeCiphertext(createMessage(), bytes =>
+  test('rejects truncated ciphertext', async () => {
+    const message = changeCiphertext(await createMessage(), bytes =>
       bytes.subarray(0, -1),
     );
 
-    expect(() => decryptMessage(message, fixture.chatKey)).toThrow(INVALID);
+    await expect(readContent(message)).rejects.toEqual(INVALID);
   });
 
   test.each([
@@ -67,26 +74,24 @@ describe('decryptMessage', () => {
     ['sender outside the chat', {senderId: 'theo'}, {}],
     ['chat', {}, {chatId: 'other'}],
     ['key version', {}, {keyVersion: 2}],
-  ])('rejects a copy under another %s', (_, messageFields, keyFields) => {
-    const message = {...createMessage(), ...messageFields};
+  ])('rejects a copy under another %s', async (_, messageFields, keyFields) => {
+    const message = {...(await createMessage()), ...messageFields};
 
-    expect(() =>
-      decryptMessage(message, {...fixture.chatKey, ...keyFields}),
-    ).toThrow(INVALID);
+    await expect(readContent(message, keyFields)).rejects.toEqual(INVALID);
   });
 
-  test('rejects a message that one member writes in the name of another', () => {
-    const message = createMessage(TEXT, fixture.identities.maya);
+  test('rejects a message that one member writes in the name of another', async () => {
+    const message = await createMessage(TEXT, fixture.identities.maya);
 
-    expect(() => decryptMessage(message, fixture.chatKey)).toThrow(INVALID);
+    await expect(readContent(message)).rejects.toEqual(INVALID);
   });
 
-  test('reports a later format version as unsupported', () => {
-    const message = changeCiphertext(createMessage(), bytes =>
+  test('reports a later format version as unsupported', async () => {
+    const message = changeCiphertext(await createMessage(), bytes =>
       bytes.fill(2, 0, 1),
     );
 
-    expect(() => decryptMessage(message, fixture.chatKey)).toThrow(UNSUPPORTED);
+    await expect(readContent(message)).rejects.toEqual(UNSUPPORTED);
   });
 
   test.each([
@@ -94,17 +99,17 @@ describe('decryptMessage', () => {
     {kind: 'text', text: {}},
     {kind: 'image', files: []},
     null,
-  ])('reports the content %j as unsupported', content => {
-    expect(() =>
-      decryptMessage(createMessage(content), fixture.chatKey),
-    ).toThrow(UNSUPPORTED);
+  ])('reports the content %j as unsupported', async content => {
+    await expect(readContent(await createMessage(content))).rejects.toEqual(
+      UNSUPPORTED,
+    );
   });
 });
 
-test('keeps the largest text within the ciphertext limit of the rules', () => {
+test('keeps the largest text within the ciphertext limit of the rules', async () => {
   const text = '\u0001'.repeat(4000);
 
-  const {ciphertext} = createMessage({
+  const {ciphertext} = await createMessage({
     kind: 'text',
     text,
     replyToId: 'a'.repeat(24),
@@ -121,10 +126,15 @@ test('wraps a key for the others when one identity is a low-order point', async 
     identityKeys: {...keyRecord.identityKeys, theo},
   };
 
-  const fields = await createChatKey(header, identities.alex);
+  const fields = await createChatKey(crypto.subtle, header, identities.alex);
 
   expect(
-    await unwrapChatKey({...header, ...fields}, 'maya', identities.maya),
+    await unwrapChatKey(
+      crypto.subtle,
+      {...header, ...fields},
+      'maya',
+      identities.maya,
+    ),
   ).toMatchObject({secret: expect.any(String)});
 });
 
@@ -137,19 +147,25 @@ describe('unwrapChatKey', () => {
     };
 
     await expect(
-      unwrapChatKey(fixture.keyRecord, 'maya', identity),
+      unwrapChatKey(crypto.subtle, fixture.keyRecord, 'maya', identity),
     ).rejects.toEqual(INVALID);
   });
 
   test('rejects a key that its named creator did not sign', async () => {
     const {keyRecord, identities} = fixture;
     const fields = await createChatKey(
+      crypto.subtle,
       keyRecord,
       await deriveTestIdentity('theo'),
     );
 
     await expect(
-      unwrapChatKey({...keyRecord, ...fields}, 'maya', identities.maya),
+      unwrapChatKey(
+        crypto.subtle,
+        {...keyRecord, ...fields},
+        'maya',
+        identities.maya,
+      ),
     ).rejects.toEqual(INVALID);
   });
 
@@ -161,7 +177,12 @@ describe('unwrapChatKey', () => {
     };
 
     await expect(
-      unwrapChatKey({...keyRecord, identityKeys}, 'maya', identities.maya),
+      unwrapChatKey(
+        crypto.subtle,
+        {...keyRecord, identityKeys},
+        'maya',
+        identities.maya,
+      ),
     ).rejects.toEqual(INVALID);
   });
 });

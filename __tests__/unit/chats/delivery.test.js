@@ -60,6 +60,7 @@ const createServer = async () => {
 const createTestKeyring = ({repositories}, userId) =>
   createKeyring({
     userId,
+    subtle: crypto.subtle,
     keychain: {getSecret: async () => getTestRecoveryCode(userId)},
     cache: {
       readEntry: async () => null,
@@ -81,7 +82,7 @@ const createPhone = async server => {
       await jest.advanceTimersByTimeAsync(0);
       const sendMessage = createSendMessageHandler({
         userId: 'alex',
-        services: {},
+        services: {subtle: crypto.subtle},
         repositories: server.repositories,
         keyring: createTestKeyring(server, 'alex'),
       });
@@ -108,9 +109,16 @@ const readReceivedTexts = async server => {
       server.chat.id,
       message.keyVersion,
     );
-    texts.push(decryptMessage(message, chatKey).text);
+    texts.push((await decryptMessage(crypto.subtle, message, chatKey)).text);
   }
   return texts;
+};
+
+/** subtle answers in real time, so an attempt can outlast every fake timer. */
+const runPendingJobs = async ({outbox}) => {
+  while (outbox.getJobs().some(({status}) => status === 'pending')) {
+    await jest.advanceTimersToNextTimerAsync();
+  }
 };
 
 beforeEach(() => jest.useFakeTimers());
@@ -144,7 +152,7 @@ test('delivers 200 messages once each and in order through seeded faults', async
     await events[index]();
   }
   phone.outbox.setOnline(true);
-  await jest.runAllTimersAsync();
+  await runPendingJobs(phone);
 
   expect(await readReceivedTexts(server)).toEqual(texts);
   expect(phone.outbox.getJobs()).toEqual([]);
@@ -156,7 +164,7 @@ test('encrypts again when the key version is stale', async () => {
   rotateKey(server);
 
   await phone.sendText('Hello');
-  await jest.runAllTimersAsync();
+  await runPendingJobs(phone);
 
   expect(server.messages).toMatchObject([{keyVersion: 2}]);
 });
@@ -170,7 +178,7 @@ test('waits until the recipient of a direct chat has an identity', async () => {
   await jest.advanceTimersByTimeAsync(3000);
 
   server.chat.identityKeys.maya = identityKey;
-  await jest.runAllTimersAsync();
+  await runPendingJobs(phone);
 
   expect(await readReceivedTexts(server)).toEqual(['Hello']);
 });
@@ -182,7 +190,7 @@ test('does not send under a key that an identity outside the chat holds', async 
   server.chat.identityKeys.maya = server.chat.identityKeys.alex;
 
   await phone.sendText('Hello');
-  await jest.runAllTimersAsync();
+  await runPendingJobs(phone);
 
   expect(server.messages).toMatchObject([{keyVersion: 2}]);
 });
@@ -195,7 +203,7 @@ test('replaces a published key that does not unwrap', async () => {
   wrappedKeys.alex = wrappedKeys.maya;
 
   await phone.sendText('Hello');
-  await jest.runAllTimersAsync();
+  await runPendingJobs(phone);
 
   expect(await readReceivedTexts(server)).toEqual(['Hello']);
 });

@@ -68,6 +68,7 @@ test('publishes the identity of the code that it stores for a new user', async (
   const {services, publishedKeys} = await startNewUser();
 
   const identity = await deriveIdentity(
+    crypto.subtle,
     await services.keychain.getSecret(SECRET_NAME),
   );
 
@@ -92,6 +93,15 @@ test('does not replace a published identity by itself', async () => {
   const {publishedKeys} = await startLockedPhone();
 
   expect(publishedKeys).toEqual([]);
+});
+
+test('unlocks with the recovery code when the keychain holds malformed values', async () => {
+  const codes = {local: 'malformed', 'device-key.alex': 'malformed'};
+  const {store} = await startLockedPhone(createSyncingKeychain(codes));
+
+  await store.dispatch(restoreIdentity(getTestRecoveryCode('alex')));
+
+  expect(selectIsLocked(store.getState())).toBe(false);
 });
 
 test('unlocks with the recovery code', async () => {

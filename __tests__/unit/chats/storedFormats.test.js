@@ -11,7 +11,10 @@ import vectors from './formatVersion1.json';
 const {recoveryCodes, keyRecord, messages, safetyCode} = vectors;
 
 test.each(['alex', 'maya'])('derives the identity of %s', async userId => {
-  const {identityKey} = await deriveIdentity(recoveryCodes[userId]);
+  const {identityKey} = await deriveIdentity(
+    crypto.subtle,
+    recoveryCodes[userId],
+  );
 
   expect(identityKey).toBe(keyRecord.identityKeys[userId]);
 });
@@ -28,10 +31,17 @@ test.each([[['alex', 'maya']], [['maya', 'alex']]])(
 test.each(messages)(
   'opens a $content.kind message',
   async ({message, content}) => {
-    const identity = await deriveIdentity(recoveryCodes.maya);
-    const chatKey = await unwrapChatKey(keyRecord, 'maya', identity);
+    const identity = await deriveIdentity(crypto.subtle, recoveryCodes.maya);
+    const chatKey = await unwrapChatKey(
+      crypto.subtle,
+      keyRecord,
+      'maya',
+      identity,
+    );
 
-    expect(decryptMessage(message, chatKey)).toEqual(content);
+    expect(await decryptMessage(crypto.subtle, message, chatKey)).toEqual(
+      content,
+    );
   },
 );
 

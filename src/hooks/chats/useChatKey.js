@@ -3,7 +3,7 @@ import {selectIdentityKey} from '../../store/chats/identitySlice';
 import {getChatKey} from '../../store/chats/keyEndpoints';
 import {useListener} from '../common/useListener';
 
-/** Returns `{chatKey, errorCode, isLoading}`. message can be of any type. */
+/** Returns `{chatKey}`, `{errorCode}` or `{}`. message can be of any type. */
 export const useChatKey = (chatId, message) => {
   const identityKey = useSelector(selectIdentityKey);
   const isEncrypted = message?.type === 'encrypted';
@@ -12,5 +12,5 @@ export const useChatKey = (chatId, message) => {
     {chatId, keyVersion: message?.keyVersion, identityKey},
     {skip: !isEncrypted || !identityKey},
   );
-  return {...data, isLoading: isEncrypted && !data};
+  return data ?? {};
 };

@@ -1,32 +1,32 @@
-import {decryptMessage} from '../../crypto/messageCipher';
+import {useEffect, useState} from 'react';
+import {useDispatch} from 'react-redux';
+import {
+  decryptWithKey,
+  getDecryptionResult,
+} from '../../store/chats/decryption';
 import {useChatKey} from './useChatKey';
 
-// Plaintext lives only as long as its message is in memory.
-const resultsByMessage = new WeakMap();
-
-const decryptOnce = (message, chatKey) => {
-  if (!resultsByMessage.has(message)) {
-    try {
-      resultsByMessage.set(message, {
-        content: decryptMessage(message, chatKey),
-      });
-    } catch (error) {
-      resultsByMessage.set(message, {noticeCode: error.code});
-    }
+const getKnownResult = message => {
+  if (message?.type === 'encrypted') {
+    return getDecryptionResult(message);
   }
-  return resultsByMessage.get(message);
+  return message?.type === 'queued'
+    ? {content: message.content}
+    : {noticeCode: message ? 'deleted' : 'missing'};
 };
 
-/**
- * Returns `{content}`, or `{noticeCode}` with the reason why there is none. Only
- * rendered messages are decrypted.
- */
+/** Returns `{content}`, or `{noticeCode}` with the reason why there is none. */
 export const useMessageContent = (chatId, message) => {
-  const {chatKey, errorCode = 'loading'} = useChatKey(chatId, message);
-  if (message?.type !== 'encrypted') {
-    return message?.type === 'queued'
-      ? {content: message.content}
-      : {noticeCode: message ? 'deleted' : 'missing'};
-  }
-  return chatKey ? decryptOnce(message, chatKey) : {noticeCode: errorCode};
+  const dispatch = useDispatch();
+  const [, setDecryptedResult] = useState();
+  const result = getKnownResult(message);
+  const {chatKey, errorCode} = useChatKey(chatId, result ? null : message);
+
+  useEffect(() => {
+    if (chatKey) {
+      dispatch(decryptWithKey(message, chatKey)).then(setDecryptedResult);
+    }
+  }, [chatKey, dispatch, message]);
+
+  return result ?? {noticeCode: errorCode ?? 'loading'};
 };

@@ -1,6 +1,6 @@
 import {useCallback, useEffect, useRef} from 'react';
-import {useChatKey} from './useChatKey';
 import {MAX_PRELOADED_COUNT} from './useFirstUnreadId';
+import {useMessageContent} from './useMessageContent';
 
 const LAYOUT_DELAY_MS = 100;
 const MAX_ATTEMPT_COUNT = 50;
@@ -40,9 +40,11 @@ export const useThreadScroll = (listRef, chatId, {messages, firstUnreadId}) => {
 
   // A row has its final height only when it is decrypted.
   const unreadIndex = messages.findIndex(({id}) => id === firstUnreadId);
-  const {isLoading} = useChatKey(chatId, messages[unreadIndex]);
+  const {noticeCode} = useMessageContent(chatId, messages[unreadIndex]);
   const canOpen =
-    unreadIndex >= 0 && unreadIndex < MAX_PRELOADED_COUNT && !isLoading;
+    unreadIndex >= 0 &&
+    unreadIndex < MAX_PRELOADED_COUNT &&
+    noticeCode !== 'loading';
   useEffect(() => {
     if (canOpen && !requestRef.current) {
       scheduleScroll({messageId: firstUnreadId, viewPosition: 1});

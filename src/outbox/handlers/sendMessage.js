@@ -77,15 +77,21 @@ const assertCanEncrypt = (chat, userId, identity) => {
 };
 
 const writeMessage = async (extra, chat, {mediaUrls, ...message}, signal) => {
-  const {userId, keyring, repositories} = extra;
+  const {userId, keyring, repositories, services} = extra;
   const identity = await keyring.loadIdentity();
   assertCanEncrypt(chat, userId, identity);
   const chatKey = await keyring.ensureChatKey(chat);
+  const fields = await encryptMessage(
+    services.subtle,
+    message,
+    chatKey,
+    identity,
+  );
   if (signal.aborted) {
     throw new Error('signal is aborted');
   }
   await repositories.messages.writeMessage(chat.id, message.id, {
-    ...encryptMessage(message, chatKey, identity),
+    ...fields,
     mediaUrls,
   });
 };

@@ -1,5 +1,6 @@
 import {DomainError} from '../../../functions/shared/errors';
 import {assertFileSize} from '../../../functions/shared/plans';
+import {submitFiles} from '../../storage/submitFiles';
 import {describeFile} from '../../utils/chatAttachments';
 import {selectCurrentUser} from '../auth/userEndpoints';
 import {enqueueMessage} from './messageJobs';
@@ -44,10 +45,12 @@ export const sendAttachment =
       waveform,
       files: files.map(localFile => describeFile(kind, localFile)),
     };
-    const localFileKeys = await Promise.all(
-      files.map(({uri}) => services.files.persistFile(uri)),
+    await submitFiles(
+      services.files,
+      files.map(({uri}) => uri),
+      localFileKeys =>
+        dispatch(enqueueMessage({chatId, content, localFileKeys})),
     );
-    await dispatch(enqueueMessage({chatId, content, localFileKeys}));
   };
 
 /**

@@ -5,6 +5,7 @@ import {
 import {api} from '../common/api';
 import {createListenerEndpoint} from '../common/listenerEndpoint';
 import {createRequestEndpoint} from '../common/requestEndpoints';
+import {createDecryptingObserver, decryptWithLoadedKey} from './decryption';
 
 export const {
   openDirectChat,
@@ -24,8 +25,13 @@ export const {
     ),
     getChats: build.query(
       createListenerEndpoint({
-        subscribe: (chatCount, {repositories}, observer) =>
-          repositories.chats.subscribeToChats(chatCount, observer),
+        subscribe: (chatCount, extra, observer) =>
+          extra.repositories.chats.subscribeToChats(
+            chatCount,
+            createDecryptingObserver(observer, chat =>
+              decryptWithLoadedKey(extra, chat.id, chat.lastMessage),
+            ),
+          ),
         getCacheKey: chatCount => `chatList/${chatCount}`,
       }),
     ),

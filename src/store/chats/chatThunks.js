@@ -2,12 +2,21 @@ import {ignoreError} from '../../utils/promises';
 import {assertOnline, callOperation} from '../common/requestEndpoints';
 import {selectIsOnline} from '../common/shellSlice';
 import {removeListedChat} from './chatEndpoints';
+import {decryptWithLoadedKey} from './decryption';
 
 export const fetchOlderMessages =
-  (range, oldestMessage) =>
-  async (dispatch, getState, {repositories}) => {
+  (range, oldestMessage) => async (dispatch, getState, extra) => {
     assertOnline(getState());
-    return repositories.messages.fetchMessagesBefore(range, oldestMessage);
+    const messages = await extra.repositories.messages.fetchMessagesBefore(
+      range,
+      oldestMessage,
+    );
+    await Promise.all(
+      messages.map(message =>
+        decryptWithLoadedKey(extra, range.chatId, message),
+      ),
+    );
+    return messages;
   };
 
 /** A lost receipt is written again when the chat is next opened. */

@@ -18,8 +18,15 @@ const adoptIdentity =
     return identityKey;
   };
 
-const createIdentity = () => async dispatch =>
-  dispatch(adoptIdentity(await deriveIdentity(createRecoveryCode()), false));
+const createIdentity =
+  () =>
+  async (dispatch, getState, {services}) => {
+    const identity = await deriveIdentity(
+      services.subtle,
+      createRecoveryCode(),
+    );
+    return dispatch(adoptIdentity(identity, false));
+  };
 
 export const loadIdentity =
   () =>
@@ -45,16 +52,21 @@ export const publishFirstIdentity = () => async dispatch => {
   await dispatch(enqueueIdentityPublication(identityKey));
 };
 
-export const restoreIdentity = text => async (dispatch, getState) => {
-  const identity = await deriveIdentity(parseRecoveryCode(text));
-  if (identity.identityKey !== selectPublishedKey(getState())) {
-    throw new DomainError(
-      'recovery-code-mismatch',
-      'The recovery code does not derive the published identity',
+export const restoreIdentity =
+  text =>
+  async (dispatch, getState, {services}) => {
+    const identity = await deriveIdentity(
+      services.subtle,
+      parseRecoveryCode(text),
     );
-  }
-  await dispatch(adoptIdentity(identity, true));
-};
+    if (identity.identityKey !== selectPublishedKey(getState())) {
+      throw new DomainError(
+        'recovery-code-mismatch',
+        'The recovery code does not derive the published identity',
+      );
+    }
+    await dispatch(adoptIdentity(identity, true));
+  };
 
 export const restoreSyncedIdentity =
   () =>

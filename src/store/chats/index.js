@@ -43,6 +43,7 @@ export default {
       createKeyring({
         userId,
         cache,
+        subtle: services.subtle,
         keychain: services.keychain,
         repository: repositories.chatKeys,
       }),

@@ -4,17 +4,13 @@ import {createListenerEndpoint} from '../common/listenerEndpoint';
 
 /** Emits `{chatKey}`, or `{errorCode}` if the key can never be unwrapped. */
 const subscribeToChatKey = ({chatId, keyVersion}, {keyring}, observer) => {
-  let activeObserver = observer;
   keyring.loadChatKey(chatId, keyVersion).then(
-    chatKey => activeObserver?.onValue({chatKey}),
+    chatKey => observer.onValue({chatKey}),
     error =>
       isTransientError(error)
-        ? activeObserver?.onError(error)
-        : activeObserver?.onValue({errorCode: error.code}),
+        ? observer.onError(error)
+        : observer.onValue({errorCode: error.code}),
   );
-  return () => {
-    activeObserver = null;
-  };
 };
 
 export const {getPublishedIdentity, getChatKey} = api.injectEndpoints({

@@ -2,6 +2,7 @@ import {MESSAGE_PAGE_SIZE} from '../../../functions/shared/chats';
 import {isUnreadMessage} from '../../utils/chatThread';
 import {api} from '../common/api';
 import {createListenerEndpoint} from '../common/listenerEndpoint';
+import {createDecryptingObserver, decryptWithLoadedKey} from './decryption';
 
 // A badge shows any higher count as 99+.
 const MAX_UNREAD_COUNT = 100;
@@ -11,10 +12,12 @@ export const {getLatestMessages, getMessage, getUnreadMessageCount} =
     endpoints: build => ({
       getLatestMessages: build.query(
         createListenerEndpoint({
-          subscribe: (range, {repositories}, observer) =>
-            repositories.messages.subscribeToMessages(
+          subscribe: (range, extra, observer) =>
+            extra.repositories.messages.subscribeToMessages(
               {...range, messageCount: MESSAGE_PAGE_SIZE},
-              observer,
+              createDecryptingObserver(observer, message =>
+                decryptWithLoadedKey(extra, range.chatId, message),
+              ),
             ),
           getCacheKey: ({chatId}) => `chats/${chatId}/messages`,
         }),

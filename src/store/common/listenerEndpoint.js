@@ -15,6 +15,7 @@ const startListener = ({subscribe, cacheKey, lifecycle}) => {
   let timer = null;
   let failureCount = 0;
   let hasFailed = false;
+  let isStopped = false;
 
   const setFailed = nextHasFailed => {
     if (hasFailed !== nextHasFailed) {
@@ -59,7 +60,10 @@ const startListener = ({subscribe, cacheKey, lifecycle}) => {
     unsubscribe?.();
     clearTimeout(timer);
     timer = setTimeout(() => storeError(TIMEOUT_ERROR), REQUEST_TIMEOUT_MS);
-    unsubscribe = subscribe({onValue: handleValue, onError: handleError});
+    unsubscribe = subscribe({
+      onValue: value => !isStopped && handleValue(value),
+      onError: error => !isStopped && handleError(error),
+    });
   };
 
   const restoreCachedValue = async () => {
@@ -84,9 +88,10 @@ const startListener = ({subscribe, cacheKey, lifecycle}) => {
   });
 
   return () => {
+    isStopped = true;
     unsubscribeFromRetries();
     unpinEntry?.();
-    unsubscribe();
+    unsubscribe?.();
     clearTimeout(timer);
     setFailed(false);
   };

@@ -1,13 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {countsAsUnread, getOtherMemberIds} from '../../../shared/chats.js';
 import {DomainError} from '../../../shared/errors.js';
-import {
-  convertSnapshot,
-  GRPC_STATUS,
-  readDocument,
-} from '../common/documents.js';
-
-const MAX_UPDATE_ATTEMPT_COUNT = 20;
+import {retryOnConflict} from '../common/compareAndSet.js';
+import {convertSnapshot, readDocument} from '../common/documents.js';
 
 export const getMessagePath = (chatId, messageId) =>
   `chats/${chatId}/messages/${messageId}`;
@@ -110,9 +105,9 @@ export const addEntryToBatch = (batch, chatReference, {id, ...entry}) =>
  * or null for no change, and runs again after a conflict. chat is null if it
  * does not exist, and entry is written to the thread in the same batch.
  */
-export const updateChat = async ({db}, chatId, getChange) => {
-  const reference = db.doc(`chats/${chatId}`);
-  for (let count = 0; count < MAX_UPDATE_ATTEMPT_COUNT; count += 1) {
+export const updateChat = ({db}, chatId, getChange) =>
+  retryOnConflict(async () => {
+    const reference = db.doc(`chats/${chatId}`);
     const snapshot = await reference.get();
     const {fields = {}, entry} =
       (await getChange(convertSnapshot(snapshot))) ?? {};
@@ -125,17 +120,5 @@ export const updateChat = async ({db}, chatId, getChange) => {
     if (entry) {
       addEntryToBatch(batch, reference, entry);
     }
-    try {
-      await batch.commit();
-      return;
-    } catch (error) {
-      if (error.code !== GRPC_STATUS.FAILED_PRECONDITION) {
-        throw error;
-      }
-    }
-  }
-  throw new DomainError(
-    'unavailable',
-    `chatId "${chatId}" changed during ${MAX_UPDATE_ATTEMPT_COUNT} attempts`,
-  );
-};
+    await batch.commit();
+  });
