@@ -26,7 +26,7 @@ export const createHandset = () => {
     fetchCode: () => findLastMatch(/Code: (\d{6})/),
     fetchPageUrl: () => findLastMatch(/(\S+\/[\da-f]{32})$/),
     fetchToken: () => findLastMatch(/([\da-f]{32})$/),
-    /** mode is `normal`, `failing` or `hanging`. */
+    /** mode is `normal`, `failing`, `hanging` or `disconnecting`. */
     setGatewayMode: mode =>
       fetch(`http://${HOST}:${ports.smsInbox}/${phoneNumber}/${mode}`, {
         method: 'PUT',

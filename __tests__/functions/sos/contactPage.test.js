@@ -1,6 +1,7 @@
+import {DAY_MS} from '../../../functions/shared/time.js';
 import {handlePageRequest} from '../../../functions/src/controllers/sosPage/handlePageRequest.js';
 import {
-  ALERT_LINK_LIFETIME_MS,
+  ENDED_LINK_LIFETIME_MS,
   readPageView,
   submitPageForm,
 } from '../../../functions/src/domain/sos/contactPage.js';
@@ -93,6 +94,17 @@ describe('an invitation link', () => {
     );
   });
 
+  test('accepts the code of an SMS that the gateway did not confirm', async () => {
+    await contact.setGatewayMode('disconnecting');
+    const {outcome} = await sender.call('reinviteSosContact', {
+      contactId: contact.contactId,
+    });
+
+    const result = await submitForm('confirm', await contact.fetchCode());
+
+    expect([outcome, result]).toEqual(['sms-unconfirmed', 'confirmed']);
+  });
+
   test('still revokes a year later', async () => {
     await submitForm('confirm', code);
     backend.clock.setTime(Date.UTC(2028, 0, 8));
@@ -122,6 +134,20 @@ describe('an alert link', () => {
     });
   });
 
+  test('still shows the last position after the phone was silent for 3 days', async () => {
+    backend.clock.advance(3 * DAY_MS);
+
+    expect(await readView()).toMatchObject({position: {lat: POSITION.lat}});
+  });
+
+  test('expires a day after the SOS ended', async () => {
+    await sender.call('endSos', {eventId});
+
+    backend.clock.advance(ENDED_LINK_LIFETIME_MS);
+
+    expect(await readView()).toMatchObject({name: 'linkExpired'});
+  });
+
   test.each([
     ['ended', () => sender.call('endSos', {eventId})],
     [
@@ -132,7 +158,7 @@ describe('an alert link', () => {
       },
     ],
     ['revoked', () => submitForm('revoke')],
-    ['linkExpired', () => backend.clock.advance(ALERT_LINK_LIFETIME_MS)],
+    ['linkExpired', () => backend.clock.advance(30 * DAY_MS)],
     [
       'notFound',
       () => sender.call('removeSosContact', {contactId: contact.contactId}),

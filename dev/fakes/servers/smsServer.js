@@ -7,7 +7,7 @@ import {startHttpServer} from './httpServer.js';
 
 const getPhoneNumber = ({address}) => address.split('@')[0];
 
-const createSmtpServer = (messages, modesByPhoneNumber) =>
+const createSmtpServer = ({messages, modesByPhoneNumber, socketsByPort}) =>
   new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -22,27 +22,40 @@ const createSmtpServer = (messages, modesByPhoneNumber) =>
         onComplete();
       }
     },
-    onData: async (stream, {envelope}, onComplete) => {
+    onData: async (stream, {envelope, remotePort}, onComplete) => {
       const source = await buffer(stream);
+      const phoneNumber = getPhoneNumber(envelope.rcptTo[0]);
       messages.push({
-        phoneNumber: getPhoneNumber(envelope.rcptTo[0]),
+        phoneNumber,
         receivedAt: Date.now(),
         text: (await simpleParser(source)).text.trim(),
         source: source.toString(),
       });
-      onComplete();
+      if (modesByPhoneNumber.get(phoneNumber) === 'disconnecting') {
+        socketsByPort.get(remotePort).destroy();
+      } else {
+        onComplete();
+      }
     },
   });
 
 /**
  * Starts a stand-in SMTP-to-SMS gateway. On the smsInbox port, GET returns the
  * messages as JSON, and `PUT /<phoneNumber>/<mode>` makes that number `normal`,
- * `failing` or `hanging`.
+ * `failing`, `hanging`, or `disconnecting` after the message and before the reply.
  */
 export const startSmsServer = async ({smtp, smsInbox}) => {
   const messages = [];
   const modesByPhoneNumber = new Map();
-  const smtpServer = createSmtpServer(messages, modesByPhoneNumber);
+  const socketsByPort = new Map();
+  const smtpServer = createSmtpServer({
+    messages,
+    modesByPhoneNumber,
+    socketsByPort,
+  });
+  smtpServer.server.on('connection', socket =>
+    socketsByPort.set(socket.remotePort, socket),
+  );
   await once(smtpServer.listen(smtp, HOST), 'listening');
   smtpServer.on('error', error => console.warn(`SMTP: ${error.message}`));
 

@@ -9,6 +9,10 @@ import {useToast} from '../common/useToast';
 const TOASTS_BY_OUTCOME = {
   invited: {tone: 'success', message: 'Invitation sent.'},
   exists: {tone: 'info', message: 'They’re already on your list.'},
+  'sms-unconfirmed': {
+    tone: 'info',
+    message: 'The text may not have gone out. Ask them if it arrived.',
+  },
   'sms-failed': {
     tone: 'error',
     message: 'The text couldn’t be sent. Invite them again in a moment.',

@@ -8,8 +8,11 @@ import {readPageLink} from './links.js';
 import {getDeliveryReference} from './recipients.js';
 import {hasValidCode, submitCode} from './verification.js';
 
-/** An alert's link expires this long after the last update of its event. */
-export const ALERT_LINK_LIFETIME_MS = DAY_MS;
+export const ENDED_LINK_LIFETIME_MS = DAY_MS;
+
+/** The last position of an active SOS matters most once its phone is silent. */
+const getLinkExpiry = ({state, updatedAt, expiresAt}) =>
+  state === 'active' ? expiresAt : updatedAt + ENDED_LINK_LIFETIME_MS;
 
 const getInvitationView = (context, contact) => {
   if (contact.state === 'verified') {
@@ -29,7 +32,7 @@ const readAlertView = async (context, {eventId, contactId}) => {
     !event ||
     !delivery ||
     delivery.isRevoked ||
-    nowMs >= event.updatedAt + ALERT_LINK_LIFETIME_MS
+    nowMs >= getLinkExpiry(event)
   ) {
     return {name: 'linkExpired'};
   }

@@ -45,7 +45,7 @@ const createContact = (context, {id, invitedAt, ...fields}, phoneNumber) =>
     return true;
   });
 
-/** Returns `{contactId, outcome}`: `invited`, `sms-failed` or `exists`. */
+/** Returns `{contactId, outcome}`: `exists`, or a result of sendInvitation. */
 export const reinviteContact = async (context, ownerId, {contactId}) => {
   const {db, clock} = context;
   const contact = await requireOwnContact(context, ownerId, contactId);

@@ -3,12 +3,14 @@ import {SECOND_MS} from '../../../shared/time.js';
 import {forEachSnapshot, readDocument, readQuery} from '../common/documents.js';
 import {compareAndSet} from './compareAndSet.js';
 import {claimDeliveries} from './deliveryClaims.js';
-import {getStage, sendStageMessage} from './messages.js';
+import {getStage, getUnconfirmedCount, sendStageMessage} from './messages.js';
 import {retractNotifications} from './removal.js';
 
 export const RETRY_DELAY_MS = 5 * SECOND_MS;
 // 24 hours of the schedule, which runs once a minute.
 export const MAX_ATTEMPT_COUNT = 1440;
+// Each unconfirmed SMS can reach the contact, so these attempts end sooner.
+export const MAX_UNCONFIRMED_COUNT = 3;
 
 /** Returns the active events of ownerId, the newest first. */
 export const readActiveEvents = async ({db}, ownerId) => {
@@ -29,27 +31,47 @@ export const readActiveEvents = async ({db}, ownerId) => {
 export const checkIsSuperseded = async (context, {state, ownerId}) =>
   state !== 'active' && (await readActiveEvents(context, ownerId)).length > 0;
 
-const recordFailure = ({clock}, {reference}, {canRetry}) =>
-  compareAndSet(reference, ({state, attemptCount}) => ({
-    state: state === 'queued' ? 'failed' : state,
-    attemptCount: attemptCount + 1,
-    leaseExpiresAt: null,
-    nextAttemptAt:
-      canRetry && attemptCount + 1 < MAX_ATTEMPT_COUNT
-        ? new Date(clock.now() + RETRY_DELAY_MS)
-        : null,
-  }));
+const getFailureFields = ({clock}, {state, attemptCount}, {canRetry}) => ({
+  state: state === 'queued' ? 'failed' : state,
+  attemptCount: attemptCount + 1,
+  leaseExpiresAt: null,
+  nextAttemptAt:
+    canRetry && attemptCount + 1 < MAX_ATTEMPT_COUNT
+      ? new Date(clock.now() + RETRY_DELAY_MS)
+      : null,
+});
+
+const recordFailure = (context, {reference}, options) =>
+  compareAndSet(reference, delivery =>
+    getFailureFields(context, delivery, options),
+  );
+
+/** Returns true if the stored event has reached another stage than event. */
+const checkIsOutdated = async ({db}, event) => {
+  const currentEvent = await readDocument(db.doc(`sosEvents/${event.id}`));
+  return getStage(currentEvent ?? event) !== getStage(event);
+};
+
+const recordUnconfirmedSend = (context, claim) =>
+  compareAndSet(claim.reference, async delivery => {
+    const {event} = claim;
+    const count = getUnconfirmedCount(claim) + 1;
+    const canRetry =
+      count < MAX_UNCONFIRMED_COUNT || (await checkIsOutdated(context, event));
+    return {
+      ...getFailureFields(context, delivery, {canRetry}),
+      [`unconfirmedCounts.${getStage(event)}`]: count,
+    };
+  });
 
 /** Returns true if the event reached another stage during the send. */
-const recordSuccess = async ({db}, {reference, event}) => {
-  const sentStage = getStage(event);
+const recordSuccess = async (context, {reference, event}) => {
   let isOutdated = false;
   await compareAndSet(reference, async ({state, nextAttemptAt}) => {
-    const currentEvent = await readDocument(db.doc(`sosEvents/${event.id}`));
-    isOutdated = getStage(currentEvent ?? event) !== sentStage;
+    isOutdated = await checkIsOutdated(context, event);
     return {
       state: state === 'seen' ? state : 'sent',
-      sentStage,
+      sentStage: getStage(event),
       attemptCount: 0,
       leaseExpiresAt: null,
       nextAttemptAt:
@@ -72,7 +94,9 @@ const dispatchClaim = async (context, claim) => {
     await sendStageMessage(context, claim);
   } catch (error) {
     logger.warn(`SOS delivery "${delivery.id}": ${error.message}`);
-    await recordFailure(context, claim, {canRetry: true});
+    await (error.isUnconfirmed
+      ? recordUnconfirmedSend(context, claim)
+      : recordFailure(context, claim, {canRetry: true}));
     return;
   }
   if (await recordSuccess(context, claim)) {

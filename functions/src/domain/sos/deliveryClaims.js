@@ -60,8 +60,8 @@ export const claimDeliveries = (context, eventId) =>
     const leaseExpiresAt = new Date(context.clock.now() + LEASE_DURATION_MS);
     const batch = context.db.batch();
     const claims = [];
-    for (const {snapshot, contact, ...claim} of dueDeliveries) {
-      const {event, delivery, phoneNumber} = claim;
+    for (const {snapshot, ...claim} of dueDeliveries) {
+      const {event, delivery, contact, phoneNumber} = claim;
       const precondition = {lastUpdateTime: snapshot.updateTime};
       if (delivery.isRevoked || contact?.state !== 'verified') {
         await revokeDelivery(context, delivery);

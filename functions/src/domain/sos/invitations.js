@@ -47,12 +47,16 @@ const sendSmsInvitation = async (context, {contact, owner, phoneNumber}) => {
     return 'invited';
   } catch (error) {
     logger.warn(`Invitation of contactId "${contact.id}": ${error.message}`);
+    // The SMS can still arrive, so its code stays valid.
+    if (error.isUnconfirmed) {
+      return 'sms-unconfirmed';
+    }
     await expireCode(context, contact);
     return 'sms-failed';
   }
 };
 
-/** Returns `invited`, or `sms-failed` if the gateway did not accept the SMS. */
+/** Returns `invited`, `sms-unconfirmed` or `sms-failed`. */
 export const sendInvitation = async (context, contact, phoneNumber) => {
   const owner = await requireUser(context, contact.ownerId);
   if (phoneNumber) {

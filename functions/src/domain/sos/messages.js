@@ -6,6 +6,7 @@ import {
   formatSosTime,
   isPositionFresh,
 } from '../../../shared/sosMessage.js';
+import {computeKeyedHash} from './links.js';
 
 /**
  * Returns what every contact must have been told about event. `alert` has no
@@ -24,7 +25,8 @@ export const getStage = event => {
     : 'alert';
 };
 
-const composeMessage = ({event, delivery, displayName, nowMs}) => {
+const composeMessage = ({clock}, {event, delivery, owner: {displayName}}) => {
+  const nowMs = clock.now();
   const {startedAt: startedAtMs, timeZone} = event;
   const name = formatSenderName(displayName);
   const time = formatSosTime(startedAtMs, timeZone);
@@ -53,7 +55,11 @@ const composeMessage = ({event, delivery, displayName, nowMs}) => {
   };
 };
 
-const sendPush = (context, event, delivery, {title, body}) =>
+/** Returns how often the SMS of the current stage was sent without a reply. */
+export const getUnconfirmedCount = ({event, delivery}) =>
+  delivery.unconfirmedCounts?.[getStage(event)] ?? 0;
+
+const sendPush = (context, {event, delivery}, {title, body}) =>
   context.push.send(delivery.contactUserId, {
     id: getSosNotificationId(event.id, getStage(event)),
     // Only the first notice of an alert takes the full screen and the alarm sound.
@@ -65,22 +71,24 @@ const sendPush = (context, event, delivery, {title, body}) =>
     link: `sos/alerts/${event.id}`,
   });
 
+/** A repetition keeps its message id, so that a gateway can discard it. */
+const sendSms = (context, claim, {body, linkLabel}) => {
+  const {event, delivery, contact, phoneNumber, pageUrl} = claim;
+  const lines = [
+    body,
+    getUnconfirmedCount(claim) > 0 && 'You may have had this text already.',
+    linkLabel && `${linkLabel}: ${pageUrl}`,
+  ];
+  const messageKey = [delivery.id, contact.invitedAt, getStage(event)];
+  return context.sms.send(
+    phoneNumber,
+    lines.filter(Boolean).join('\n'),
+    computeKeyedHash(context, 'message', messageKey),
+  );
+};
+
 /** Tells the contact of a claimed delivery the current stage of its event. */
-export const sendStageMessage = (
-  context,
-  {event, delivery, owner: {displayName}, phoneNumber, pageUrl},
-) => {
-  const nowMs = context.clock.now();
-  const {linkLabel, ...message} = composeMessage({
-    event,
-    delivery,
-    displayName,
-    nowMs,
-  });
-  return delivery.channel === 'push'
-    ? sendPush(context, event, delivery, message)
-    : context.sms.send(
-        phoneNumber,
-        linkLabel ? `${message.body}\n${linkLabel}: ${pageUrl}` : message.body,
-      );
+export const sendStageMessage = (context, claim) => {
+  const sendMessage = claim.delivery.channel === 'push' ? sendPush : sendSms;
+  return sendMessage(context, claim, composeMessage(context, claim));
 };
