@@ -96,6 +96,12 @@ test.each([true, false])(
   },
 );
 
+test('shows the last position of a received alert while the server is unreachable', async () => {
+  await renderAlert(emitError('unavailable'), [EVENT]);
+
+  expect(await screen.findByText(/accurate to 8 m/)).toBeOnTheScreen();
+});
+
 test('explains an alert that is no longer readable', async () => {
   await renderAlert(emitError('not-allowed'));
 

@@ -1,6 +1,9 @@
 import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import SosButton from '../../../src/components/sos/SosButton';
-import {SLOW_REQUEST_MS} from '../../../src/hooks/sos/useDeliveryProblem';
+import {
+  SLOW_REQUEST_MS,
+  UNSEEN_WARNING_DELAY_MS,
+} from '../../../src/hooks/sos/useDeliveryProblem';
 import SosTriggerScreen from '../../../src/screens/sos/SosTriggerScreen';
 import {selectSosPhase} from '../../../src/store/sos/sosSlice';
 import {renderScreen} from '../../support/renderScreen';
@@ -25,7 +28,7 @@ const renderActiveAlert = (deliveries, contacts = [CONTACT]) =>
     repositories: {
       sos: {
         subscribeToContacts: emitValue(contacts),
-        subscribeToLatestEvent: emitValue(EVENT),
+        subscribeToLatestEvent: emitValue({...EVENT, createdAt: Date.now()}),
         subscribeToDeliveries: emitValue(
           deliveries.map((fields, index) => ({
             contactId: index,
@@ -116,6 +119,29 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test.each([
+  ['queued', SLOW_REQUEST_MS, 'Text from my phone'],
+  ['sent', UNSEEN_WARNING_DELAY_MS, 'Text them'],
+])(
+  'offers the SMS composer when a delivery stays %s for %i ms',
+  async (state, delayMs, label) => {
+    const {device} = await renderActiveAlert([{state}]);
+    expect(screen.queryByText(label)).toBeNull();
+
+    await pressButton(label, delayMs);
+
+    expect(device.getEvents('smsComposed')).toHaveLength(1);
+  },
+);
+
+test('shows no warning once a contact has seen the alert', async () => {
+  await renderActiveAlert([{state: 'seen'}, {state: 'sent'}]);
+
+  await act(() => jest.advanceTimersByTimeAsync(UNSEEN_WARNING_DELAY_MS));
+
+  expect(screen.queryByText('Text them')).toBeNull();
+});
+
 test.each([[[]], [[{state: 'sent', isRevoked: true}]]])(
   'says that no one gets an SOS with the deliveries %j',
   async deliveries => {
@@ -133,6 +159,7 @@ test('can alert a contact who has not confirmed yet', async () => {
   await pressButton('Send to whoever confirms');
 
   expect(selectSosPhase(store.getState())).toBe('counting');
+  expect(screen.getByText(/^Whoever confirms will be/)).toBeOnTheScreen();
 });
 
 test('offers the SMS composer while the request hangs', async () => {

@@ -9,6 +9,7 @@ import {
   alertEnded,
   countdownCancelled,
   countdownStarted,
+  selectEndedAlert,
   selectSosAlert,
   selectSosPhase,
 } from '../../../src/store/sos/sosSlice';
@@ -138,19 +139,21 @@ describe('an unsent alert', () => {
     );
   });
 
-  test.each(['unavailable', 'invalid-input'])(
-    'is still retried after 3 minutes of "%s"',
-    async code => {
-      failRequests(code);
-      const {store} = await pressSos({}, 180000);
-      expect(selectSosPhase(store.getState())).toBe('sending');
+  test.each([
+    'unavailable',
+    'unauthenticated',
+    'rate-limited',
+    'invalid-input',
+  ])('is still retried after 3 minutes of "%s"', async code => {
+    failRequests(code);
+    const {store} = await pressSos({}, 180000);
+    expect(selectSosPhase(store.getState())).toBe('sending');
 
-      answerRequests();
-      await advanceTime(10000);
+    answerRequests();
+    await advanceTime(10000);
 
-      expect(selectSosPhase(store.getState())).toBe('active');
-    },
-  );
+    expect(selectSosPhase(store.getState())).toBe('active');
+  });
 
   test('keeps its id and time across a restart', async () => {
     failRequests();
@@ -202,6 +205,66 @@ describe('an unsent alert', () => {
       'startSos',
       {replacedEventId},
     ]);
+  });
+
+  test('leaves no earlier SOS active when both end offline, also across a restart', async () => {
+    const session = await pressSos();
+    const [{eventId: sentEventId}] = getInputs('startSos');
+    failRequests();
+    session.store.dispatch(alertEnded());
+    session.store.dispatch(countdownStarted());
+    await advanceTime(5000);
+    session.store.dispatch(alertEnded());
+    await advanceTime(0);
+    const {store} = await restartApp(session);
+
+    callOperation.mockImplementation(async (_, {eventId}) => ({
+      state: eventId === sentEventId ? 'resolved' : 'cancelled',
+    }));
+    await advanceTime(10000);
+
+    expect(selectEndedAlert(store.getState())).toEqual({
+      id: sentEventId,
+      state: 'resolved',
+    });
+  });
+
+  test.each(['state/sos', 'outbox/startSos', 'cache/users/alex'])(
+    'is sent after a restart although %s is corrupt',
+    async keyPart => {
+      failRequests();
+      const session = await pressSos();
+      const [{eventId}] = getInputs('startSos');
+      const {getAllKeys, setItem} = session.services.keyValueStorage;
+      const [key] = (await getAllKeys()).filter(name => name.includes(keyPart));
+      expect(key).toBeDefined();
+      await setItem(key, '{"trunc');
+      answerRequests();
+
+      await restartApp(session);
+
+      expect(getInputs('startSos')[0]).toMatchObject({
+        eventId,
+        startedAt: 5000,
+      });
+    },
+  );
+
+  test('is sent from a stored state without earlierEndingIds', async () => {
+    const alert = {
+      id: 'stored',
+      startedAt: 1,
+      phase: 'sending',
+      isSharingLocation: true,
+    };
+    await createFakeStorage(webStorage, 'phone').keyValueStorage.setItem(
+      'earshot/v1/alex/plain/state/sos',
+      JSON.stringify({alert, endedAlert: null}),
+    );
+
+    await startApp();
+
+    expect(getInputs('startSos')).toMatchObject([{eventId: 'stored'}]);
   });
 
   test('gets a last attempt at sign-out', async () => {

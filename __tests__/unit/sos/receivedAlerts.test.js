@@ -13,6 +13,7 @@ const ALERT = {id: 'alert', state: 'active', seenByIds: []};
 const TEST_ALERT = {id: 'test', state: 'resolved', seenByIds: []};
 
 let store;
+let device;
 let observer;
 
 const receiveEvents = async events => {
@@ -36,7 +37,7 @@ beforeEach(async () => {
     observer = nextObserver;
     return () => {};
   };
-  ({store} = await createTestSession({
+  ({store, device} = await createTestSession({
     repositories: {sos: {subscribeToReceivedEvents}},
   }));
   await jest.advanceTimersByTimeAsync(0);
@@ -77,4 +78,13 @@ test('covers the user’s own SOS only with an active one, after the countdown',
   store.dispatch(countdownFinished());
 
   expect(openPendingLinks()).toEqual(['sos/alerts/alert']);
+});
+
+test('cancels the notifications of an SOS that ended while the app was closed', async () => {
+  await receiveEvents([{...ALERT, state: 'resolved'}]);
+
+  expect(device.getEvents('notificationCancelled')).toMatchObject([
+    {id: 'sos-alert-alert'},
+    {id: 'sos-alert-located'},
+  ]);
 });

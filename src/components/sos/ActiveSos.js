@@ -24,13 +24,13 @@ const createQueuedRows = contacts =>
 
 const ActiveSos = ({alert}) => {
   const {endAlert} = useSosActions();
-  const problem = useDeliveryProblem(alert);
   const latestEvent = useLatestSosEvent({isTest: false});
   const deliveries = useSosDeliveries(alert.id);
   const recipients = useSosRecipients() ?? [];
   const [isConfirming, setIsConfirming] = useState(false);
 
   const event = latestEvent?.id === alert.id ? latestEvent : null;
+  const problem = useDeliveryProblem(alert, event);
   const isSent = alert.phase === 'active';
   const unsentTitle = problem ? 'SOS not sent yet' : 'Sending your SOS…';
   const rows = deliveries?.length ? deliveries : createQueuedRows(recipients);

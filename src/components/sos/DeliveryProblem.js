@@ -28,6 +28,11 @@ const PROBLEMS_BY_NAME = {
     tone: 'warning',
     message: 'Not everyone was reached. Earshot keeps trying.',
   },
+  unseen: {
+    tone: 'warning',
+    icon: 'eye-off-outline',
+    message: 'No one has marked your SOS as seen yet.',
+  },
   disconnected: {
     tone: 'warning',
     icon: 'cloud-off-outline',

@@ -53,7 +53,7 @@ const OwnLocationCard = ({alert, event}) => {
       <ListItem
         icon="crosshairs-question"
         title="Location unavailable"
-        subtitle="It’s shared as soon as your phone finds it."
+        subtitle="Still searching. Check that location is on."
       />
     );
   };

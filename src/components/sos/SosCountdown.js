@@ -9,13 +9,19 @@ import Button from '../common/Button';
 import SosHero from './SosHero';
 import SosLayout from './SosLayout';
 
+const formatAudience = recipients => {
+  if (!recipients) {
+    return 'Your contacts';
+  }
+  return recipients.length > 0
+    ? formatCount(recipients.length, 'contact')
+    : 'Whoever confirms';
+};
+
 const SosCountdown = ({onCancel}) => {
   const remainingSeconds = useSosRemainingSeconds();
   const recipients = useSosRecipients();
   const {finishCountdown} = useSosActions();
-  const audience = recipients
-    ? formatCount(recipients.length, 'contact')
-    : 'Your contacts';
 
   return (
     <SosLayout
@@ -32,7 +38,7 @@ const SosCountdown = ({onCancel}) => {
         color="danger"
         label={String(remainingSeconds)}
         title="About to send SOS"
-        message={`${audience} will be alerted unless you cancel.`}
+        message={`${formatAudience(recipients)} will be alerted unless you cancel.`}
       />
       <Button
         label="Send now"

@@ -1,9 +1,11 @@
 import {useEffect, useState} from 'react';
 import {useConnectivity} from '../common/useConnectivity';
+import {useServerTime} from '../common/useServerTime';
 import {useSosDeliveries, useSosRequestError} from './useSosAlert';
 import {useSosRecipients} from './useSosContacts';
 
 export const SLOW_REQUEST_MS = 5000;
+export const UNSEEN_WARNING_DELAY_MS = 60000;
 
 const getUnsentProblem = ({isOnline, requestError, isSlow}) => {
   if (isOnline && requestError?.code === 'rate-limited') {
@@ -15,7 +17,7 @@ const getUnsentProblem = ({isOnline, requestError, isSlow}) => {
   return isSlow ? 'slowRequest' : null;
 };
 
-const getSentProblem = ({isOnline, deliveries, recipients}) => {
+const getSentProblem = ({isOnline, deliveries, recipients, ageMs}) => {
   const states = deliveries
     ?.filter(({isRevoked}) => !isRevoked)
     .map(({state}) => state);
@@ -27,11 +29,23 @@ const getSentProblem = ({isOnline, deliveries, recipients}) => {
       ? 'someFailed'
       : 'noneSent';
   }
-  return isOnline ? null : 'disconnected';
+  if (!isOnline) {
+    return 'disconnected';
+  }
+  if (states?.includes('seen')) {
+    return null;
+  }
+  // An in-app alert counts as sent although the contact's app can be closed.
+  if (states?.includes('sent')) {
+    return ageMs >= UNSEEN_WARNING_DELAY_MS ? 'unseen' : null;
+  }
+  return states && ageMs >= SLOW_REQUEST_MS ? 'slowRequest' : null;
 };
 
-/** Returns the name of the problem that delays alert, or null. */
-export const useDeliveryProblem = alert => {
+/** Returns the name of the problem that delays alert, or null. event can be null. */
+export const useDeliveryProblem = (alert, event) => {
+  const nowMs = useServerTime(SLOW_REQUEST_MS);
+  const ageMs = event ? nowMs - event.createdAt : 0;
   const {isOnline} = useConnectivity();
   const requestError = useSosRequestError();
   const deliveries = useSosDeliveries(alert.id);
@@ -44,6 +58,6 @@ export const useDeliveryProblem = alert => {
   }, []);
 
   return alert.phase === 'active'
-    ? getSentProblem({isOnline, deliveries, recipients})
+    ? getSentProblem({isOnline, deliveries, recipients, ageMs})
     : getUnsentProblem({isOnline, requestError, isSlow});
 };

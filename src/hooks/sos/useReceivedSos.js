@@ -26,7 +26,16 @@ export const useNewerSosEvent = event =>
       ownerId === event?.ownerId && id !== event.id && event.state !== 'active',
   );
 
-export const useSosEvent = eventId => useListener(getSosEvent, eventId);
+/** Prefers the session's own list, which keeps the last position while offline. */
+export const useSosEvent = eventId => {
+  const listedEvent = useListener(getReceivedSosEvents).data?.find(
+    ({id}) => id === eventId,
+  );
+  const listener = useListener(getSosEvent, eventId, {
+    skip: Boolean(listedEvent),
+  });
+  return {...listener, data: listedEvent ?? listener.data};
+};
 
 export const useOpenUrl = () => useAction(openUrl);
 

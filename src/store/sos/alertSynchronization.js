@@ -1,11 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {SOS_RETRY_DELAY_MS, sosJobHandlers} from '../../outbox/handlers/sos';
 import {ignoreError} from '../../utils/promises';
-import {
-  observeListener,
-  observeState,
-  selectListenerValue,
-} from '../common/observers';
+import {observeListener, observeState} from '../common/observers';
 import {selectJobs} from '../common/outboxSlice';
 import {getLatestSosEvent} from './sosEndpoints';
 import {
@@ -97,9 +93,6 @@ export const startJobSupervision = (store, extra) => {
   };
 };
 
-const selectLatestEvent = state =>
-  selectListenerValue(state, getLatestSosEvent, {isTest: false});
-
 /** The listener also reports an alert whose response was lost. */
 export const observeOwnEvents = (store, {sosResponses}) => {
   const reportEvent = event => event && store.dispatch(ownEventReceived(event));
@@ -109,13 +102,7 @@ export const observeOwnEvents = (store, {sosResponses}) => {
     {isTest: false},
     reportEvent,
   );
-  const unsubscribe = sosResponses.subscribe(response => {
-    reportEvent(response);
-    // An earlier SOS stays active if the alert that replaces it never arrives.
-    if (response.state === 'cancelled') {
-      reportEvent(selectLatestEvent(store.getState()));
-    }
-  });
+  const unsubscribe = sosResponses.subscribe(reportEvent);
   return () => {
     stopListening();
     unsubscribe();

@@ -87,9 +87,10 @@ export const startAlertPresentation = store => {
 
 /** Cancels the notifications that quote a position once it is no longer shared. */
 export const observeReceivedEvents = (store, {services}) => {
-  let activeIds = [];
+  let activeIds = null;
   return observeListener(store, getReceivedSosEvents, undefined, events => {
-    const previousIds = activeIds;
+    // Any event can have ended while the app was closed.
+    const previousIds = activeIds ?? events.map(({id}) => id);
     activeIds = events.filter(isActive).map(({id}) => id);
     previousIds
       .filter(id => !activeIds.includes(id))

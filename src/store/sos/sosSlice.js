@@ -21,20 +21,32 @@ export const sosSchema = v.object({
       state: v.picklist(['ending', 'resolved', 'cancelled']),
     }),
   ),
+  // The alerts before endedAlert whose end the server has not confirmed either.
+  earlierEndingIds: v.optional(v.array(v.string()), []),
 });
+
+const hasEnded = (state, id) =>
+  state.endedAlert?.id === id || state.earlierEndingIds.includes(id);
 
 const applyActiveEvent = (state, {id, startedAt}) => {
   if (state.alert?.id === id) {
     state.alert.phase = 'active';
-  } else if (!state.alert && state.endedAlert?.id !== id && startedAt) {
+  } else if (!state.alert && !hasEnded(state, id) && startedAt) {
     // Another device started it, so this phone can be far from the user.
     state.alert = {id, startedAt, phase: 'active', isSharingLocation: false};
   }
 };
 
 const applyEndedEvent = (state, event) => {
-  if ([state.alert?.id, state.endedAlert?.id].includes(event.id)) {
+  if (![state.alert?.id, state.endedAlert?.id].includes(event.id)) {
+    return;
+  }
+  // A cancelled alert never arrived, so it did not replace the one before it.
+  if (event.state === 'cancelled' && state.earlierEndingIds.length > 0) {
+    state.endedAlert = {id: state.earlierEndingIds.pop(), state: 'ending'};
+  } else {
     state.endedAlert = {id: event.id, state: event.state};
+    state.earlierEndingIds = [];
   }
   if (state.alert?.id === event.id) {
     state.alert = null;
@@ -46,6 +58,7 @@ const sosSlice = createSlice({
   initialState: {
     alert: null,
     endedAlert: null,
+    earlierEndingIds: [],
     remainingSeconds: COUNTDOWN_SECONDS,
     position: null,
     acknowledgedEventIds: [],
@@ -84,6 +97,9 @@ const sosSlice = createSlice({
     },
     alertEnded: state => {
       if (state.alert) {
+        if (state.endedAlert?.state === 'ending') {
+          state.earlierEndingIds.push(state.endedAlert.id);
+        }
         state.endedAlert = {id: state.alert.id, state: 'ending'};
         state.alert = null;
       }
@@ -109,6 +125,9 @@ const sosSlice = createSlice({
     selectSosAlert: state => state.alert,
     selectSosPhase: state => state.alert?.phase,
     selectEndedAlert: state => state.endedAlert,
+    /** True while this phone has a request to retry or a position to share. */
+    selectIsSosRunning: state =>
+      state.alert?.isSharingLocation || state.endedAlert?.state === 'ending',
     selectRemainingSeconds: state => state.remainingSeconds,
     selectSosPosition: state => state.position,
     selectAcknowledgedEventIds: state => state.acknowledgedEventIds,
@@ -131,6 +150,7 @@ export const {
   selectSosAlert,
   selectSosPhase,
   selectEndedAlert,
+  selectIsSosRunning,
   selectRemainingSeconds,
   selectSosPosition,
   selectAcknowledgedEventIds,
