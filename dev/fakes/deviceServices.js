@@ -53,6 +53,7 @@ export const createDeviceServices = device => {
     },
     notifications: {
       displayNotification: createEventRecorder('notificationDisplayed'),
+      scheduleNotification: createEventRecorder('notificationScheduled'),
       cancelNotification: createEventRecorder('notificationCancelled', id => ({
         id,
       })),

@@ -1,4 +1,5 @@
 import {distanceBetween, geohashForLocation} from 'geofire-common';
+import {clampValue} from './numbers.js';
 
 const EARTH_RADIUS_KM = 6371;
 // Covers the difference between the sphere and the ellipsoid.
@@ -10,7 +11,6 @@ const CELL_DEGREES = 180 / ROW_COUNT;
 
 const convertToRadians = degrees => (degrees * Math.PI) / 180;
 const convertToDegrees = radians => (radians * 180) / Math.PI;
-const clampValue = (value, min, max) => Math.min(max, Math.max(min, value));
 
 export const getGeohash5 = ({lat, lng}) => geohashForLocation([lat, lng], 5);
 

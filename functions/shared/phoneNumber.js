@@ -21,7 +21,7 @@ export const normalizeDigits = text =>
   text
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
-    .replace(/\p{Nd}/gu, getDigitValue);
+    .replace(/(?!\d)\p{Nd}/gu, getDigitValue);
 
 /** Returns the readings of text, the most literal one first. */
 const getCandidates = text => {

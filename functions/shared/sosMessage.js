@@ -21,15 +21,15 @@ export const formatPositionDetails = ({measuredAt, accuracyM}, nowMs) => {
   const age = `Updated ${formatAge(nowMs - measuredAt)} ago`;
   return accuracyM === null
     ? age
-    : `${age} · accurate to ${Math.ceil(accuracyM)} m`;
+    : `${age} · accurate to ${Math.ceil(accuracyM)}\u00a0m`;
 };
 
 /** toFixed writes a decimal point and ASCII digits in every locale. */
-export const formatCoordinates = ({lat, lng}) =>
-  `${lat.toFixed(5)},${lng.toFixed(5)}`;
+export const formatCoordinates = ({lat, lng}, separator) =>
+  `${lat.toFixed(5)}${separator}${lng.toFixed(5)}`;
 
 export const createMapUrl = location =>
-  `https://maps.google.com/?q=${formatCoordinates(location)}`;
+  `https://maps.google.com/?q=${formatCoordinates(location, ',')}`;
 
 /** A line break in a name could imitate a separate sentence of an SMS. */
 export const formatSenderName = displayName =>

@@ -1,4 +1,4 @@
-import {and, collection, doc, limit, query, where} from 'firebase/firestore';
+import {collection, doc, limit, query, where} from 'firebase/firestore';
 import {splitIntoChunks} from '../../functions/shared/arrays';
 import {getCoveringCells} from '../../functions/shared/geo';
 import {
@@ -11,11 +11,10 @@ import {sortByDistance} from '../utils/distance';
 import {rankCandidates} from '../utils/searchRanking';
 import {subscribeToDocument} from './common/listeners';
 import {fetchPage, fetchQuery} from './common/reads';
-import {createSearchFilter, fetchSearchCandidates} from './common/search';
+import {CANDIDATES_PER_QUERY, fetchSearchCandidates} from './common/search';
 
 const NEARBY_RADIUS_KM = 10;
 const NEARBY_BROWSE_COUNT = 40;
-const NEARBY_CANDIDATES_PER_QUERY = 20;
 // Firestore allows 100 filters and sort orders in disjunctive normal form, and
 // each disjunction here has up to four filters.
 const MAX_NEARBY_DISJUNCTION_COUNT = 24;
@@ -25,9 +24,6 @@ const getNearbyRegions = center =>
     0,
     MAX_NEARBY_DISJUNCTION_COUNT,
   );
-
-/** Returns the typo keys and the prefixes of the words of searchText. */
-const getWordKeyGroups = searchText => getSearchKeyGroups(searchText).slice(-2);
 
 const fetchNearbyProfiles = (baseQuery, center) =>
   fetchQuery(
@@ -42,30 +38,35 @@ const fetchNearbyProfiles = (baseQuery, center) =>
  * Fetches single-word matches in the regions around center, which the unordered
  * global queries would miss among many distant ones.
  */
-const fetchNearbyCandidates = async (baseQuery, {center, searchText}) => {
+const fetchNearbyCandidates = (baseQuery, center, keyGroups) => {
   const regions = getNearbyRegions(center);
   const keysPerQuery = Math.floor(
     MAX_NEARBY_DISJUNCTION_COUNT / regions.length,
   );
-  const fetchMatches = keys =>
-    fetchQuery(
-      query(
-        baseQuery,
-        and(where('region', 'in', regions), createSearchFilter(keys)),
-        limit(NEARBY_CANDIDATES_PER_QUERY),
-      ),
-    );
-  const keyChunks = getWordKeyGroups(searchText).flatMap(keys =>
-    splitIntoChunks(keys, keysPerQuery),
+  return fetchSearchCandidates(
+    query(baseQuery, where('region', 'in', regions)),
+    keyGroups.flatMap(keys => splitIntoChunks(keys, keysPerQuery)),
   );
-  return (await Promise.all(keyChunks.map(fetchMatches))).flat();
 };
 
-const searchProfiles = async (baseQuery, criteria) => {
-  const {searchText, center} = criteria;
+/** Skips the distant prefix matches if the nearby matches fill a query. */
+const fetchWordCandidates = async (baseQuery, center, keyGroups) => {
+  const [typoKeys, prefixes] = keyGroups.slice(-2);
+  const nearbyCandidates = center
+    ? await fetchNearbyCandidates(baseQuery, center, [typoKeys, prefixes])
+    : [];
+  return nearbyCandidates.length >= CANDIDATES_PER_QUERY
+    ? nearbyCandidates
+    : nearbyCandidates.concat(
+        await fetchSearchCandidates(baseQuery, [prefixes]),
+      );
+};
+
+const searchProfiles = async (baseQuery, {searchText, center}) => {
+  const keyGroups = getSearchKeyGroups(searchText);
   const candidateGroups = await Promise.all([
-    center ? fetchNearbyCandidates(baseQuery, criteria) : [],
-    fetchSearchCandidates(baseQuery, searchText),
+    fetchWordCandidates(baseQuery, center, keyGroups),
+    fetchSearchCandidates(baseQuery, keyGroups.slice(0, -1)),
   ]);
   const candidates = sortByDistance(
     removeDuplicateIds(candidateGroups.flat()),

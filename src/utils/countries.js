@@ -18,9 +18,13 @@ export const getCountry = regionCode => {
   };
 };
 
-/** Matches a part of the name or calling code, or the whole region code. */
-export const searchCountries = inputText => {
-  const searchText = normalizeSearchText(inputText);
+/**
+ * Matches a part of the name or calling code, or the whole region code. The
+ * country of selectedId is first, and the others follow by name.
+ */
+export const searchCountries = (inputText, selectedId) => {
+  const searchText = normalizeSearchText(inputText).replace(/^00/, '+');
+  const getSortKey = ({id, name}) => (id === selectedId ? '' : name);
   return getCountries()
     .map(getCountry)
     .filter(
@@ -28,7 +32,7 @@ export const searchCountries = inputText => {
         id.toLowerCase() === searchText ||
         normalizeSearchText(`${name} ${callingCode}`).includes(searchText),
     )
-    .sort((a, b) => (a.name < b.name ? -1 : 1));
+    .sort((a, b) => (getSortKey(a) < getSortKey(b) ? -1 : 1));
 };
 
 /** Returns how input is understood. formattedNumber is undefined if it is invalid. */

@@ -43,22 +43,6 @@ test('lists a post that the user composes', async ({backend, openPhone}) => {
   await expect(phone.getText('Street party on Saturday')).toBeVisible();
 });
 
-test('opens a post from its pin on the map', async ({backend, openPhone}) => {
-  const center = {lat: -1.2864, lng: 36.8172};
-  await publishNearbyPost(await backend.createUser(), {
-    center,
-    distanceKm: 2,
-    text: 'Lost cat',
-  });
-  const phone = await openPhone(await backend.createUser(), {position: center});
-  await phone.openTab('Neighborhood');
-
-  await phone.getButton('Show map').click();
-  await phone.getButton('Lost cat').click();
-
-  await expect(phone.getText('Lost cat')).toBeVisible();
-});
-
 test('takes an area from the map when location is denied', async ({
   backend,
   openPhone,

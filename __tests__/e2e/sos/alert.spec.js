@@ -144,10 +144,10 @@ test('shows an alert that arrived while the app was closed, and follows its posi
   const eventId = await sender.startSos();
 
   const phone = await openPhone(contact);
-  await expect(phone.getText(/accurate to 8 m/)).toBeVisible();
+  await expect(phone.getText(/accurate to 8\sm/)).toBeVisible();
   await sender.sendPosition(eventId, {lat: 48, lng: 11, accuracyM: 30});
 
-  await expect(phone.getText(/accurate to 30 m/)).toBeVisible();
+  await expect(phone.getText(/accurate to 30\sm/)).toBeVisible();
 });
 
 test('keeps markup and line breaks in a name as text on the alert page', async ({

@@ -1,5 +1,8 @@
 import {DAY_MS, MINUTE_MS} from '../../../functions/shared/time.js';
-import {TEST_ALERT_LIMIT} from '../../../functions/src/domain/sos/events.js';
+import {
+  ALERT_LIMIT,
+  TEST_ALERT_LIMIT,
+} from '../../../functions/src/domain/sos/events.js';
 import {createIsolatedBackend, createUniqueId} from '../../support/backend.js';
 import {
   createSender,
@@ -228,4 +231,19 @@ test('limits test alerts without limiting a real one', async () => {
   expect(await readEvent(await sender.startSos())).toMatchObject({
     state: 'active',
   });
+});
+
+test('accepts a rate-limited alert in the next window', async () => {
+  for (let index = 0; index < ALERT_LIMIT.maxCount; index += 1) {
+    await sender.startSos();
+  }
+  const eventId = createUniqueId();
+  await expect(sender.startSos({eventId})).rejects.toMatchObject({
+    code: 'rate-limited',
+  });
+
+  backend.clock.advance(ALERT_LIMIT.windowMs);
+  await sender.startSos({eventId});
+
+  expect(await readEvent(eventId)).toMatchObject({state: 'active'});
 });

@@ -1,5 +1,6 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 import SosAddPhoneScreen from '../../../src/screens/sos/SosAddPhoneScreen';
+import SosCountryScreen from '../../../src/screens/sos/SosCountryScreen';
 import SosPhoneContactsScreen from '../../../src/screens/sos/SosPhoneContactsScreen';
 import SosSetupScreen from '../../../src/screens/sos/SosSetupScreen';
 import {renderScreen} from '../../support/renderScreen';
@@ -73,18 +74,33 @@ test('points to Settings when the phone’s contacts are denied', async () => {
   expect(await screen.findByText('Open Settings')).toBeOnTheScreen();
 });
 
-test.each(['kim lena', '2065550142', '(206) 555-0142'])(
-  'finds a phone contact by %j',
-  async inputText => {
-    await renderScreen(SosPhoneContactsScreen);
-    await screen.findByText('Grandma Rosa');
+test('opens the form with the phone contact that a search found', async () => {
+  const {navigations} = await renderScreen(SosPhoneContactsScreen);
+  await screen.findByText('Grandma Rosa');
 
-    await fireEventAsync.changeText(
-      screen.getByLabelText('Search contacts'),
-      inputText,
-    );
+  await fireEventAsync.changeText(
+    screen.getByLabelText('Search contacts'),
+    'lena',
+  );
+  await fireEventAsync.press(screen.getByText(/mobile/));
 
-    expect(screen.getByText('Lena Kim')).toBeOnTheScreen();
-    expect(screen.queryByText('Grandma Rosa')).toBeNull();
-  },
-);
+  expect(navigations).toMatchObject([
+    {params: {name: 'Lena Kim', phoneNumber: '(206) 555-0142'}},
+  ]);
+});
+
+test.each([
+  ['', 'Kenya'],
+  ['0049', 'Germany'],
+])('the country search %j lists %s first', async (inputText, expectedName) => {
+  await renderScreen(SosCountryScreen, {params: {regionCode: 'KE'}});
+
+  await fireEventAsync.changeText(
+    screen.getByLabelText('Search countries'),
+    inputText,
+  );
+
+  expect(screen.getAllByRole('radio')[0]).toHaveTextContent(expectedName, {
+    exact: false,
+  });
+});

@@ -5,6 +5,7 @@ import {
   UNSEEN_WARNING_DELAY_MS,
 } from '../../../src/hooks/sos/useDeliveryProblem';
 import SosTriggerScreen from '../../../src/screens/sos/SosTriggerScreen';
+import {writePhoneNumber} from '../../../src/storage/phoneNumbers';
 import {selectSosPhase} from '../../../src/store/sos/sosSlice';
 import {renderScreen} from '../../support/renderScreen';
 import {emitValue} from '../../support/testSession';
@@ -162,12 +163,37 @@ test('can alert a contact who has not confirmed yet', async () => {
   expect(screen.getByText(/^Whoever confirms will be/)).toBeOnTheScreen();
 });
 
-test('offers the SMS composer while the request hangs', async () => {
-  const {device} = await renderWithContacts(SosTriggerScreen, [CONTACT]);
+test('offers an addressed SMS composer while the request hangs', async () => {
+  const {device, services} = await renderWithContacts(SosTriggerScreen, [
+    CONTACT,
+  ]);
+  await writePhoneNumber(
+    {services, userId: 'alex'},
+    CONTACT.id,
+    '+12065550142',
+  );
   await pressButton('Start SOS');
   await pressButton('Send now');
 
   await pressButton('Text from my phone', SLOW_REQUEST_MS);
 
-  expect(device.getEvents('smsComposed')).toHaveLength(1);
+  expect(device.getEvents('smsComposed')).toMatchObject([
+    {
+      phoneNumbers: ['+12065550142'],
+      text: expect.stringContaining('Alex Kim sent an SOS'),
+    },
+  ]);
+});
+
+test('offers the SMS composer for an "I’m safe" that cannot be sent', async () => {
+  const {device} = await renderActiveAlert([{state: 'sent'}]);
+  await act(async () => device.setState({isOnline: false}));
+  await pressButton('I’m safe');
+  await pressButton('Yes, I’m safe');
+
+  await pressButton('Text them that I’m safe');
+
+  expect(device.getEvents('smsComposed')).toMatchObject([
+    {text: 'I am safe and have ended my SOS.'},
+  ]);
 });

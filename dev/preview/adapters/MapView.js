@@ -43,10 +43,13 @@ const MapView = ({
     if (isDraggingRef.current) {
       isDraggingRef.current = false;
       setOffset({x: 0, y: 0});
-      onCenterChange({
-        lat: center.lat + offset.y / unitsPerLat,
-        lng: center.lng - offset.x / unitsPerLng,
-      });
+      onCenterChange(
+        {
+          lat: center.lat + offset.y / unitsPerLat,
+          lng: center.lng - offset.x / unitsPerLng,
+        },
+        radiusM,
+      );
     }
   };
 

@@ -7,9 +7,10 @@ import {useColors} from '../../hooks/common/useThemedStyles';
 import {useIsHidden} from '../../hooks/moderation/useIsHidden';
 import {ROUTES} from '../../navigation/routes';
 import {spacing} from '../../theme/tokens';
+import Badge from '../common/Badge';
 import Button from '../common/Button';
 import Card from '../common/Card';
-import EmergencyNotice from './EmergencyNotice';
+import Footnote from '../common/Footnote';
 
 const MAX_PIN_LABEL_LENGTH = 60;
 
@@ -38,10 +39,13 @@ const NearbyMap = ({source, center, radiusKm}) => {
       color: primary,
       label: [...(text || 'Photo')].slice(0, MAX_PIN_LABEL_LENGTH).join(''),
     }));
+  const hasAction = source.isLoading || source.hasMore || source.error;
 
   return (
     <View style={[styles.container, {paddingBottom}]}>
-      <EmergencyNotice />
+      <Footnote icon="information-outline">
+        Not official emergency information
+      </Footnote>
       <Card isPadded={false} style={styles.card}>
         <MapView
           center={center}
@@ -51,7 +55,15 @@ const NearbyMap = ({source, center, radiusKm}) => {
           onPinPress={postId => navigation.navigate(ROUTES.POST, {postId})}
           style={StyleSheet.absoluteFill}
         />
-        {(source.isLoading || source.hasMore || source.error) && (
+        {!hasAction && pins.length === 0 && (
+          <Badge
+            text={`No posts within ${radiusKm} km yet`}
+            fill="surface"
+            color="text"
+            style={styles.emptyLabel}
+          />
+        )}
+        {hasAction && (
           <Button
             label={getActionLabel(source)}
             variant="inverse"
@@ -69,12 +81,16 @@ const NearbyMap = ({source, center, radiusKm}) => {
 const styles = StyleSheet.create({
   container: {
     flex: 1,
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
   },
   card: {flex: 1, alignItems: 'center', justifyContent: 'flex-end'},
   action: {margin: spacing.md},
+  emptyLabel: {
+    margin: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
 });
 
 export default NearbyMap;

@@ -8,11 +8,11 @@ import {
 } from '../../hooks/neighborhood/useNearbyPosts';
 import {spacing} from '../../theme/tokens';
 import {formatDistance, RADII_KM} from '../../utils/distance';
+import Banner from '../common/Banner';
 import ChipBar from '../common/ChipBar';
 import EmptyState from '../common/EmptyState';
 import IconButton from '../common/IconButton';
 import PostList from '../feed/PostList';
-import EmergencyNotice from './EmergencyNotice';
 import NearbyMap from './NearbyMap';
 
 const RADIUS_OPTIONS = RADII_KM.map(value => ({value, label: `${value} km`}));
@@ -54,7 +54,9 @@ const NearbyPosts = ({center}) => {
           source={source}
           destination={DESTINATION}
           getDetailText={getDetailText}
-          header={<EmergencyNotice />}
+          header={
+            <Banner message="Posts come from neighbors and are not official emergency information." />
+          }
           emptyState={
             <EmptyState
               icon="home-group"

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useUser} from '../../hooks/auth/useUser';
-import {useCoarseLocation} from '../../hooks/neighborhood/useCoarseLocation';
+import {useArea} from '../../hooks/neighborhood/useArea';
 import {spacing} from '../../theme/tokens';
 import {formatProProfileSummary} from '../../utils/proProfiles';
 import AppText from '../common/AppText';
@@ -12,17 +12,17 @@ import SkillList from './SkillList';
 
 const ProProfileDetails = ({profile}) => {
   const {displayName} = useUser(profile.userId);
-  const {coordinates} = useCoarseLocation();
+  const {center} = useArea();
   return (
     <ScrollContent>
       <View style={styles.introduction}>
         <UserAvatar userId={profile.userId} size={96} />
         <AppText variant="heading" isCentered style={styles.name}>
-          {displayName}
+          {displayName || profile.searchName}
         </AppText>
         <AppText isCentered>{profile.headline}</AppText>
         <Footnote icon="briefcase-outline">
-          {formatProProfileSummary(profile, coordinates)}
+          {formatProProfileSummary(profile, center)}
         </Footnote>
       </View>
       {profile.skills.length > 0 && (

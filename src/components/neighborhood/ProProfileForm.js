@@ -63,6 +63,7 @@ const ProProfileForm = ({header, profile, onSaved}) => {
           control={control}
           name="skillsText"
           label="Skills"
+          placeholder="Leak repair, water heaters, drains"
           hint={`Up to ${MAX_SKILL_COUNT}, with commas between them.`}
           multiline
         />
@@ -70,6 +71,7 @@ const ProProfileForm = ({header, profile, onSaved}) => {
           control={control}
           name="description"
           label="Description"
+          placeholder="Your experience, rates and hours"
           hint={`${watch('description').length} of ${MAX_DESCRIPTION_LENGTH} characters`}
           multiline
         />

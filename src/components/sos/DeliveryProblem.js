@@ -22,11 +22,11 @@ const PROBLEMS_BY_NAME = {
   },
   noneSent: {
     title: 'No one has been reached yet',
-    message: 'Earshot keeps trying.',
+    message: 'Text or call them yourself if you can.',
   },
   someFailed: {
     tone: 'warning',
-    message: 'Not everyone was reached. Earshot keeps trying.',
+    message: 'Not everyone was reached.',
   },
   unseen: {
     tone: 'warning',

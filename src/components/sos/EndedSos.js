@@ -1,6 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useConnectivity} from '../../hooks/common/useConnectivity';
-import {useSosRequestError} from '../../hooks/sos/useSosAlert';
+import {
+  useComposeSafeSms,
+  useSosRequestError,
+} from '../../hooks/sos/useSosAlert';
 import Button from '../common/Button';
 import SosHero from './SosHero';
 import SosLayout from './SosLayout';
@@ -39,10 +42,20 @@ const EndedSos = ({state}) => {
   const navigation = useNavigation();
   const {isOnline} = useConnectivity();
   const requestError = useSosRequestError();
+  const [composeSms] = useComposeSafeSms();
   const isDelayed = state === 'ending' && (!isOnline || requestError);
   return (
     <SosLayout action={<Button label="Done" onPress={navigation.goBack} />}>
       <SosHero {...HEROES_BY_STATE[isDelayed ? 'delayed' : state]} />
+      {(isDelayed || state === 'cancelled') && (
+        <Button
+          label="Text them that I’m safe"
+          icon="message-check"
+          variant="text"
+          isCompact
+          onPress={composeSms}
+        />
+      )}
     </SosLayout>
   );
 };

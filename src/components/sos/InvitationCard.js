@@ -1,8 +1,8 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useOperation} from '../../hooks/common/useAction';
 import {spacing} from '../../theme/tokens';
 import AppText from '../common/AppText';
-import Button from '../common/Button';
+import DecisionButtons from '../common/DecisionButtons';
 import Section from '../common/Section';
 import UserListItem from '../common/UserListItem';
 
@@ -15,38 +15,21 @@ const InvitationCard = ({invitation: {id: contactId, ownerId}}) => {
       <AppText style={styles.message}>
         Asks you to be their SOS contact. You’d get their alerts and location.
       </AppText>
-      <View style={styles.actions}>
-        <Button
-          label="Decline"
-          variant="secondary"
-          isCompact
-          isLoading={isDeclining}
-          isDisabled={isAccepting}
-          onPress={() => declineInvitation({contactId})}
-          style={styles.action}
-        />
-        <Button
-          label="Accept"
-          isCompact
-          isLoading={isAccepting}
-          isDisabled={isDeclining}
-          onPress={() => acceptInvitation({contactId})}
-          style={styles.action}
-        />
-      </View>
+      <DecisionButtons
+        acceptLabel="Accept"
+        isAccepting={isAccepting}
+        isDeclining={isDeclining}
+        onAccept={() => acceptInvitation({contactId})}
+        onDecline={() => declineInvitation({contactId})}
+        style={styles.actions}
+      />
     </Section>
   );
 };
 
 const styles = StyleSheet.create({
   message: {paddingHorizontal: spacing.lg},
-  actions: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  action: {flex: 1},
+  actions: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
 });
 
 export default InvitationCard;

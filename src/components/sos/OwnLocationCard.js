@@ -29,7 +29,7 @@ const OwnLocationCard = ({alert, event}) => {
         <ListItem
           icon="crosshairs-off"
           title="Location unavailable"
-          subtitle="Allow location so they can find you."
+          subtitle="Allow it so they can find you."
           hasChevron
           onPress={status === 'denied' ? openSettings : requestPermission}
         />

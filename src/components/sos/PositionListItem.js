@@ -3,6 +3,7 @@ import {
   isPositionFresh,
 } from '../../../functions/shared/sosMessage';
 import {useServerTime} from '../../hooks/common/useServerTime';
+import Icon from '../common/Icon';
 import ListItem from '../common/ListItem';
 
 /** Shows the age and accuracy of an event's position, and title while it is fresh. */
@@ -11,7 +12,13 @@ const PositionListItem = ({position, title}) => {
   const isFresh = isPositionFresh(position, nowMs);
   return (
     <ListItem
-      icon={isFresh ? 'crosshairs-gps' : 'history'}
+      leading={
+        isFresh ? (
+          <Icon name="crosshairs-gps" color="accent" />
+        ) : (
+          <Icon name="history" color="warning" />
+        )
+      }
       title={isFresh ? title : 'Last known location'}
       subtitle={formatPositionDetails(position, nowMs)}
     />

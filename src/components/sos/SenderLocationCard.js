@@ -1,8 +1,9 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useServices} from '../../context/ServicesContext';
 import {useColors} from '../../hooks/common/useThemedStyles';
 import Card from '../common/Card';
 import EmptyState from '../common/EmptyState';
+import CoordinatesLabel from './CoordinatesLabel';
 import PositionListItem from './PositionListItem';
 
 const MIN_RADIUS_M = 150;
@@ -17,26 +18,29 @@ const SenderLocationCard = ({position}) => {
       {position ? (
         <>
           <PositionListItem position={position} title="Live location" />
-          <MapView
-            center={center}
-            radiusM={Math.max(MIN_RADIUS_M, 1.5 * position.accuracyM)}
-            circleRadiusM={position.accuracyM}
-            pins={[
-              {
-                ...center,
-                id: 'sender',
-                label: 'Their location',
-                color: colors.danger,
-              },
-            ]}
-            style={styles.map}
-          />
+          <View style={styles.map}>
+            <MapView
+              center={center}
+              radiusM={Math.max(MIN_RADIUS_M, 1.5 * position.accuracyM)}
+              circleRadiusM={position.accuracyM}
+              pins={[
+                {
+                  ...center,
+                  id: 'sender',
+                  label: 'Their location',
+                  color: colors.danger,
+                },
+              ]}
+              style={StyleSheet.absoluteFill}
+            />
+            <CoordinatesLabel position={position} />
+          </View>
         </>
       ) : (
         <EmptyState
           icon="map-marker-off-outline"
           title="Location unavailable"
-          message="It will appear here if their phone finds it."
+          message="It appears here as soon as their phone can share it."
         />
       )}
     </Card>

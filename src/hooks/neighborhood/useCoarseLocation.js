@@ -4,13 +4,15 @@ import {selectPermission} from '../../store/common/permissionsSlice';
 import {selectIsForeground} from '../../store/common/shellSlice';
 import {
   locateDevice,
+  selectArea,
   selectCoordinates,
 } from '../../store/neighborhood/areaSlice';
 import {useAction} from '../common/useAction';
 
 /**
  * Returns `{coordinates, isLocating}`, where coordinates are rounded or null. It
- * reads the phone's position only if the permission is already granted.
+ * reads the phone's position only if the permission is already granted and the
+ * user has not chosen an area.
  */
 export const useCoarseLocation = () => {
   const dispatch = useDispatch();
@@ -18,6 +20,7 @@ export const useCoarseLocation = () => {
   const canLocate = useSelector(
     state =>
       selectIsForeground(state) &&
+      !selectArea(state).manualCoordinates &&
       selectPermission(state, 'location') === 'granted',
   );
   const [hasFailed, setHasFailed] = useState(false);

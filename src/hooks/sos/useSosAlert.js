@@ -19,6 +19,7 @@ import {
 import {
   cancelCountdown,
   composeAlertSms,
+  composeSafeSms,
   openEmergencyDialer,
   sendTestAlert,
 } from '../../store/sos/sosThunks';
@@ -61,5 +62,7 @@ export const useSosDeliveries = eventId =>
 export const useSendTestAlert = () => useAction(sendTestAlert);
 
 export const useComposeAlertSms = () => useAction(composeAlertSms);
+
+export const useComposeSafeSms = () => useAction(composeSafeSms);
 
 export const useOpenEmergencyDialer = () => useAction(openEmergencyDialer);

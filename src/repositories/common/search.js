@@ -4,15 +4,15 @@ import {removeDuplicateIds} from '../../utils/collections';
 import {rankCandidates} from '../../utils/searchRanking';
 import {fetchQuery} from './reads';
 
-const CANDIDATES_PER_QUERY = 20;
+export const CANDIDATES_PER_QUERY = 20;
 
-export const createSearchFilter = keys =>
+const createSearchFilter = keys =>
   or(...keys.map(key => where(new FieldPath('searchKeys', key), '==', true)));
 
-/** Fetches a bounded set of documents whose `searchKeys` match searchText. */
-export const fetchSearchCandidates = async (baseQuery, searchText) => {
+/** Fetches up to CANDIDATES_PER_QUERY documents for each group of keyGroups. */
+export const fetchSearchCandidates = async (baseQuery, keyGroups) => {
   const candidateGroups = await Promise.all(
-    getSearchKeyGroups(searchText).map(keys =>
+    keyGroups.map(keys =>
       fetchQuery(
         query(baseQuery, createSearchFilter(keys), limit(CANDIDATES_PER_QUERY)),
       ),
@@ -23,7 +23,10 @@ export const fetchSearchCandidates = async (baseQuery, searchText) => {
 
 /** Returns the best matches. Among equal matches, the shortest text is first. */
 export const searchDocuments = async (baseQuery, searchText, getTexts) => {
-  const candidates = await fetchSearchCandidates(baseQuery, searchText);
+  const candidates = await fetchSearchCandidates(
+    baseQuery,
+    getSearchKeyGroups(searchText),
+  );
   const getLength = candidate => getTexts(candidate).join('').length;
   candidates.sort((a, b) => getLength(a) - getLength(b));
   return rankCandidates(candidates, searchText, getTexts);

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {roundCoordinates} from '../../../functions/shared/geo';
+import {clampValue} from '../../../functions/shared/numbers';
 import Button from '../../components/common/Button';
 import Icon from '../../components/common/Icon';
 import IconButton from '../../components/common/IconButton';
@@ -12,17 +13,27 @@ import {useLocateDevice} from '../../hooks/neighborhood/useCoarseLocation';
 import {spacing} from '../../theme/tokens';
 
 const WORLD_CENTER = {lat: 30, lng: 0};
-// The visible radius at each zoom step, from a few streets to a hemisphere.
-const ZOOM_RADII_M = [1000, 5000, 25000, 150000, 900000, 5000000];
+const MIN_RADIUS_M = 300;
+const AREA_RADIUS_M = 5000;
+const WORLD_RADIUS_M = 5000000;
+const ZOOM_FACTOR = 4;
 const PIN_SIZE = 48;
+
+const clampRadius = radiusM =>
+  clampValue(radiusM, MIN_RADIUS_M, WORLD_RADIUS_M);
 
 const ChooseAreaScreen = ({navigation}) => {
   const {MapView} = useServices().views;
   const area = useArea();
   const [center, setCenter] = useState(area.center);
-  const [zoomIndex, setZoomIndex] = useState(
-    center ? 1 : ZOOM_RADII_M.length - 1,
+  const [radiusM, setRadiusM] = useState(
+    center ? AREA_RADIUS_M : WORLD_RADIUS_M,
   );
+
+  const handleCenterChange = (nextCenter, visibleRadiusM) => {
+    setCenter(nextCenter);
+    setRadiusM(clampRadius(visibleRadiusM));
+  };
 
   const saveArea = manualCoordinates => {
     area.updateArea({manualCoordinates});
@@ -32,13 +43,13 @@ const ChooseAreaScreen = ({navigation}) => {
     onSuccess: () => saveArea(null),
   });
 
-  const renderZoomButton = (icon, label, step) => (
+  const renderZoomButton = (icon, label, factor) => (
     <IconButton
       icon={icon}
       label={label}
       variant="inverse"
-      isDisabled={!ZOOM_RADII_M[zoomIndex + step]}
-      onPress={() => setZoomIndex(zoomIndex + step)}
+      isDisabled={clampRadius(radiusM * factor) === radiusM}
+      onPress={() => setRadiusM(clampRadius(radiusM * factor))}
     />
   );
 
@@ -68,16 +79,16 @@ const ChooseAreaScreen = ({navigation}) => {
       }>
       <MapView
         center={center ?? WORLD_CENTER}
-        radiusM={ZOOM_RADII_M[zoomIndex]}
-        onCenterChange={setCenter}
+        radiusM={radiusM}
+        onCenterChange={handleCenterChange}
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.pin}>
         <Icon name="map-marker" size={PIN_SIZE} color="danger" />
       </View>
       <View style={styles.zoom}>
-        {renderZoomButton('plus', 'Zoom in', -1)}
-        {renderZoomButton('minus', 'Zoom out', 1)}
+        {renderZoomButton('plus', 'Zoom in', 1 / ZOOM_FACTOR)}
+        {renderZoomButton('minus', 'Zoom out', ZOOM_FACTOR)}
       </View>
     </Screen>
   );

@@ -64,6 +64,7 @@ const ConnectScreen = () => {
       <DataList
         source={search}
         cardHeight={148}
+        initialNumToRender={5}
         renderItem={({item}) => (
           <ProProfileCard profile={item} center={center} />
         )}

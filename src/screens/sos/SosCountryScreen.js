@@ -1,5 +1,4 @@
 import {useMemo, useState} from 'react';
-import DataList from '../../components/common/DataList';
 import EmptyState from '../../components/common/EmptyState';
 import RadioListItem from '../../components/common/RadioListItem';
 import PickerLayout from '../../components/sos/PickerLayout';
@@ -8,13 +7,17 @@ import {searchCountries} from '../../utils/countries';
 
 const SosCountryScreen = ({navigation, route}) => {
   const [inputText, setInputText] = useState('');
-  const countries = useMemo(() => searchCountries(inputText), [inputText]);
+  const {regionCode} = route.params;
+  const countries = useMemo(
+    () => searchCountries(inputText, regionCode),
+    [inputText, regionCode],
+  );
 
   const renderCountry = ({item: {id, name, callingCode}}) => (
     <RadioListItem
       title={name}
       subtitle={callingCode}
-      isSelected={id === route.params.regionCode}
+      isSelected={id === regionCode}
       onPress={() =>
         navigation.popTo(ROUTES.SOS_ADD_PHONE, {regionCode: id}, {merge: true})
       }
@@ -26,19 +29,17 @@ const SosCountryScreen = ({navigation, route}) => {
       title="Choose a country"
       label="Search countries"
       value={inputText}
-      onChangeText={setInputText}>
-      <DataList
-        source={{data: countries}}
-        renderItem={renderCountry}
-        refreshControl={undefined}
-        emptyState={
-          <EmptyState
-            icon="earth"
-            message="No country matches that. Try its calling code."
-          />
-        }
-      />
-    </PickerLayout>
+      onChangeText={setInputText}
+      source={{data: countries}}
+      renderItem={renderCountry}
+      refreshControl={undefined}
+      emptyState={
+        <EmptyState
+          icon="earth"
+          message="No country matches that. Try its calling code."
+        />
+      }
+    />
   );
 };
 

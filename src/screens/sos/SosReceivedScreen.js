@@ -4,6 +4,7 @@ import EmptyState from '../../components/common/EmptyState';
 import ErrorState from '../../components/common/ErrorState';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
+import ScrollContent from '../../components/common/ScrollContent';
 import Skeleton from '../../components/common/Skeleton';
 import ReceivedSosDetails from '../../components/sos/ReceivedSosDetails';
 import ResponseActions from '../../components/sos/ResponseActions';
@@ -40,7 +41,11 @@ const SosReceivedScreen = ({navigation, route}) => {
       );
     }
     if (isLoading) {
-      return <Skeleton rowCount={2} />;
+      return (
+        <ScrollContent>
+          <Skeleton rowCount={3} cardHeight={96} />
+        </ScrollContent>
+      );
     }
     return error && error.code !== 'not-allowed' ? (
       <ErrorState error={error} onRetry={retry} />
@@ -48,6 +53,8 @@ const SosReceivedScreen = ({navigation, route}) => {
       <EmptyState
         icon="shield-off-outline"
         message="This alert is no longer shared with you."
+        actionLabel="Go back"
+        onAction={navigation.goBack}
       />
     );
   };

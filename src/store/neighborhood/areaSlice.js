@@ -1,7 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import {DomainError} from '../../../functions/shared/errors';
-import {roundCoordinates} from '../../../functions/shared/geo';
+import {getDistanceKm, roundCoordinates} from '../../../functions/shared/geo';
 import {coordinatesSchema} from '../../../functions/shared/schemas';
 import {MINUTE_MS} from '../../../functions/shared/time';
 import {RADII_KM} from '../../utils/distance';
@@ -10,6 +10,8 @@ import {requirePermission, selectPermission} from '../common/permissionsSlice';
 
 const MAX_POSITION_AGE_MS = 5 * MINUTE_MS;
 const POSITION_TIMEOUT_MS = 10000;
+// A new center reloads the lists, which positioning noise must not cause.
+const MIN_MOVE_KM = 0.2;
 
 export const areaSchema = v.object({
   deviceCoordinates: v.nullable(coordinatesSchema),
@@ -55,7 +57,13 @@ export const locateDevice =
       throw new DomainError('location-unavailable', error.message);
     });
     const deviceCoordinates = roundCoordinates(position);
-    dispatch(areaChanged({deviceCoordinates}));
+    const previousCoordinates = selectArea(getState()).deviceCoordinates;
+    if (
+      !previousCoordinates ||
+      getDistanceKm(previousCoordinates, deviceCoordinates) >= MIN_MOVE_KM
+    ) {
+      dispatch(areaChanged({deviceCoordinates}));
+    }
     return deviceCoordinates;
   };
 

@@ -14,6 +14,7 @@ import {
   startPositionTracking,
   startPositionUploads,
 } from './locationSharing';
+import {startPauseReminder} from './pauseReminder';
 import {createPositionTracker} from './positionTracker';
 import {observeReceivedEvents, startAlertPresentation} from './receivedAlerts';
 import {getSosContacts} from './sosEndpoints';
@@ -44,6 +45,7 @@ export default {
     startJobSupervision,
     startPositionUploads,
     startPermissionPrompt,
+    startPauseReminder,
     observeReceivedEvents,
     startAlertPresentation,
   ],

@@ -20,16 +20,16 @@ const selectSharingPermission = state =>
     ? selectPermission(state, 'location')
     : null;
 
+export const selectCanTrackPosition = state =>
+  selectSharingPermission(state) === 'granted';
+
 /** Without an SOS, this stops any tracking that a killed process left running. */
 export const startPositionTracking = (store, {sosTracker}) => {
   const unsubscribe = sosTracker.subscribe(position =>
     store.dispatch(positionChanged(position)),
   );
-  const stopObserving = observeState(
-    store,
-    state => selectSharingPermission(state) === 'granted',
-    canTrack =>
-      canTrack ? sosTracker.startTracker() : sosTracker.stopTracker(),
+  const stopObserving = observeState(store, selectCanTrackPosition, canTrack =>
+    canTrack ? sosTracker.startTracker() : sosTracker.stopTracker(),
   );
   return () => {
     stopObserving();

@@ -47,22 +47,30 @@ export const sendTestAlert =
       }),
     );
 
-/** Opens the phone's own SMS composer with the text of the current alert. */
-export const composeAlertSms = () => async (dispatch, getState, extra) => {
-  const state = getState();
+/** Opens the phone's own SMS composer, addressed to the known phone contacts. */
+const composeContactSms = text => async (dispatch, getState, extra) => {
   const phoneNumbersById = await readPhoneNumbers(extra);
   await extra.services.sharing.composeSms({
-    phoneNumbers: (selectListenerValue(state, getSosContacts) ?? [])
+    phoneNumbers: (selectListenerValue(getState(), getSosContacts) ?? [])
       .filter(isSosRecipient)
       .flatMap(({id}) => phoneNumbersById[id] ?? []),
-    text: formatAlertText({
-      displayName: selectCurrentUser(state).displayName,
-      startedAtMs: selectSosAlert(state).startedAt,
-      position: selectSosPosition(state),
-      nowMs: Date.now(),
-    }),
+    text,
   });
 };
+
+export const composeAlertSms = () => (dispatch, getState) => {
+  const state = getState();
+  const text = formatAlertText({
+    displayName: selectCurrentUser(state).displayName,
+    startedAtMs: selectSosAlert(state).startedAt,
+    position: selectSosPosition(state),
+    nowMs: Date.now(),
+  });
+  return dispatch(composeContactSms(text));
+};
+
+export const composeSafeSms = () =>
+  composeContactSms('I am safe and have ended my SOS.');
 
 export const openUrl =
   url =>

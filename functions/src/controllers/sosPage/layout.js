@@ -15,22 +15,34 @@ body {
   background: var(--background); color: var(--text); text-align: center;
   font: 16px/1.4 -apple-system, Roboto, Helvetica, Arial, sans-serif;
   overflow-wrap: anywhere; text-wrap: balance;
+  display: grid; grid-template-rows: 1fr auto; gap: 16px;
+  max-width: 420px; min-height: 100dvh; margin: auto; padding: 16px;
 }
 main, form, .card { display: grid; gap: 12px; }
-main { max-width: 420px; margin: auto; padding: 16px 16px 32px; }
+main { align-content: center; }
 h1 { font-size: clamp(20px, 3.5vh, 28px); line-height: 1.2; }
-p, label, summary, footer { color: var(--secondary); }
+p, summary, footer { color: var(--secondary); }
+label { margin-top: 8px; font-size: 14px; font-weight: 600; }
 footer { font-size: 13px; }
-summary { padding: 13px; cursor: pointer; }
+summary {
+  display: block; padding: 13px; cursor: pointer;
+  text-decoration: underline; text-underline-offset: 4px;
+}
+summary::-webkit-details-marker { display: none; }
 .primary { --fill: 0, 102, 204; }
 .success { --fill: 46, 125, 50; }
 .danger { --fill: 220, 53, 69; }
 .neutral { --fill: 84, 110, 122; }
 .emblem {
-  width: 88px; margin: 40px auto; border-radius: 50%; color: #fff;
-  font-size: 26px; font-weight: 700; line-height: 88px;
+  display: grid; place-items: center; width: 3.4em; height: 3.4em;
+  margin: 1.2em auto 1.4em; border-radius: 50%; color: #fff;
+  font-size: clamp(15px, 6vh - 20px, 26px); font-weight: 700;
   background: rgb(var(--fill));
-  box-shadow: 0 0 0 16px rgba(var(--fill), .3), 0 0 0 32px rgba(var(--fill), .15);
+  box-shadow: 0 0 0 .6em rgba(var(--fill), .3), 0 0 0 1.2em rgba(var(--fill), .15);
+}
+.emblem svg {
+  width: 55%; fill: none; stroke: currentColor; stroke-width: 3;
+  stroke-linecap: round; stroke-linejoin: round;
 }
 .card, input {
   border: 1px solid var(--outline); border-radius: 16px;
@@ -48,6 +60,7 @@ input {
 }
 .button:active { opacity: .75; }
 .error { color: var(--error); }
+input[aria-invalid="true"] { border-color: var(--error); }
 `;
 
 /** title and content are HTML. tone is `primary`, `success`, `danger` or `neutral`. */

@@ -9,6 +9,8 @@ import {
 } from '../../../shared/sosMessage.js';
 import {renderLayout} from './layout.js';
 
+const CHECK_ICON = '<svg viewBox="0 0 24 24"><path d="M4 13l5 5L20 7"/></svg>';
+
 const CODE_ERRORS = {
   wrong: 'That code isn’t right. Check the text message and try again.',
   malformed: 'Enter the 6 digits from the text message.',
@@ -43,14 +45,15 @@ const renderAcknowledgement = ({sender, isSeen}) =>
 
 const renderCodeField = codeResult => `
   <label for="code">6-digit code from the text message</label>
-  <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" required>
+  <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code"
+    placeholder="••••••" aria-invalid="${Boolean(codeResult)}" required>
   ${codeResult ? `<p class="error" role="alert">${CODE_ERRORS[codeResult]}</p>` : ''}`;
 
 const renderPosition = ({position, nowMs}) =>
   position
     ? `<div class="card">
         <strong>${isPositionFresh(position, nowMs) ? 'Latest location' : 'Last known location'}</strong>
-        ${formatCoordinates(position)}
+        ${formatCoordinates(position, ', ')}
         <p>${formatPositionDetails(position, nowMs)}</p>
       </div>
       <a class="button primary" href="${createMapUrl(position)}">Open in maps</a>`
@@ -80,7 +83,7 @@ const PAGES_BY_NAME = {
   }),
   confirmed: ({sender}) => ({
     tone: 'success',
-    emblem: '✓',
+    emblem: CHECK_ICON,
     title: 'You’re confirmed',
     content: `
       <p>You’ll get a text if ${sender} sends an SOS. Come back to this link to stop at any time.</p>
@@ -108,7 +111,7 @@ const PAGES_BY_NAME = {
   }),
   ended: view => ({
     tone: 'success',
-    emblem: '✓',
+    emblem: CHECK_ICON,
     title: 'This SOS has ended',
     content: `
       <p>${view.sender} ended the SOS sent at ${renderStartTime(view)}. Its location is no longer shared.</p>

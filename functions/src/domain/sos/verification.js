@@ -6,7 +6,7 @@ import {confirmContact} from './consent.js';
 import {computeKeyedHash} from './links.js';
 
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
-export const MAX_CODE_ATTEMPT_COUNT = 5;
+const MAX_CODE_ATTEMPT_COUNT = 5;
 
 const hashCode = (context, contact, code) =>
   computeKeyedHash(context, 'code', contact.id, code);
