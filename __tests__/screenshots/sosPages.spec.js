@@ -37,4 +37,7 @@ test('the pages of an SMS contact', async ({page}) => {
     await page.setContent(renderPage({...VIEW, name, ...fields}));
     await captureScreen({page}, `sos/page-${name}`);
   }
+  await page.setContent(renderPage({...VIEW, name: 'confirmed'}));
+  await page.getByText('Stop getting these alerts').click();
+  await captureScreen({page}, 'sos/page-revocation');
 });

@@ -47,6 +47,21 @@ test('excludes a contact from alerts', async () => {
   });
 });
 
+test('lists every person whose alerts the user gets on request', async () => {
+  const invitations = [...'abcdef'].map(id => ({
+    id,
+    ownerId: id,
+    state: 'verified',
+  }));
+  await renderScreen(SosSetupScreen, {
+    repositories: {sos: {subscribeToInvitations: emitValue(invitations)}},
+  });
+
+  await fireEventAsync.press(await screen.findByText('Show all 6'));
+
+  expect(screen.getAllByText('Stop')).toHaveLength(6);
+});
+
 test('shows the country of a pasted international number', async () => {
   await renderScreen(SosAddPhoneScreen);
 

@@ -39,6 +39,8 @@ const ProProfileScreen = ({navigation, route}) => {
       <EmptyState
         icon="briefcase-off-outline"
         message="This profile is no longer listed."
+        actionLabel="Go back"
+        onAction={navigation.goBack}
       />
     );
   };

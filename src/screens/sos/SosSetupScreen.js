@@ -3,10 +3,9 @@ import ErrorState from '../../components/common/ErrorState';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import ScrollContent from '../../components/common/ScrollContent';
-import Section from '../../components/common/Section';
 import Skeleton from '../../components/common/Skeleton';
 import AddContactSection from '../../components/sos/AddContactSection';
-import ConsentRow from '../../components/sos/ConsentRow';
+import ConsentSection from '../../components/sos/ConsentSection';
 import ContactCard from '../../components/sos/ContactCard';
 import InvitationCard from '../../components/sos/InvitationCard';
 import SetupStatus from '../../components/sos/SetupStatus';
@@ -20,7 +19,6 @@ import {
 const SosSetupScreen = () => {
   const {data: contacts, error, retry} = useSosContacts();
   const openInvitations = useSosInvitations('pending');
-  const acceptedInvitations = useSosInvitations('verified');
 
   const renderContacts = () => {
     if (!contacts) {
@@ -50,13 +48,7 @@ const SosSetupScreen = () => {
           <InvitationCard key={invitation.id} invitation={invitation} />
         ))}
         {renderContacts()}
-        {acceptedInvitations.length > 0 && (
-          <Section title="You get SOS alerts from">
-            {acceptedInvitations.map(invitation => (
-              <ConsentRow key={invitation.id} invitation={invitation} />
-            ))}
-          </Section>
-        )}
+        <ConsentSection />
         <SosDisclaimer />
       </ScrollContent>
     </Screen>
