@@ -14,8 +14,8 @@ const captureWithText = async (phone, text, name) => {
   await captureScreen(phone, `neighborhood/${name}`);
 };
 
-// Runs first, because the directory is empty only until the next test fills it.
 test('without location or content', async ({backend, openPhone}) => {
+  await backend.db.recursiveDelete(backend.db.collection('proProfiles'));
   const phone = await openPhone(await backend.createUser(), {
     deniedPermissions: ['location'],
   });

@@ -49,7 +49,7 @@ const ActiveSos = ({alert}) => {
         color="danger"
         label="SOS"
         title={isSent ? 'Your SOS is active' : unsentTitle}
-        message={`Started at ${formatClockTime((event ?? alert).startedAt)}`}
+        message={`Started at ${formatClockTime((event ?? alert).startedAt)} · Don’t close Earshot`}
       />
       {problem && <DeliveryProblem name={problem} />}
       <OwnLocationCard alert={alert} event={event} />
