@@ -1,8 +1,3 @@
-import {
-  createFakeStorage,
-  createMemoryStorage,
-} from '../../../dev/fakes/storage';
-import {DomainError} from '../../../functions/shared/errors';
 import {signOut} from '../../../src/store/auth/authThunks';
 import {foregroundChanged} from '../../../src/store/common/shellSlice';
 import {
@@ -10,68 +5,20 @@ import {
   countdownCancelled,
   countdownStarted,
   selectEndedAlert,
-  selectSosAlert,
   selectSosPhase,
 } from '../../../src/store/sos/sosSlice';
 import {addPhoneContact} from '../../../src/store/sos/sosThunks';
-import {createTestSession, emitValue} from '../../support/testSession';
-
-const POSITION = {lat: 1, lng: 2, accuracyM: 3};
-
-let callOperation;
-let webStorage;
-
-const advanceTime = durationMs => jest.advanceTimersByTimeAsync(durationMs);
-
-const answerRequests = () =>
-  callOperation.mockReset().mockImplementation(async name => ({
-    state: name === 'endSos' ? 'resolved' : 'active',
-  }));
-
-const failRequests = (code = 'unavailable') =>
-  callOperation.mockReset().mockRejectedValue(new DomainError(code, code));
-
-const getRequestNames = () => callOperation.mock.calls.map(([name]) => name);
-
-const getInputs = operationName =>
-  callOperation.mock.calls
-    .filter(([name]) => name === operationName)
-    .map(([, input]) => input);
-
-const startApp = async ({services, repositories, deviceState} = {}) => {
-  const session = await createTestSession({
-    deviceState,
-    services: {...createFakeStorage(webStorage, 'phone'), ...services},
-    repositories: {
-      callOperation: (name, input) =>
-        name.includes('Sos')
-          ? callOperation(name, input)
-          : new Promise(() => {}),
-      ...repositories,
-    },
-  });
-  await advanceTime(0);
-  return session;
-};
-
-const restartApp = ({stopSession}) => {
-  stopSession();
-  return startApp();
-};
-
-const pressSos = async (options, elapsedMs = 5000) => {
-  const session = await startApp(options);
-  session.store.dispatch(countdownStarted());
-  await advanceTime(elapsedMs);
-  return session;
-};
-
-beforeEach(() => {
-  jest.useFakeTimers({now: 0, doNotFake: ['nextTick', 'queueMicrotask']});
-  webStorage = createMemoryStorage();
-  callOperation = jest.fn();
-  answerRequests();
-});
+import {
+  advanceTime,
+  answerRequests,
+  callOperation,
+  failRequests,
+  getInputs,
+  getRequestNames,
+  pressSos,
+  restartApp,
+  startApp,
+} from '../../support/sosSession';
 
 describe('the countdown', () => {
   test('sends the alert after 5 s, with a haptic each second', async () => {
@@ -257,12 +204,13 @@ describe('an unsent alert', () => {
       phase: 'sending',
       isSharingLocation: true,
     };
-    await createFakeStorage(webStorage, 'phone').keyValueStorage.setItem(
+    const session = await startApp();
+    await session.services.keyValueStorage.setItem(
       'earshot/v1/alex/plain/state/sos',
       JSON.stringify({alert, endedAlert: null}),
     );
 
-    await startApp();
+    await restartApp(session);
 
     expect(getInputs('startSos')).toMatchObject([{eventId: 'stored'}]);
   });
@@ -276,96 +224,6 @@ describe('an unsent alert', () => {
     await advanceTime(0);
 
     expect(getRequestNames()).toEqual(['startSos']);
-  });
-});
-
-describe('location sharing', () => {
-  const getUploadTimes = () =>
-    getInputs('updateSosPosition').map(({sentAt}) => sentAt);
-
-  test('uses the last known position while the provider hangs', async () => {
-    const lastKnownPosition = {...POSITION, measuredAt: -600000};
-
-    await pressSos({deviceState: {position: null, lastKnownPosition}});
-
-    expect(getInputs('startSos')).toMatchObject([
-      {position: lastKnownPosition},
-    ]);
-  });
-
-  test('leaves an invalid position out of the alert', async () => {
-    await pressSos({deviceState: {position: {...POSITION, lat: NaN}}});
-
-    expect(getInputs('startSos')).toMatchObject([{position: null}]);
-  });
-
-  test('uploads every 30 s, however often the provider reports', async () => {
-    const {device} = await pressSos();
-
-    for (let lat = 0; lat < 12; lat += 1) {
-      device.setState({position: {...POSITION, lat}});
-      await advanceTime(5000);
-    }
-
-    expect(getUploadTimes()).toEqual([5000, 30000, 60000]);
-  });
-
-  test('continues on a working network that the phone reports as offline', async () => {
-    await pressSos({deviceState: {isOnline: false}}, 30000);
-
-    expect(getUploadTimes()).toEqual([5000, 30000]);
-  });
-
-  test('uploads at once after a reconnection', async () => {
-    const {device} = await pressSos();
-    device.setState({isOnline: false});
-    await advanceTime(1000);
-
-    device.setState({isOnline: true});
-
-    expect(getUploadTimes()).toEqual([5000, 6000]);
-  });
-
-  test('continues after the phone’s clock is set back', async () => {
-    await pressSos();
-
-    jest.setSystemTime(-3600000);
-    await advanceTime(30000);
-
-    expect(getUploadTimes()).toHaveLength(2);
-  });
-
-  test('resumes after a restart', async () => {
-    const session = await pressSos();
-    answerRequests();
-
-    await restartApp(session);
-    await advanceTime(30000);
-
-    expect(getUploadTimes()).toEqual([5000, 35000]);
-  });
-
-  test('stops at "I’m safe", before the server has answered', async () => {
-    const {store, device} = await pressSos();
-    failRequests();
-    device.clearEvents();
-
-    store.dispatch(alertEnded());
-    await advanceTime(60000);
-
-    expect(getUploadTimes()).toEqual([]);
-    expect(device.getEvents('trackingStopped')).toHaveLength(1);
-  });
-
-  test('stays off for an SOS that another device started', async () => {
-    const event = {id: 'event', state: 'active', startedAt: 1};
-
-    const {store, device} = await startApp({
-      repositories: {sos: {subscribeToLatestEvent: emitValue(event)}},
-    });
-
-    expect(selectSosAlert(store.getState())).toMatchObject({id: 'event'});
-    expect(device.getEvents('trackingStarted')).toEqual([]);
   });
 });
 

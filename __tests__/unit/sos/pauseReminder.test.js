@@ -3,15 +3,28 @@ import {alertEnded, countdownStarted} from '../../../src/store/sos/sosSlice';
 import {createTestSession} from '../../support/testSession';
 
 let session;
+let scheduledReminder;
+
+const notifications = {
+  scheduleNotification: async notification => {
+    scheduledReminder = {
+      ...notification,
+      dueAt: Date.now() + notification.delayMs,
+    };
+  },
+  cancelNotification: async () => {
+    scheduledReminder = null;
+  },
+};
 
 /** The server answers only the operations that statesByOperation names. */
-const runSos = async (statesByOperation, actions, deviceState) => {
+const runSos = async (statesByOperation, actions) => {
   const callOperation = name =>
     statesByOperation[name]
       ? Promise.resolve({state: statesByOperation[name]})
       : new Promise(() => {});
   session = await createTestSession({
-    deviceState,
+    services: {notifications},
     repositories: {callOperation},
   });
   await jest.advanceTimersByTimeAsync(0);
@@ -19,12 +32,6 @@ const runSos = async (statesByOperation, actions, deviceState) => {
     session.store.dispatch(action);
     await jest.advanceTimersByTimeAsync(5000);
   }
-};
-
-const getScheduledReminder = () => {
-  const reminder = session.device.getEvents('notificationScheduled').at(-1);
-  const cancellation = session.device.getEvents('notificationCancelled').at(-1);
-  return reminder.timeMs >= cancellation.timeMs ? reminder : null;
 };
 
 beforeEach(() =>
@@ -43,11 +50,10 @@ test.each([
   'leaves "%s" scheduled when the app closes',
   async (title, states, actions) => {
     await runSos(states, [countdownStarted(), ...actions]);
-    await jest.advanceTimersByTimeAsync(1000);
 
     session.stopSession();
 
-    expect(getScheduledReminder()).toMatchObject({title, link: 'sos/status'});
+    expect(scheduledReminder).toMatchObject({title, link: 'sos/status'});
   },
 );
 
@@ -56,8 +62,7 @@ test('postpones the reminder while the app runs', async () => {
 
   await jest.advanceTimersByTimeAsync(3 * REMINDER_DELAY_MS);
 
-  const {timeMs, delayMs} = getScheduledReminder();
-  expect(timeMs + delayMs).toBeGreaterThan(Date.now());
+  expect(scheduledReminder.dueAt).toBeGreaterThan(Date.now());
 });
 
 test('cancels the reminder once the server has confirmed the end', async () => {
@@ -66,5 +71,5 @@ test('cancels the reminder once the server has confirmed the end', async () => {
     alertEnded(),
   ]);
 
-  expect(getScheduledReminder()).toBeNull();
+  expect(scheduledReminder).toBeNull();
 });
