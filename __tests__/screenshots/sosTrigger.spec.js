@@ -1,4 +1,4 @@
-import {test} from '../support/screenshots.js';
+import {expect, test} from '../support/screenshots.js';
 import {createSender} from '../support/sos.js';
 import {declareSafe, loadContacts, sendSosNow} from '../support/sosPhones.js';
 import {
