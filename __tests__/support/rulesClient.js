@@ -1,21 +1,7 @@
 import fs from 'node:fs';
 import * as firestore from 'firebase/firestore';
 import {setUpRules} from './rules.js';
-
-const readMatchPatterns = fileName => {
-  const text = fs.readFileSync(
-    new URL(`../../firestore/rules/${fileName}`, import.meta.url),
-    'utf8',
-  );
-  return [...text.matchAll(/^\s*match \/(\S+) \{/gm)].map(([, path]) => path);
-};
-
-const isMatch = (pattern, path) => {
-  const source = pattern
-    .replace(/\{\w+=\*\*\}\//g, '(.+/)?')
-    .replace(/\{\w+\}/g, '[^/]+');
-  return new RegExp(`^${source}$`).test(path);
-};
+import {findMissingCases} from './rulesCoverage.js';
 
 /**
  * Sets up the tests of one file in `firestore/rules`. Each method of
@@ -62,18 +48,8 @@ export const setUpRulesSuite = (fileName, documentsByPath) => {
   };
 
   afterAll(() => {
-    const missingCases = readMatchPatterns(fileName).flatMap(pattern =>
-      ['allowed', 'denied']
-        .filter(
-          outcome =>
-            !attempts.some(
-              attempt =>
-                attempt.outcome === outcome && isMatch(pattern, attempt.path),
-            ),
-        )
-        .map(outcome => `${pattern} has no ${outcome} case`),
-    );
-    expect(missingCases).toEqual([]);
+    const rulesText = fs.readFileSync(`firestore/rules/${fileName}`, 'utf8');
+    expect(findMissingCases(rulesText, attempts)).toEqual([]);
   });
 
   return {getClient, seedDocuments};
