@@ -8,6 +8,7 @@ import {
   readDocument,
   readQuery,
 } from '../../functions/src/domain/common/documents.js';
+import {ISOLATED_PROJECT_ID} from './isolatedProject.js';
 
 export const ports = getPorts(process.env.EARSHOT_PORT_OFFSET);
 
@@ -35,8 +36,6 @@ export const createBackend = projectId => {
     readCollection: path => readQuery(db.collection(path)),
   };
 };
-
-export const ISOLATED_PROJECT_ID = `demo-${createUniqueId()}`;
 
 /** Like createBackend, in a project that only the calling test file uses. */
 export const createIsolatedBackend = () => createBackend(ISOLATED_PROJECT_ID);

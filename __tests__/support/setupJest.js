@@ -1,4 +1,4 @@
-import {configure} from '@testing-library/react-native';
+import {cleanupAsync, configure} from '@testing-library/react-native/pure';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -9,3 +9,7 @@ jest.mock(
 jest.mock('react-native/Libraries/Utilities/warnOnce');
 
 configure({asyncUtilTimeout: 10000});
+
+// The library's own clean-up yields to timers first, so a list would update
+// outside act().
+afterEach(cleanupAsync);
