@@ -1,5 +1,7 @@
-import {test as baseTest, expect} from '@playwright/test';
+import {expect as baseExpect, test as baseTest} from '@playwright/test';
 import {createBackend, createUniqueId} from './backend.js';
+
+const POLL_INTERVAL_MS = 100;
 
 const TEST_DEVICE_STATE = {
   isLoopbackOnly: true,
@@ -90,4 +92,8 @@ export const test = baseTest.extend({
   },
 });
 
-export {expect};
+/** Playwright's expect, whose poll would back off to one attempt a second. */
+export const expect = Object.assign(baseExpect.configure({}), {
+  poll: (getValue, options) =>
+    baseExpect.poll(getValue, {intervals: [POLL_INTERVAL_MS], ...options}),
+});

@@ -53,5 +53,6 @@ export default defineConfig(({command}) => ({
     },
   },
   server,
-  preview: server,
+  // Vite would otherwise compress the bundle again for each phone.
+  preview: {...server, headers: {'Content-Encoding': 'identity'}},
 }));
