@@ -1,62 +1,136 @@
 import {utf8ToBytes} from '@noble/hashes/utils.js';
+import {MEGABYTE} from '../../functions/shared/plans';
+import {
+  assertSupportedVideo,
+  findBox,
+  getHandlerType,
+  LARGE_HEADER_BYTES,
+  listChildBoxes,
+  listChunkRanges,
+  parseBoxHeader,
+  TYPE_OFFSET,
+} from './mp4Boxes';
 
-const HEADER_BYTES = 8;
-const LARGE_HEADER_BYTES = 16;
-const TYPE_OFFSET = 4;
+// Phones put a location in `udta`, `meta`, `uuid` or `sefd` boxes. Cameras also
+// use a metadata or subtitle track, blocks between the samples, or a trailer.
+// The file therefore keeps only what playback needs.
+const RETAINED_FILE_TYPES = ['ftyp', 'moof', 'sidx', 'mfra'];
+const RETAINED_TYPES_BY_PARENT = {
+  moov: ['mvhd', 'mvex', 'trak'],
+  trak: ['tkhd', 'tapt', 'edts', 'mdia'],
+  mdia: ['mdhd', 'hdlr', 'minf'],
+};
+const RETAINED_HANDLER_TYPES = ['vide', 'soun'];
+const PADDING_TYPE = utf8ToBytes('free');
 const WRITE_CHUNK_BYTES = 256 * 1024;
-const CONTAINER_TYPES = ['moov', 'trak'];
-// A location is in `udta` (©xyz, loci), `meta` (QuickTime keys), `uuid` (XMP) or
-// `sefd` (Samsung). Padding can hold a previous copy of any of them.
-const METADATA_TYPES = ['udta', 'meta', 'uuid', 'sefd', 'free', 'skip'];
+const MAX_MOVIE_BYTES = 32 * MEGABYTE;
 
-/** Returns the box at start, or null if no whole box ends by parentEnd. */
-const readBox = async (files, uri, start, parentEnd) => {
-  const header = new Uint8Array(LARGE_HEADER_BYTES);
-  const length = Math.min(LARGE_HEADER_BYTES, parentEnd - start);
-  header.set(await files.readChunk(uri, start, length));
-  const view = new DataView(header.buffer);
-  // A size of 1 announces a 64-bit size, and 0 extends to the end of the parent.
-  const isLarge = view.getUint32(0) === 1;
-  const sizeBytes = isLarge
-    ? view.getUint32(8) * 2 ** 32 + view.getUint32(12)
-    : view.getUint32(0) || parentEnd - start;
-  const bodyStart = start + (isLarge ? LARGE_HEADER_BYTES : HEADER_BYTES);
-  const end = start + sizeBytes;
-  const type = String.fromCharCode(
-    ...header.subarray(TYPE_OFFSET, HEADER_BYTES),
-  );
-  return bodyStart <= end && end <= parentEnd
-    ? {type, start, bodyStart, end}
-    : null;
+/** Returns the top-level boxes as `{type, start, bodyStart, end}`. */
+const readFileBoxes = async (files, {uri, sizeBytes}) => {
+  const boxes = [];
+  for (let start = 0; start < sizeBytes; start = boxes.at(-1).end) {
+    const length = Math.min(LARGE_HEADER_BYTES, sizeBytes - start);
+    const bytes = await files.readChunk(uri, start, length);
+    const header = parseBoxHeader(bytes, sizeBytes - start);
+    if (!header) {
+      break;
+    }
+    boxes.push({
+      type: header.type,
+      start,
+      bodyStart: start + header.headerBytes,
+      end: start + header.sizeBytes,
+    });
+  }
+  return boxes;
 };
 
-const eraseBox = async (files, uri, {start, bodyStart, end}) => {
-  await files.writeChunk(uri, start + TYPE_OFFSET, utf8ToBytes('free'));
-  for (let offset = bodyStart; offset < end; offset += WRITE_CHUNK_BYTES) {
-    const length = Math.min(WRITE_CHUNK_BYTES, end - offset);
-    await files.writeChunk(uri, offset, new Uint8Array(length));
+const readMovie = async (files, uri, boxes) => {
+  const box = boxes.find(({type}) => type === 'moov');
+  assertSupportedVideo(
+    box && box.end - box.start <= MAX_MOVIE_BYTES,
+    `The file has no moov box of at most ${MAX_MOVIE_BYTES} bytes`,
+  );
+  const {bodyStart, end} = box;
+  return {...box, body: await files.readChunk(uri, bodyStart, end - bodyStart)};
+};
+
+const isRetainedTrack = track =>
+  RETAINED_HANDLER_TYPES.includes(getHandlerType(track));
+
+/** Returns the file ranges that hold audio and video samples. */
+const listSampleRanges = (movie, boxes) => {
+  const tracks = listChildBoxes(movie).filter(({type}) => type === 'trak');
+  assertSupportedVideo(
+    tracks.some(isRetainedTrack),
+    'The file has no audio or video track',
+  );
+  if (findBox(movie, 'mvex')) {
+    assertSupportedVideo(
+      tracks.every(isRetainedTrack),
+      'A metadata track cannot be removed from a fragmented file',
+    );
+    return boxes.filter(({type}) => type === 'mdat');
+  }
+  const ranges = tracks.filter(isRetainedTrack).flatMap(listChunkRanges);
+  assertSupportedVideo(
+    ranges.every(({end}) => end <= boxes.at(-1).end),
+    'A sample ends after the last complete box',
+  );
+  return ranges;
+};
+
+/** Replaces the descendants of parent that are not retained, in memory. */
+const eraseChildBoxes = parent => {
+  for (const box of listChildBoxes(parent)) {
+    const isRetained =
+      RETAINED_TYPES_BY_PARENT[parent.type].includes(box.type) &&
+      (box.type !== 'trak' || isRetainedTrack(box));
+    if (!isRetained) {
+      box.bytes.set(PADDING_TYPE, TYPE_OFFSET);
+      box.body.fill(0);
+    } else if (RETAINED_TYPES_BY_PARENT[box.type]) {
+      eraseChildBoxes(box);
+    }
   }
 };
 
-const eraseMetadataBoxes = async (files, uri, {bodyStart, end}) => {
-  let offset = bodyStart;
-  while (offset + HEADER_BYTES <= end) {
-    const box = await readBox(files, uri, offset, end);
-    if (!box) {
-      return;
+/** Writes zeros over every byte of the file that is outside retainedRanges. */
+const eraseOtherBytes = async (files, {uri, sizeBytes}, retainedRanges) => {
+  const ranges = [...retainedRanges, {start: sizeBytes, end: sizeBytes}];
+  let offset = 0;
+  for (const {start, end} of ranges.sort((a, b) => a.start - b.start)) {
+    while (offset < start) {
+      const length = Math.min(WRITE_CHUNK_BYTES, start - offset);
+      await files.writeChunk(uri, offset, new Uint8Array(length));
+      offset += length;
     }
-    if (METADATA_TYPES.includes(box.type)) {
-      await eraseBox(files, uri, box);
-    } else if (CONTAINER_TYPES.includes(box.type)) {
-      await eraseMetadataBoxes(files, uri, box);
-    }
-    offset = box.end;
+    offset = Math.max(offset, end);
   }
 };
 
 /**
- * Overwrites the metadata boxes of an MP4 or QuickTime file with padding of the
- * same size, so that sample offsets stay valid. Any other format is unchanged.
+ * Overwrites everything but the audio and video of an MP4 or QuickTime file with
+ * padding of the same size, so that sample offsets stay valid. A WebM file is
+ * unchanged. Any other file is rejected with `video-unsupported`.
  */
-export const removeVideoMetadata = (files, {uri, sizeBytes}) =>
-  eraseMetadataBoxes(files, uri, {bodyStart: 0, end: sizeBytes});
+export const removeVideoMetadata = async (files, file) => {
+  if (file.contentType === 'video/webm') {
+    return;
+  }
+  const boxes = await readFileBoxes(files, file);
+  const movie = await readMovie(files, file.uri, boxes);
+  const retainedRanges = listSampleRanges(movie, boxes);
+
+  eraseChildBoxes(movie);
+  await files.writeChunk(file.uri, movie.bodyStart, movie.body);
+  for (const {type, start, bodyStart, end} of boxes) {
+    const isRetained =
+      start === movie.start || RETAINED_FILE_TYPES.includes(type);
+    retainedRanges.push({start, end: isRetained ? end : bodyStart});
+    if (!isRetained && type !== 'mdat') {
+      await files.writeChunk(file.uri, start + TYPE_OFFSET, PADDING_TYPE);
+    }
+  }
+  await eraseOtherBytes(files, file, retainedRanges);
+};
