@@ -126,6 +126,31 @@ test('cancels the notifications of the screen that opens', async () => {
   ]);
 });
 
+test('displays only the newest of a backlog with the same text', async () => {
+  const {emitMessage, getDisplayed} = startDisplay();
+
+  await Promise.all([2, 3].map(id => emitMessage({id, createdAt: id})));
+  await emitMessage({id: 1, createdAt: 1});
+
+  expect(getDisplayed()).toMatchObject([{id: 3}]);
+});
+
+test.each([
+  ['replaces', 'chats', MESSAGE.body, [{id: MESSAGE.id}]],
+  ['keeps', 'chats', 'Missed audio call', []],
+  ['keeps', 'sos', MESSAGE.body, []],
+])(
+  '%s a notification of %s before "%s"',
+  async (_, category, body, expected) => {
+    const {device, emitMessage} = startDisplay();
+    await emitMessage({category});
+
+    await emitMessage({id: 'next', category, body});
+
+    expect(device.getEvents('notificationCancelled')).toMatchObject(expected);
+  },
+);
+
 test('drops a message that is in progress when the session stops', async () => {
   const {emitMessage, getDisplayed, stopDisplay} = startDisplay();
   const delivery = emitMessage();

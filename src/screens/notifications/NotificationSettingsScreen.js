@@ -13,18 +13,18 @@ const ITEMS_BY_CATEGORY = {
   channels: {
     icon: 'radio-handheld',
     title: 'Channels',
-    subtitle: 'Invitations and requests to join',
+    subtitle: 'Invitations and requests',
   },
   chats: {
     icon: 'message-text-outline',
     title: 'Chats',
-    subtitle: 'New messages',
+    subtitle: 'Messages and missed calls',
   },
   calls: {icon: 'phone-outline', title: 'Calls', subtitle: 'Incoming calls'},
   feed: {
     icon: 'view-agenda-outline',
     title: 'Feed',
-    subtitle: 'Activity from other people',
+    subtitle: 'Comments and followers',
   },
   live: {icon: 'broadcast', title: 'Live', subtitle: 'Streams and reminders'},
 };

@@ -6,6 +6,12 @@ import {
   selectFocusedLink,
 } from './notificationsSlice';
 
+// A chat or post shows each text once, so a backlog of messages is one alert.
+const COLLAPSED_CATEGORIES = ['chats', 'feed'];
+
+const getCollapseKey = ({id, category, link, body}) =>
+  COLLAPSED_CATEGORIES.includes(category) ? `${link}/${body}` : id;
+
 const selectVisibleLink = state =>
   selectIsForeground(state) ? selectFocusedLink(state) : null;
 
@@ -18,7 +24,8 @@ export const startNotificationDisplay = (
   store,
   {push, services, repositories: {serverClock}},
 ) => {
-  const displayedLinksById = new Map();
+  const newestMessagesByKey = new Map();
+  const displayedMessages = new Set();
   let clockSynchronization = null;
   let isStopped = false;
 
@@ -32,13 +39,28 @@ export const startNotificationDisplay = (
     return expiresAt <= serverClock.now();
   };
 
+  const cancelNotifications = isMatch => {
+    for (const message of [...displayedMessages].filter(isMatch)) {
+      displayedMessages.delete(message);
+      services.notifications.cancelNotification(message.id).catch(ignoreError);
+    }
+  };
+
   const displayMessage = async message => {
-    const isExpired = await checkIsExpired(message);
-    if (isExpired || isStopped || isSuppressed(store.getState(), message)) {
+    const key = getCollapseKey(message);
+    // The pages of a backlog arrive newest first.
+    if (newestMessagesByKey.get(key)?.createdAt > message.createdAt) {
       return;
     }
+    newestMessagesByKey.set(key, message);
+    const isExpired = await checkIsExpired(message);
+    const isObsolete = isExpired || newestMessagesByKey.get(key) !== message;
+    if (isObsolete || isStopped || isSuppressed(store.getState(), message)) {
+      return;
+    }
+    cancelNotifications(other => getCollapseKey(other) === key);
+    displayedMessages.add(message);
     const {id, category, title, body, link} = message;
-    displayedLinksById.set(id, link);
     await services.notifications.displayNotification({
       id,
       category,
@@ -48,17 +70,11 @@ export const startNotificationDisplay = (
     });
   };
 
-  const cancelNotifications = visibleLink => {
-    for (const [id, link] of displayedLinksById) {
-      if (visibleLink && link === visibleLink) {
-        displayedLinksById.delete(id);
-        services.notifications.cancelNotification(id).catch(ignoreError);
-      }
-    }
-  };
+  const handleVisibleLink = visibleLink =>
+    visibleLink && cancelNotifications(({link}) => link === visibleLink);
 
   const stopFunctions = [
-    observeState(store, selectVisibleLink, cancelNotifications),
+    observeState(store, selectVisibleLink, handleVisibleLink),
     push.onMessage(message => displayMessage(message).catch(ignoreError)),
     push.register(),
   ];
