@@ -242,6 +242,7 @@ service cloud.firestore {
         && (resource == null || resource.data.expiresAt > request.time);
     }
 
+    // These two collections are counted, and an aggregation has no limit.
     match /users/{userId}/timeline/{postId} {
       allow read: if isUser(userId);
     }
@@ -251,7 +252,8 @@ service cloud.firestore {
     }
 
     match /users/{userId}/storyTimeline/{storyId} {
-      allow read: if isUser(userId);
+      allow get: if isUser(userId);
+      allow list: if isUser(userId) && isBoundedQuery(300);
       allow update: if isUser(userId)
         && changesOnly(['isSeen'])
         && request.resource.data.isSeen == true;

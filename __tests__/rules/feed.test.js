@@ -72,6 +72,8 @@ test.each([
   ['posts/post/likes', 1, []],
   ['stories', 1, []],
   ['users/owner/timeline', 20, ['owner']],
+  ['users/owner/storyTimeline', 300, ['owner']],
+  ['users/owner/storyTimeline', 301, []],
 ])('%s with limit %i can be listed by %j', async (path, count, expected) => {
   expect(
     await findAllowedUsers(client => client.listCollection(path, limit(count))),

@@ -14,6 +14,17 @@ export const createAuthorWithReader = async backend => {
   return {author, reader};
 };
 
+export const createStatusPost = (author, text, timeMs) => ({
+  authorId: author.userId,
+  scope: 'status',
+  communityId: null,
+  text,
+  media: [],
+  likeCount: 0,
+  commentCount: 0,
+  createdAt: new Date(timeMs),
+});
+
 /**
  * Writes status posts with the given texts, oldest first, and puts them on the
  * reader's timeline. For many posts it is much faster than `createPost`.
@@ -24,16 +35,10 @@ export const insertStatusPosts = async (backend, {author, reader}, texts) => {
   const firstTimeMs = clock.now() - texts.length;
   const postIds = texts.map((text, index) => {
     const postId = createUniqueId();
-    batch.create(db.doc(`posts/${postId}`), {
-      authorId: author.userId,
-      scope: 'status',
-      communityId: null,
-      text,
-      media: [],
-      likeCount: 0,
-      commentCount: 0,
-      createdAt: new Date(firstTimeMs + index),
-    });
+    batch.create(
+      db.doc(`posts/${postId}`),
+      createStatusPost(author, text, firstTimeMs + index),
+    );
     return postId;
   });
   await batch.commit();

@@ -1,4 +1,5 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {emitValue} from './testSession';
 
 export const PHOTO = {
   type: 'image',
@@ -21,6 +22,33 @@ export const createPostFixture = fields => ({
   createdAt: 1000,
   ...fields,
 });
+
+export const createCommentFixture = fields => ({
+  id: 'comment',
+  postId: 'post',
+  authorId: 'maya',
+  text: 'See you there',
+  createdAt: 2000,
+  ...fields,
+});
+
+export const createPage = items => ({items, nextCursor: null});
+
+/**
+ * Like emitValue, with a method `emitValue(value, key)` that updates the last
+ * listener, or the last one whose first argument is key.
+ */
+export const createListenerMock = initialValue => {
+  const subscribeMock = jest.fn(emitValue(initialValue));
+  subscribeMock.emitValue = (value, key) =>
+    act(async () =>
+      subscribeMock.mock.calls
+        .findLast(([argument]) => !key || argument === key)
+        .at(-1)
+        .onValue(value),
+    );
+  return subscribeMock;
+};
 
 export const pressButton = async name =>
   fireEventAsync.press(await screen.findByRole('button', {name}));

@@ -18,6 +18,7 @@ match /stories/{storyId} {
     && (resource == null || resource.data.expiresAt > request.time);
 }
 
+// These two collections are counted, and an aggregation has no limit.
 match /users/{userId}/timeline/{postId} {
   allow read: if isUser(userId);
 }
@@ -27,7 +28,8 @@ match /users/{userId}/timelineAuthors/{authorId} {
 }
 
 match /users/{userId}/storyTimeline/{storyId} {
-  allow read: if isUser(userId);
+  allow get: if isUser(userId);
+  allow list: if isUser(userId) && isBoundedQuery(300);
   allow update: if isUser(userId)
     && changesOnly(['isSeen'])
     && request.resource.data.isSeen == true;

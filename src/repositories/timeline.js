@@ -14,8 +14,11 @@ import {awaitRequest} from './common/firebaseErrors';
 import {subscribeToQuery} from './common/listeners';
 import {fetchDocument, fetchPage, fetchQuery} from './common/reads';
 
+const MAX_LATE_ENTRY_COUNT = 500;
+
 export const createTimelineRepository = ({db, userId}) => {
-  const getUserCollection = name => collection(db, 'users', userId, name);
+  const getEntries = () => collection(db, 'users', userId, 'timeline');
+  const getAuthors = () => collection(db, 'users', userId, 'timelineAuthors');
 
   /** Keeps the order of postIds and omits deleted posts. */
   const fetchPostsById = async postIds => {
@@ -29,49 +32,78 @@ export const createTimelineRepository = ({db, userId}) => {
     return posts.sort((a, b) => postIds.indexOf(a.id) - postIds.indexOf(b.id));
   };
 
-  const fetchCount = async (collectionName, ...filters) => {
+  const fetchCount = async (...queryParts) => {
     const snapshot = await awaitRequest(
-      getCountFromServer(query(getUserCollection(collectionName), ...filters)),
+      getCountFromServer(query(...queryParts)),
     );
     return snapshot.data().count;
   };
 
+  /**
+   * Returns the ids of the posts that were created by seenDate and delivered
+   * after it, and the number of their authors who have not posted since.
+   */
+  const fetchLatePosts = async seenDate => {
+    const entries = await fetchQuery(
+      query(
+        getEntries(),
+        where('deliveredAt', '>', seenDate),
+        where('createdAt', '<=', seenDate),
+        orderBy('deliveredAt'),
+        orderBy('createdAt'),
+        limit(MAX_LATE_ENTRY_COUNT),
+      ),
+    );
+    const authorIds = new Set(entries.map(({authorId}) => authorId));
+    const authors = await Promise.all(
+      [...authorIds].map(id => fetchDocument(doc(getAuthors(), id))),
+    );
+    return {
+      ids: entries.map(({id}) => id),
+      authorCount: authors.filter(
+        author => author?.lastPostAt <= seenDate.getTime(),
+      ).length,
+    };
+  };
+
   return {
     fetchTimelinePage: async cursor => {
-      const page = await fetchPage(getUserCollection('timeline'), {cursor});
+      const page = await fetchPage(getEntries(), {cursor});
       const postIds = page.items.map(({id}) => id);
       return postIds.length > 0
         ? {...page, items: await fetchPostsById(postIds)}
         : page;
     },
 
-    /** Emits the newest timeline entry, or null. */
-    subscribeToNewestEntry: ({onValue, onError}) =>
+    /** Emits the timeline entry with the highest timeField, or null. */
+    subscribeToNewestEntry: (timeField, {onValue, onError}) =>
       subscribeToQuery(
-        query(
-          getUserCollection('timeline'),
-          orderBy('createdAt', 'desc'),
-          limit(1),
-        ),
+        query(getEntries(), orderBy(timeField, 'desc'), limit(1)),
         {onValue: ([entry = null]) => onValue(entry), onError},
       ),
 
-    /** Counts other people's posts after feedSeenAt, and their authors. */
+    /** Counts other people's posts that arrived after feedSeenAt, and their authors. */
     fetchFeedSummary: async () => {
       const lastSeen = await fetchDocument(doc(db, 'lastSeen', userId));
       if (!lastSeen) {
-        return {postCount: 0, authorCount: 0};
+        return {postCount: 0, authorCount: 0, latePostIds: []};
       }
       const seenDate = new Date(lastSeen.feedSeenAt);
-      const [postCount, authorCount] = await Promise.all([
+      const [postCount, authorCount, latePosts] = await Promise.all([
         fetchCount(
-          'timeline',
+          getEntries(),
           where('isOwn', '==', false),
           where('createdAt', '>', seenDate),
         ),
-        fetchCount('timelineAuthors', where('lastPostAt', '>', seenDate)),
+        fetchCount(getAuthors(), where('lastPostAt', '>', seenDate)),
+        fetchLatePosts(seenDate),
       ]);
-      return {postCount, authorCount, feedSeenAt: lastSeen.feedSeenAt};
+      return {
+        postCount: postCount + latePosts.ids.length,
+        authorCount: authorCount + latePosts.authorCount,
+        latePostIds: latePosts.ids,
+        feedSeenAt: lastSeen.feedSeenAt,
+      };
     },
 
     markFeedSeen: () =>

@@ -88,6 +88,18 @@ describe('a large account', () => {
     expect(entries.size).toBe(FOLLOWER_PAGE_SIZE + [author, reader].length);
   });
 
+  test('records the time of delivery, which follows the time of the post', async () => {
+    clock.advance(-60000);
+    const {postId, runJob} = await publishWithJob();
+
+    await runJob();
+
+    const entry = await backend.readDocument(
+      `users/${reader.userId}/timeline/${postId}`,
+    );
+    expect(entry.deliveredAt).toBeGreaterThan(entry.createdAt);
+  });
+
   test('keeps the latest lastPostAt when jobs run out of order', async () => {
     const olderPost = await publishWithJob();
     clock.advance(1000);

@@ -13,6 +13,28 @@ import {useFeedSummary} from './useFeedSummary';
 import {usePostList, useRefetchPostLists} from './usePostLists';
 
 /**
+ * Returns the timeline entry that the loaded pages of source lack, null if they
+ * lack none, or undefined while that is unknown.
+ */
+const useMissingEntry = ({data: posts, hasMore}) => {
+  const options = {skip: !posts};
+  const newest = useListener(getNewestTimelineEntry, 'createdAt', options).data;
+  // A fan-out job can deliver a post after newer ones.
+  const lastDelivered = useListener(
+    getNewestTimelineEntry,
+    'deliveredAt',
+    options,
+  ).data;
+  if (!posts || newest === undefined || lastDelivered === undefined) {
+    return undefined;
+  }
+  const oldestTimeMs = (hasMore && posts.at(-1)?.createdAt) || 0;
+  const isMissing = entry =>
+    entry?.createdAt > oldestTimeMs && !posts.some(({id}) => id === entry.id);
+  return [newest, lastDelivered].find(isMissing) ?? null;
+};
+
+/**
  * Returns the timeline and the summary of the visit. A post that arrives during
  * the visit sets hasNewPosts instead of moving the list that listRef holds.
  */
@@ -22,19 +44,17 @@ export const useStatusFeed = listRef => {
   const {isOnline} = useConnectivity();
   const source = usePostList(getTimeline);
   const refetchPostLists = useRefetchPostLists();
-  const {data: newestEntry} = useListener(getNewestTimelineEntry);
+  const missingEntry = useMissingEntry(source);
   const summary = useFeedSummary();
 
-  const posts = source.data;
-  const isOutdated =
-    posts !== undefined && newestEntry?.createdAt > (posts[0]?.createdAt ?? 0);
-  const isOwnPostMissing = isOutdated && newestEntry.isOwn;
-  const hasNewPosts = isOutdated && !newestEntry.isOwn;
+  const firstPostId = source.data?.[0]?.id;
+  const isOwnPostMissing = missingEntry?.isOwn === true;
+  const hasNewPosts = missingEntry?.isOwn === false;
+  const arrivalTimeMs = missingEntry?.deliveredAt ?? missingEntry?.createdAt;
   const shouldReload =
-    hasNewPosts &&
-    (posts.length === 0 || newestEntry.createdAt <= summary?.countedAt);
-  const hasSeenNewestPost =
-    Boolean(summary && posts) && !isOutdated && isFocused && isOnline;
+    hasNewPosts && (!firstPostId || arrivalTimeMs <= summary?.countedAt);
+  const hasSeenEveryPost =
+    summary !== null && missingEntry === null && isFocused && isOnline;
 
   const showNewPosts = () => {
     listRef.current.scrollToOffset({offset: 0, animated: false});
@@ -55,10 +75,10 @@ export const useStatusFeed = listRef => {
   }, [isOwnPostMissing, refetchPostLists]);
 
   useEffect(() => {
-    if (hasSeenNewestPost) {
+    if (hasSeenEveryPost) {
       dispatch(markFeedSeen()).catch(ignoreError);
     }
-  }, [dispatch, hasSeenNewestPost, newestEntry?.id]);
+  }, [dispatch, hasSeenEveryPost, firstPostId]);
 
   return {
     source,

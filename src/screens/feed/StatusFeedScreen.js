@@ -24,8 +24,9 @@ const StatusFeedScreen = () => {
         ref={listRef}
         source={source}
         destination={{scope: 'status'}}
-        isPostUnread={({authorId, createdAt}) =>
-          authorId !== userId && createdAt > summary?.feedSeenAt
+        isPostUnread={({id, authorId, createdAt}) =>
+          (authorId !== userId && createdAt > summary?.feedSeenAt) ||
+          summary?.latePostIds.includes(id) === true
         }
         header={
           <>

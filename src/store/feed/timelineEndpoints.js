@@ -13,14 +13,14 @@ export const {getTimeline, getNewestTimelineEntry} = api.injectEndpoints({
     ),
     getNewestTimelineEntry: build.query(
       createListenerEndpoint({
-        subscribe: (_, {repositories}, observer) =>
-          repositories.timeline.subscribeToNewestEntry(observer),
+        subscribe: (timeField, {repositories}, observer) =>
+          repositories.timeline.subscribeToNewestEntry(timeField, observer),
       }),
     ),
   }),
 }).endpoints;
 
-/** Returns `{postCount, authorCount, feedSeenAt, countedAt}`. */
+/** Returns `{postCount, authorCount, latePostIds, feedSeenAt, countedAt}`. */
 export const fetchFeedSummary =
   () =>
   async (dispatch, getState, {repositories}) => ({

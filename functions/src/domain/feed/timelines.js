@@ -1,4 +1,4 @@
-import {FieldPath} from 'firebase-admin/firestore';
+import {FieldPath, FieldValue} from 'firebase-admin/firestore';
 import {
   readWithPrecondition,
   retryOnConflict,
@@ -42,8 +42,15 @@ const getStatusPostsQuery = (db, authorId, maxCount) =>
 const getTimelineAuthorReference = (db, ownerId, authorId) =>
   db.doc(`users/${ownerId}/timelineAuthors/${authorId}`);
 
-/** Merges, so that a repeated write keeps `isSeen`. */
-const setEntry = (transaction, ownerId, reference, publication) => {
+/**
+ * Merges, so that a repeated write keeps `isSeen`. A job can run after the owner's
+ * visit, so its entries have `deliveredAt`, from the same clock as `feedSeenAt`.
+ */
+const setEntry = (
+  transaction,
+  ownerId,
+  {reference, publication, isFromJob},
+) => {
   const {timelineName, getEntryFields} = getPublicationKind(reference);
   transaction.set(
     reference.firestore.doc(`users/${ownerId}/${timelineName}/${reference.id}`),
@@ -51,6 +58,7 @@ const setEntry = (transaction, ownerId, reference, publication) => {
       publicationId: reference.id,
       authorId: publication.authorId,
       createdAt: new Date(publication.createdAt),
+      ...(isFromJob && {deliveredAt: FieldValue.serverTimestamp()}),
       ...getEntryFields(publication, ownerId),
     },
     {merge: true},
@@ -64,15 +72,12 @@ const setLastPostTime = (db, transaction, ownerId, {authorId, createdAt}) =>
   });
 
 /** latestPost is the author's newest status post, and is absent for a story. */
-const setFollowerEntries = (
-  transaction,
-  follows,
-  {reference, publication, latestPost},
-) => {
+const setFollowerEntries = (transaction, follows, {latestPost, ...entry}) => {
+  const db = entry.reference.firestore;
   for (const {followerId} of follows) {
-    setEntry(transaction, followerId, reference, publication);
+    setEntry(transaction, followerId, entry);
     if (latestPost) {
-      setLastPostTime(reference.firestore, transaction, followerId, latestPost);
+      setLastPostTime(db, transaction, followerId, latestPost);
     }
   }
 };
@@ -85,7 +90,7 @@ export const addFanOutWrites = async (transaction, reference, publication) => {
   const db = reference.firestore;
   const {authorId, scope} = publication;
   const follows = await readQuery(getFollowersQuery(db, authorId), transaction);
-  setEntry(transaction, authorId, reference, publication);
+  setEntry(transaction, authorId, {reference, publication});
   if (follows.length === FOLLOWER_PAGE_SIZE) {
     transaction.create(db.collection('fanOutJobs').doc(), {
       documentPath: reference.path,
@@ -100,13 +105,14 @@ export const addFanOutWrites = async (transaction, reference, publication) => {
   }
 };
 
-/** Returns true if the job has more followers to process. */
+/** Returns true if the job has more followers to process, or else deletes it. */
 const fanOutNextPage = (db, jobReference) =>
   db.runTransaction(async transaction => {
     const job = await readDocument(jobReference, transaction);
     const reference = job && db.doc(job.documentPath);
     const publication = job && (await readDocument(reference, transaction));
     if (!publication) {
+      transaction.delete(jobReference);
       return false;
     }
     const {authorId, scope} = publication;
@@ -123,10 +129,13 @@ const fanOutNextPage = (db, jobReference) =>
       reference,
       publication,
       latestPost,
+      isFromJob: true,
     });
     const hasNextPage = follows.length === FOLLOWER_PAGE_SIZE;
     if (hasNextPage) {
       transaction.update(jobReference, {lastFollowId: follows.at(-1).id});
+    } else {
+      transaction.delete(jobReference);
     }
     return hasNextPage;
   });
@@ -138,7 +147,6 @@ export const runFanOutJob = async ({db}, jobId) => {
   while (hasNextPage) {
     hasNextPage = await fanOutNextPage(db, jobReference);
   }
-  await jobReference.delete();
 };
 
 /** Sets lastPostAt to previousTimeMs, unless a post newer than post set it. */
@@ -189,10 +197,16 @@ export const backfillTimeline = ({db, clock}, followerId, followeeId) =>
       ].map(query => readQuery(query, transaction)),
     );
     for (const post of posts) {
-      setEntry(transaction, followerId, db.doc(`posts/${post.id}`), post);
+      setEntry(transaction, followerId, {
+        reference: db.doc(`posts/${post.id}`),
+        publication: post,
+      });
     }
     for (const story of stories) {
-      setEntry(transaction, followerId, db.doc(`stories/${story.id}`), story);
+      setEntry(transaction, followerId, {
+        reference: db.doc(`stories/${story.id}`),
+        publication: story,
+      });
     }
     if (posts.length > 0) {
       setLastPostTime(db, transaction, followerId, posts[0]);
