@@ -138,6 +138,7 @@ test('stores a like and a comment, and shows their counts', async ({
   await phone.getButton('Like, 0 likes').click();
   await author.call('setPostLike', {postId, isLiked: true});
   await phone.getButton('Comment, 0 comments').click();
+  await expect(phone.getText(/^No comments yet/)).toBeVisible();
   await phone.getField('Comment').fill('See you there');
   await phone.getButton('Send comment').dblclick();
 

@@ -52,6 +52,8 @@ const createStyles = colors =>
       gap: spacing.xs,
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.sm,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: colors.outline,
     },
     row: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm},
     input: {

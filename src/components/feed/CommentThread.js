@@ -9,9 +9,9 @@ import {spacing} from '../../theme/tokens';
 import Banner from '../common/Banner';
 import Button from '../common/Button';
 import DataList from '../common/DataList';
-import EmptyState from '../common/EmptyState';
 import CommentComposer from './CommentComposer';
 import CommentRow from './CommentRow';
+import CommentsPlaceholder from './CommentsPlaceholder';
 import PostCard from './PostCard';
 
 /** A post above its comments, and the field that adds one. */
@@ -72,12 +72,7 @@ const CommentThread = ({post}) => {
             )}
           </View>
         }
-        emptyState={
-          <EmptyState
-            icon="comment-outline"
-            message="No comments yet. Start the conversation."
-          />
-        }
+        ListEmptyComponent={<CommentsPlaceholder comments={comments} />}
       />
       {communityId && isMember === false ? (
         <Banner

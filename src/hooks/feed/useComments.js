@@ -1,34 +1,52 @@
 import {useEffect, useMemo, useRef} from 'react';
 import {useDispatch} from 'react-redux';
-import {getComments, refetchComments} from '../../store/feed/postEndpoints';
+import {
+  getComments,
+  getNewComments,
+  MAX_NEW_COMMENT_COUNT,
+  refetchComments,
+} from '../../store/feed/postEndpoints';
+import {removeDuplicateIds} from '../../utils/collections';
+import {useListener} from '../common/useListener';
 import {usePagedList} from '../common/useRequest';
 import {useIsHidden} from '../moderation/useIsHidden';
 
-/** Returns the latest comments of post, oldest first. loadMore adds earlier ones. */
+/**
+ * Returns the latest comments of post, oldest first. loadMore adds earlier ones,
+ * and a listener adds later ones. The pages are fetched again only after a
+ * deletion, or when that listener reaches its limit.
+ */
 export const useComments = ({id: postId, commentCount}) => {
   const dispatch = useDispatch();
   const isHidden = useIsHidden();
   const source = usePagedList(getComments, postId, {
     refetchOnMountOrArgChange: true,
   });
-  const fetchedCountRef = useRef(commentCount);
+  const {data: newComments} = useListener(
+    getNewComments,
+    {postId, afterMs: source.data?.[0]?.createdAt ?? 0},
+    {skip: !source.data},
+  );
+  const isAtLimit = newComments?.length === MAX_NEW_COMMENT_COUNT;
+  const previousCountRef = useRef(commentCount);
 
   useEffect(() => {
-    if (fetchedCountRef.current !== commentCount) {
-      fetchedCountRef.current = commentCount;
+    if (isAtLimit || commentCount < previousCountRef.current) {
       dispatch(refetchComments(postId));
     }
-  }, [commentCount, dispatch, postId]);
+    previousCountRef.current = commentCount;
+  }, [commentCount, dispatch, isAtLimit, postId]);
 
   const data = useMemo(
     () =>
-      source.data
-        ?.filter(
+      source.data &&
+      removeDuplicateIds([...(newComments ?? []), ...source.data])
+        .filter(
           ({id, authorId}) =>
             !isHidden({targetType: 'comment', targetId: id, authorId}),
         )
         .reverse(),
-    [isHidden, source.data],
+    [isHidden, newComments, source.data],
   );
 
   return {...source, data};

@@ -2,6 +2,8 @@ import {api} from '../common/api';
 import {createListenerEndpoint} from '../common/listenerEndpoint';
 import {callOperation, createPagedEndpoint} from '../common/requestEndpoints';
 
+export const MAX_NEW_COMMENT_COUNT = 50;
+
 const taggedApi = api.enhanceEndpoints({addTagTypes: ['Posts', 'Comments']});
 
 /** Like createPagedEndpoint, for a list that refetchPostLists reloads. */
@@ -25,6 +27,7 @@ export const {
   getUserPosts,
   getCommunityPosts,
   getComments,
+  getNewComments,
 } = taggedApi.injectEndpoints({
   endpoints: build => ({
     getPost: build.query(
@@ -58,6 +61,16 @@ export const {
         fetchPage: (postId, {repositories}, cursor) =>
           repositories.posts.fetchComments(postId, cursor),
         providesTags: (data, error, id) => [{type: 'Comments', id}],
+      }),
+    ),
+    getNewComments: build.query(
+      createListenerEndpoint({
+        subscribe: (range, {repositories}, observer) =>
+          repositories.posts.subscribeToNewComments(
+            {...range, maxCount: MAX_NEW_COMMENT_COUNT},
+            observer,
+          ),
+        keepUnusedDataFor: 0,
       }),
     ),
   }),
