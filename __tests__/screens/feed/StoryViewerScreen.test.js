@@ -1,5 +1,6 @@
 import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {HOUR_MS} from '../../../functions/shared/time';
+import {MEDIA_LOAD_TIMEOUT_MS} from '../../../src/components/feed/FullMedia';
 import {PHOTO_STORY_DURATION_MS} from '../../../src/hooks/feed/useStoryTimer';
 import StoryViewerScreen from '../../../src/screens/feed/StoryViewerScreen';
 import {
@@ -53,6 +54,14 @@ test('does not advance while a photo is loading', async () => {
   await advanceTime(PHOTO_STORY_DURATION_MS);
 
   expect(screen.getByLabelText('Story 1 of 3')).toBeOnTheScreen();
+});
+
+test('offers a retry when the media store does not answer', async () => {
+  await renderViewer();
+
+  await advanceTime(MEDIA_LOAD_TIMEOUT_MS);
+
+  expect(screen.getByRole('button', {name: 'Try again'})).toBeOnTheScreen();
 });
 
 test('does not count the time of a hold', async () => {

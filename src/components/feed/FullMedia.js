@@ -6,6 +6,8 @@ import {useIsScreenVisible} from '../../hooks/feed/useIsScreenVisible';
 import ZoomableImage from '../common/ZoomableImage';
 import MediaStatus from './MediaStatus';
 
+export const MEDIA_LOAD_TIMEOUT_MS = 30000;
+
 /**
  * Fills its parent with a whole photo or a playing video. onLoad is called once
  * either is displayed, and videoProps go to the VideoPlayer. hasControls enables
@@ -37,6 +39,12 @@ const FullMedia = ({
       onLoad?.();
     }
   }, [onLoad, status]);
+
+  useEffect(() => {
+    const timer =
+      status === 'loading' && setTimeout(handleError, MEDIA_LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [handleError, status]);
 
   if (status === 'failed') {
     return (

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {Image, StyleSheet} from 'react-native';
 import {useIsScreenVisible} from '../../hooks/feed/useIsScreenVisible';
 import {animateProgress, useStoryTimer} from '../../hooks/feed/useStoryTimer';
 import FullMedia from './FullMedia';
@@ -24,15 +25,24 @@ const StoryPlayer = ({item, progress, isPaused, onEnd}) => {
     );
 
   return (
-    <FullMedia
-      type={item.type}
-      uri={item.url}
-      isPaused={isPaused}
-      onLoad={() => setIsLoaded(true)}
-      onProgress={handleProgress}
-      onEnd={onEnd}
-    />
+    <>
+      <Image
+        source={{uri: item.blurredUri}}
+        resizeMode="stretch"
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      />
+      <FullMedia
+        type={item.type}
+        uri={item.url}
+        isPaused={isPaused}
+        onLoad={() => setIsLoaded(true)}
+        onProgress={handleProgress}
+        onEnd={onEnd}
+      />
+    </>
   );
 };
+
+const styles = StyleSheet.create({backdrop: {opacity: 0.4}});
 
 export default StoryPlayer;

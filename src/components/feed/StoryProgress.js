@@ -15,7 +15,8 @@ const StoryProgress = ({storyCount, currentIndex, progress}) => {
       aria-label={`Story ${currentIndex + 1} of ${storyCount}`}
       style={styles.row}>
       {Array.from({length: storyCount}, (_, index) => (
-        <View key={index} style={styles.track}>
+        <View key={index} style={styles.bar}>
+          <View style={[StyleSheet.absoluteFill, styles.track]} />
           <Animated.View
             style={[styles.fill, {transform: [{scaleX: getScale(index)}]}]}
           />
@@ -33,12 +34,8 @@ const createStyles = colors =>
       paddingHorizontal: spacing.md,
       paddingTop: spacing.sm,
     },
-    track: {
-      flex: 1,
-      borderRadius: radii.full,
-      overflow: 'hidden',
-      backgroundColor: colors.onFillMuted,
-    },
+    bar: {flex: 1, borderRadius: radii.full, overflow: 'hidden'},
+    track: {opacity: 0.3, backgroundColor: colors.onFill},
     fill: {height: 3, transformOrigin: 'left', backgroundColor: colors.onFill},
   });
 
