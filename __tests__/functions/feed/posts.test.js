@@ -61,6 +61,16 @@ describe('createPost', () => {
     expect(await readPostCount(user)).toBe(1);
   });
 
+  test('returns the stored post, also for a replay', async () => {
+    const input = {postId: createUniqueId(), scope: 'status', text: 'Hello'};
+
+    const response = await author.call('createPost', input);
+    const replayResponse = await author.call('createPost', input);
+
+    expect(response).toEqual({post: await readPost(input.postId)});
+    expect(replayResponse).toEqual(response);
+  });
+
   test('refuses the id of another user’s post', async () => {
     const postId = await publishPost(author, {text: 'Original'});
 

@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {MEGABYTE} from '../../../functions/shared/plans';
 import ComposePostScreen from '../../../src/screens/feed/ComposePostScreen';
-import {selectPublicationJobs} from '../../../src/store/feed/publishing';
+import {selectPublicationJobs} from '../../../src/store/feed/publicationJobs';
 import {pressButton} from '../../support/feedScreens';
 import {renderScreen} from '../../support/renderScreen';
 import {emitValue, TEST_USER} from '../../support/testSession';
@@ -46,7 +46,9 @@ test('refuses a video format that can keep its location tag', async () => {
 
   await pressButton('Video');
 
-  expect(await screen.findByText(/Choose an MP4 or MOV/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/can’t remove location data/),
+  ).toBeOnTheScreen();
 });
 
 test('accepts no fifth photo', async () => {

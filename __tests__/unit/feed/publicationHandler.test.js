@@ -61,6 +61,17 @@ test('uploads no file again on a retry', async () => {
   expect(upload).toHaveBeenCalledTimes(2);
 });
 
+test('sends no request until the previous one has settled', async () => {
+  const {runJob, callOperation} = setUpJob();
+  callOperation.mockReturnValue(new Promise(() => {}));
+
+  runJob();
+  runJob();
+  await new Promise(setImmediate);
+
+  expect(callOperation).toHaveBeenCalledTimes(1);
+});
+
 test('does not publish a job that was discarded during its upload', async () => {
   const {runJob, callOperation, controller} = setUpJob();
   const runPromise = runJob();

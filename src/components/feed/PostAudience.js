@@ -8,7 +8,7 @@ import UserAvatar from '../common/UserAvatar';
 const AUDIENCES = {
   status: {
     title: 'Status',
-    note: 'Public, and sent to your followers’ feeds.',
+    note: 'Public, and sent to your followers.',
   },
   community: {
     title: 'Community',

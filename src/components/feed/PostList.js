@@ -1,7 +1,6 @@
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {usePublicationJobs} from '../../hooks/feed/usePublicationJobs';
-import {useIsHidden} from '../../hooks/moderation/useIsHidden';
+import {useVisiblePosts} from '../../hooks/feed/useVisiblePosts';
 import {spacing} from '../../theme/tokens';
 import DataList from '../common/DataList';
 import PostCard from './PostCard';
@@ -23,30 +22,10 @@ const PostList = ({
 }) => {
   const defaultRef = useRef(null);
   const listRef = ref ?? defaultRef;
-  const isHidden = useIsHidden();
-  const jobs = usePublicationJobs(destination).filter(
-    job => !source.data?.some(post => post.id === job.id),
+  const {posts, jobs, isLoading, removePost} = useVisiblePosts(
+    source,
+    destination,
   );
-  const [deletedIds, setDeletedIds] = useState([]);
-
-  const posts = useMemo(
-    () =>
-      source.data?.filter(
-        ({id, authorId}) =>
-          !deletedIds.includes(id) &&
-          !isHidden({targetType: 'post', targetId: id, authorId}),
-      ),
-    [deletedIds, isHidden, source.data],
-  );
-
-  // A page without visible posts does not make the list reach its end again.
-  const {loadMore} = source;
-  const needsNextPage = posts?.length === 0 && source.hasMore && !source.error;
-  useEffect(() => {
-    if (needsNextPage) {
-      loadMore();
-    }
-  }, [loadMore, needsNextPage]);
 
   const newestJobId = jobs[0]?.id;
   useEffect(() => {
@@ -55,28 +34,23 @@ const PostList = ({
     }
   }, [listRef, newestJobId]);
 
-  const handleDeleted = useCallback(
-    postId => setDeletedIds(postIds => [...postIds, postId]),
-    [],
-  );
-
   const renderPost = ({item: post}) => (
     <PostCard
       post={post}
       detailText={getDetailText?.(post)}
       isUnread={isPostUnread?.(post)}
-      onDeleted={handleDeleted}
+      onDeleted={removePost}
     />
   );
 
   return (
     <DataList
       ref={listRef}
-      source={{...source, data: posts}}
+      source={{...source, data: posts, isLoading}}
       cardHeight={160}
       initialNumToRender={5}
       renderItem={renderPost}
-      emptyState={jobs.length > 0 || needsNextPage ? null : emptyState}
+      emptyState={jobs.length > 0 ? null : emptyState}
       ListHeaderComponent={
         header || jobs.length > 0 ? (
           <View style={styles.header}>

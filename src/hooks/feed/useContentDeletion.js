@@ -1,9 +1,9 @@
 import {callOperation} from '../../store/common/requestEndpoints';
-import {callPostOperation} from '../../store/feed/postEndpoints';
+import {deletePost} from '../../store/feed/publicationJobs';
 import {useAction} from '../common/useAction';
 
 const THUNKS_BY_TARGET_TYPE = {
-  post: ({id}) => callPostOperation('deletePost', {postId: id}),
+  post: ({id}) => deletePost(id),
   comment: ({id, postId}) =>
     callOperation('deleteComment', {postId, commentId: id}),
   story: ({id}) => callOperation('deleteStory', {storyId: id}),

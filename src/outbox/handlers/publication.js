@@ -1,11 +1,21 @@
+import {createSerialQueue} from '../../utils/promises';
+
 /**
  * Uploads the files of a post or story, then runs payload.operationName. A file
  * is `{key, contentType, sizeBytes, mediaIndex, urlField}`, and its URL becomes
  * `input.media[mediaIndex][urlField]`. A retry skips the files that have a URL.
+ * payload.isRequested is true once the server can have received the operation.
  */
-export const createPublicationHandler = ({repositories, services}) => ({
-  runJob: async (payload, {signal, updatePayload, reportProgress}) => {
-    const {operationName, files} = payload;
+export const createPublicationHandler = ({
+  repositories,
+  services,
+  publishedPosts,
+}) => {
+  // The deletion of a discarded publication must not overtake its creation.
+  const runInOrder = createSerialQueue();
+
+  const uploadFiles = async (payload, job) => {
+    const {files} = payload;
     const totalBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
     let {input} = payload;
     let uploadedBytes = 0;
@@ -15,28 +25,42 @@ export const createPublicationHandler = ({repositories, services}) => ({
         const url = await repositories.mediaStore.upload(
           {...file, uri: services.files.getPersistedUri(key)},
           fraction =>
-            reportProgress(
+            job.reportProgress(
               (uploadedBytes + fraction * file.sizeBytes) / totalBytes,
             ),
-          signal,
+          job.signal,
         );
         const media = input.media.map((item, index) =>
           index === mediaIndex ? {...item, [urlField]: url} : item,
         );
         input = {...input, media};
-        await updatePayload({input});
+        await job.updatePayload({input});
       }
       uploadedBytes += file.sizeBytes;
     }
-    if (!signal.aborted) {
-      await repositories.callOperation(operationName, input);
-    }
-  },
+    return input;
+  };
 
-  cleanUpJob: ({files}) =>
-    Promise.all(
-      files.map(({key}) =>
-        services.files.removeFile(services.files.getPersistedUri(key)),
+  return {
+    runJob: async (payload, job) => {
+      const input = await uploadFiles(payload, job);
+      await job.updatePayload({isRequested: true});
+      if (job.signal.aborted) {
+        return;
+      }
+      const result = await runInOrder(() =>
+        repositories.callOperation(payload.operationName, input),
+      );
+      if (result?.post && !job.signal.aborted) {
+        publishedPosts.emit(result.post);
+      }
+    },
+
+    cleanUpJob: ({files}) =>
+      Promise.all(
+        files.map(({key}) =>
+          services.files.removeFile(services.files.getPersistedUri(key)),
+        ),
       ),
-    ),
-});
+  };
+};

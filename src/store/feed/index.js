@@ -2,9 +2,11 @@ import {createPublicationHandler} from '../../outbox/handlers/publication';
 import {createPostRepository} from '../../repositories/posts';
 import {createStoryRepository} from '../../repositories/stories';
 import {createTimelineRepository} from '../../repositories/timeline';
+import {createEmitter} from '../../utils/emitter';
 import {observeState} from '../common/observers';
 import {refetchPostLists} from './postEndpoints';
-import {PUBLICATION_JOB_TYPE, selectPublicationJobs} from './publishing';
+import {selectPublicationJobs} from './publicationJobs';
+import {PUBLICATION_JOB_TYPE} from './publishing';
 
 const refetchAfterPublishing = store =>
   observeState(
@@ -20,6 +22,7 @@ export default {
     stories: createStoryRepository,
     timeline: createTimelineRepository,
   },
+  dependencies: {publishedPosts: createEmitter},
   jobHandlers: {[PUBLICATION_JOB_TYPE]: createPublicationHandler},
   tasks: [refetchAfterPublishing],
 };

@@ -1,18 +1,12 @@
-import {createSelector} from '@reduxjs/toolkit';
 import {DomainError} from '../../../functions/shared/errors';
 import {assertFileSize} from '../../../functions/shared/plans';
 import {createDraftFiles} from '../../storage/draftFiles';
 import {selectCurrentUser} from '../auth/userEndpoints';
-import {selectJobs} from '../common/outboxSlice';
 
 export const PUBLICATION_JOB_TYPE = 'publication';
 const MAX_PHOTO_DIMENSION = 1600;
 const MAX_POSTER_DIMENSION = 1080;
 const VIDEO_CONTENT_TYPES = ['video/mp4', 'video/quicktime'];
-
-export const selectPublicationJobs = createSelector([selectJobs], jobs =>
-  jobs.filter(({type}) => type === PUBLICATION_JOB_TYPE),
-);
 
 const prepareVideo = async ({pickers}, video) => {
   if (!VIDEO_CONTENT_TYPES.includes(video.contentType)) {

@@ -58,10 +58,12 @@ const getLocationFields = location => {
 export const createPost = async (context, userId, input) => {
   const {postId, scope, text, media, isSensitive, location} = input;
   const {communityId = null} = input;
-  const {plan} = await requireUser(context, userId);
+  const [{plan}] = await Promise.all([
+    requireUser(context, userId),
+    assertCanContribute(context, userId, communityId),
+  ]);
   assertAudioDuration(media, plan);
-  await assertCanContribute(context, userId, communityId);
-  await createPublication(context, userId, {
+  const post = await createPublication(context, userId, {
     reference: context.db.doc(`posts/${postId}`),
     fields: {
       scope,
@@ -75,6 +77,7 @@ export const createPost = async (context, userId, input) => {
     media,
     isSensitive,
   });
+  return {post};
 };
 
 /** isSensitive can add the flag but not remove it. */

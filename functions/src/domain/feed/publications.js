@@ -67,8 +67,8 @@ const commitPublication = (context, userId, {reference, fields, media}) =>
       ...fields,
       ...getPublicationKind(reference).getMediaFields(media),
     };
+    const document = {...convertTimestamps(publication), id: reference.id};
     if (isOnTimelines(publication)) {
-      const document = convertTimestamps(publication);
       await addFanOutWrites(transaction, reference, document);
     }
     transaction.create(reference, publication);
@@ -76,22 +76,23 @@ const commitPublication = (context, userId, {reference, fields, media}) =>
     if (media.some(item => !item.isClassified)) {
       addClassificationJob(context, transaction, reference);
     }
+    return document;
   });
 
 /**
  * Creates a post or story with its timeline entries and classification job.
  * draft is `{reference, fields, media, isSensitive}`, and times in fields are
- * Timestamps. A replay writes nothing.
+ * Timestamps. Returns the stored document. A replay writes nothing.
  */
 export const createPublication = (context, userId, draft) =>
   retryOnConflict(async () => {
     const existingPublication = await readDocument(draft.reference);
     if (existingPublication) {
       assertAuthor(existingPublication, userId);
-      return;
+      return existingPublication;
     }
     const media = await prepareMedia(context, userId, draft);
-    await commitPublication(context, userId, {...draft, media});
+    return commitPublication(context, userId, {...draft, media});
   });
 
 const removeDependentDocuments = async (context, reference, publication) => {
