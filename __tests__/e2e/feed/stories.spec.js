@@ -53,6 +53,9 @@ test('advances on a tap and at the end of a video, and marks the ring as seen', 
 
   await phone.getButton('Next story').click();
   await expect(phone.getByRole('progressbar', 'Story 2 of 2')).toBeVisible();
+  await phone.page.evaluate(() =>
+    addEventListener('play', ({target}) => (target.playbackRate = 8), true),
+  );
   await cover.click();
 
   await expect(phone.getButton('Story by Priya Shah, seen')).toBeVisible();

@@ -10,6 +10,7 @@ import {
   MAX_CLASSIFICATION_ATTEMPT_COUNT,
   MAX_IMAGE_SIZE_BYTES,
   retryClassifications,
+  runClassificationJob,
   setFlaggedByReports,
 } from '../../../functions/src/domain/feed/sensitiveMedia.js';
 import {createIsolatedBackend} from '../../support/backend.js';
@@ -171,6 +172,23 @@ test('flags media whose every attempt failed', async () => {
   await classifyWithScores({});
 
   expect((await readMediaItem(postId)).sensitive).toBe(true);
+});
+
+test('classifies media when its trigger is delivered twice', async () => {
+  const postId = await publishPhoto();
+  const [job] = await backend.readCollection('classificationJobs');
+  context.imageClassifier = {
+    ...realClassifier,
+    classifyImage: async () => HARMLESS_SCORES,
+  };
+
+  await Promise.all([1, 2].map(() => runClassificationJob(context, job.id)));
+
+  expect(await readMediaItem(postId)).toMatchObject({
+    isClassified: true,
+    sensitive: false,
+  });
+  expect(await backend.readCollection('classificationJobs')).toEqual([]);
 });
 
 test('drops the job of a deleted post', async () => {

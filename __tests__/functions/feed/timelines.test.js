@@ -230,11 +230,11 @@ describe('stories', () => {
     expect(await backend.readDocument(`stories/${storyId}`)).not.toBeNull();
   });
 
-  test('deletes a story with its media and entries after 24 hours', async () => {
+  test('deletes a story with its media and entries after 24 hours, also in overlapping runs', async () => {
     const {storyId, url} = await publishPhotoStory();
     clock.advance(STORY_LIFETIME_MS);
 
-    await deleteExpiredStories(context);
+    await Promise.all([1, 2].map(() => deleteExpiredStories(context)));
 
     expect(await backend.readDocument(`stories/${storyId}`)).toBeNull();
     expect(await readEntryIds(reader, 'storyTimeline')).toEqual([]);

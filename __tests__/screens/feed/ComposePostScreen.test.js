@@ -67,6 +67,7 @@ test('queues the same attachments after saving one of them failed', async () => 
     .fn()
     .mockResolvedValueOnce('key-a')
     .mockRejectedValueOnce(new Error('Disk full'))
+    .mockResolvedValueOnce('key-a')
     .mockResolvedValueOnce('key-b');
   await pressButton('Photos');
   await pressButton('Post');

@@ -17,14 +17,12 @@ const FUTURE_TIME_MS = Date.now() + HOUR_MS;
 const renderFeed = async ({latePostIds = [], callOperation} = {}) => {
   const timeline = {
     fetchTimelinePage: jest.fn(async () => createPage([POST])),
-    fetchFeedSummary: jest
-      .fn()
-      .mockResolvedValueOnce({
-        postCount: 3,
-        authorCount: 2,
-        feedSeenAt: 2000,
-        latePostIds,
-      }),
+    fetchFeedSummary: jest.fn().mockResolvedValueOnce({
+      postCount: 3,
+      authorCount: 2,
+      feedSeenAt: 2000,
+      latePostIds,
+    }),
     subscribeToNewestEntry: createListenerMock(null),
     markFeedSeen: jest.fn(async () => {}),
   };

@@ -7,7 +7,7 @@ import MediaGrid from './MediaGrid';
 import MediaThumbnail from './MediaThumbnail';
 
 /** The attachments of a draft, each with a button that removes it. */
-const DraftMedia = ({media, getCurrentUri, onRemove}) => {
+const DraftMedia = ({media, onRemove}) => {
   const [firstItem] = media;
 
   if (firstItem.type === 'audio') {
@@ -15,7 +15,7 @@ const DraftMedia = ({media, getCurrentUri, onRemove}) => {
       <Card isPadded={false} style={styles.recording}>
         <View style={styles.player}>
           <AudioPlayer
-            loadUri={async () => getCurrentUri(firstItem.uri)}
+            loadUri={async () => firstItem.uri}
             durationMs={firstItem.durationMs}
             waveform={firstItem.waveform}
           />
@@ -31,10 +31,7 @@ const DraftMedia = ({media, getCurrentUri, onRemove}) => {
 
   const renderItem = (item, index) => (
     <>
-      <MediaThumbnail
-        item={item}
-        uri={getCurrentUri((item.poster ?? item).uri)}
-      />
+      <MediaThumbnail item={item} uri={(item.poster ?? item).uri} />
       <IconButton
         icon="close"
         label={item.poster ? 'Remove video' : `Remove photo ${index + 1}`}

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {splitIntoChunks} from '../../../functions/shared/arrays';
+import {clampValue} from '../../../functions/shared/numbers';
 import {radii} from '../../theme/tokens';
 
 const COLUMN_COUNT = 2;
@@ -8,7 +9,7 @@ const MAX_ASPECT_RATIO = 2.2;
 
 const getRowAspectRatio = ([{width, height}, ...otherItems]) =>
   width && otherItems.length === 0
-    ? Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, width / height))
+    ? clampValue(width / height, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO)
     : MAX_ASPECT_RATIO;
 
 /** Gives each item a cell whose size is known before its image loads. */

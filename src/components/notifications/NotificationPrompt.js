@@ -15,7 +15,7 @@ const NotificationPrompt = ({style}) => {
   return status === 'undetermined' && !isPromptDismissed ? (
     <Banner
       icon="bell-ring-outline"
-      message="Get alerts for invitations, calls and SOS."
+      message="Get alerts for calls and SOS."
       actionLabel="Allow"
       onAction={handleAllow}
       onDismiss={dismissPrompt}

@@ -1,7 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {useServices} from '../../context/ServicesContext';
-import {createDraftFiles} from '../../storage/draftFiles';
 import {callPostOperation} from '../../store/feed/postEndpoints';
 import {
   enqueuePost,
@@ -19,30 +17,14 @@ export const useMediaPicker = onPicked =>
     onSuccess: media => media.length > 0 && onPicked(media),
   });
 
-const useDraftFiles = () => {
-  const {files} = useServices();
-  const [draftFiles] = useState(() => createDraftFiles(files));
-  useEffect(
-    () => () => {
-      draftFiles.removeRetainedFiles().catch(ignoreError);
-    },
-    [draftFiles],
-  );
-  return draftFiles;
-};
-
-/**
- * Runs createThunk(draft, id, draftFiles) once the rules are accepted, then goes
- * back.
- */
+/** Runs createThunk(draft, id) once the rules are accepted, then goes back. */
 const useDraftSubmission = createThunk => {
   const navigation = useNavigation();
   const rulesGate = useRulesGate();
-  const draftFiles = useDraftFiles();
   const [id] = useState(createId);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [runSubmission, isPending] = useAction(
-    draft => createThunk(draft, id, draftFiles),
+    draft => createThunk(draft, id),
     {onSuccess: () => setIsSubmitted(true)},
   );
 
@@ -55,7 +37,6 @@ const useDraftSubmission = createThunk => {
 
   return {
     rulesGate,
-    getCurrentUri: draftFiles.getCurrentUri,
     isSubmitting: isPending || isSubmitted,
     submitDraft: draft =>
       rulesGate.runAfterAcceptance(() => runSubmission(draft)),
@@ -64,13 +45,11 @@ const useDraftSubmission = createThunk => {
 
 /** Queues a new post for destination, or saves the changes to editedPost. */
 export const usePostSubmission = (destination, editedPost) =>
-  useDraftSubmission(({media, ...fields}, postId, draftFiles) =>
+  useDraftSubmission(({media, ...fields}, postId) =>
     editedPost
       ? callPostOperation('updatePost', {...fields, postId: editedPost.id})
-      : enqueuePost({...destination, ...fields, media, postId}, draftFiles),
+      : enqueuePost({...destination, ...fields, media, postId}),
   );
 
 export const useStorySubmission = () =>
-  useDraftSubmission((draft, storyId, draftFiles) =>
-    enqueueStory({...draft, storyId}, draftFiles),
-  );
+  useDraftSubmission((draft, storyId) => enqueueStory({...draft, storyId}));

@@ -29,8 +29,10 @@ const ComposePostScreen = ({route}) => {
   const form = useSchemaForm(createPostFormSchema(hasMedia), {
     text: editedPost?.text ?? '',
   });
-  const {submitDraft, isSubmitting, rulesGate, getCurrentUri} =
-    usePostSubmission(destination, editedPost);
+  const {submitDraft, isSubmitting, rulesGate} = usePostSubmission(
+    destination,
+    editedPost,
+  );
   const hasChanges =
     form.formState.isDirty ||
     (hasMedia && isSensitive) ||
@@ -77,7 +79,7 @@ const ComposePostScreen = ({route}) => {
         {hasMedia && !editedPost && (
           <DraftMedia
             media={media}
-            getCurrentUri={getCurrentUri}
+
             onRemove={draft.removeItem}
           />
         )}

@@ -15,8 +15,7 @@ const ComposeStoryScreen = ({route}) => {
   const styles = useThemedStyles(createStyles);
   const {media} = route.params;
   const [isSensitive, setIsSensitive] = useState(false);
-  const {submitDraft, isSubmitting, rulesGate, getCurrentUri} =
-    useStorySubmission();
+  const {submitDraft, isSubmitting, rulesGate} = useStorySubmission();
 
   return (
     <Screen
@@ -37,11 +36,7 @@ const ComposeStoryScreen = ({route}) => {
         </>
       }>
       <View style={styles.preview}>
-        <FullMedia
-          type={media[0].type}
-          uri={getCurrentUri(media[0].uri)}
-          hasControls
-        />
+        <FullMedia type={media[0].type} uri={media[0].uri} hasControls />
       </View>
       <CommunityRulesSheet gate={rulesGate} />
     </Screen>

@@ -1,6 +1,6 @@
 import {DomainError} from '../../../functions/shared/errors';
 import {assertFileSize} from '../../../functions/shared/plans';
-import {createDraftFiles} from '../../storage/draftFiles';
+import {submitFiles} from '../../storage/submitFiles';
 import {selectCurrentUser} from '../auth/userEndpoints';
 
 export const PUBLICATION_JOB_TYPE = 'publication';
@@ -54,7 +54,7 @@ const getMediaInput = ({type, width, height, durationMs, waveform}) => ({
 });
 
 const enqueuePublication =
-  ({operationName, id, draft, draftFiles}) =>
+  (operationName, id, draft) =>
   (dispatch, getState, {outbox, services}) => {
     const entries = listDraftFiles(draft.media);
     const enqueueJob = keys =>
@@ -73,26 +73,12 @@ const enqueuePublication =
         },
       });
     const uris = entries.map(({file}) => file.uri);
-    const {submitFiles} = draftFiles ?? createDraftFiles(services.files);
-    return submitFiles(uris, enqueueJob);
+    return submitFiles(services.files, uris, enqueueJob);
   };
 
-/**
- * draft is the input of `createPost`, with local files as its media. A caller
- * that retries after a failure passes the same draftFiles each time.
- */
-export const enqueuePost = (draft, draftFiles) =>
-  enqueuePublication({
-    operationName: 'createPost',
-    id: draft.postId,
-    draft,
-    draftFiles,
-  });
+/** draft is the input of `createPost`, with local files as its media. */
+export const enqueuePost = draft =>
+  enqueuePublication('createPost', draft.postId, draft);
 
-export const enqueueStory = (draft, draftFiles) =>
-  enqueuePublication({
-    operationName: 'createStory',
-    id: draft.storyId,
-    draft,
-    draftFiles,
-  });
+export const enqueueStory = draft =>
+  enqueuePublication('createStory', draft.storyId, draft);
