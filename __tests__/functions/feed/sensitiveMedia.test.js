@@ -1,3 +1,4 @@
+import {jest} from '@jest/globals';
 import {createDemoVideo} from '../../../dev/seed/pictures.js';
 import {
   publishPost,
@@ -75,6 +76,8 @@ test.each([
 });
 
 test('passes a harmless picture with the real classifier', async () => {
+  // nsfwjs logs the name of the model that it loads.
+  jest.spyOn(console, 'info').mockImplementation(() => {});
   const postId = await publishPhoto();
 
   await runDueJobs(realClassifier.classifyImage);

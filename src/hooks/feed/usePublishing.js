@@ -7,7 +7,6 @@ import {
   pickDraftMedia,
 } from '../../store/feed/publishing';
 import {createId} from '../../utils/ids';
-import {ignoreError} from '../../utils/promises';
 import {useAction} from '../common/useAction';
 import {useRulesGate} from '../moderation/useRulesGate';
 
