@@ -28,12 +28,15 @@ export const describeFile = (kind, {name, contentType, sizeBytes}) => {
   };
 };
 
+/** Removes direction overrides, which can disguise the extension. */
+export const getDisplayedFileName = ({name}) =>
+  name.replace(/[\u202a-\u202e\u2066-\u2069]/g, '');
+
 /** Returns the files of a sent or queued message. The second is the thumbnail. */
 export const getAttachments = (message, content) =>
   content.files.map((file, index) => ({
     ...file,
-    // A direction override can disguise the extension.
-    name: file.name.replace(/[\u202a-\u202e\u2066-\u2069]/g, ''),
+    name: getDisplayedFileName(file),
     messageId: message.id,
     url: message.mediaUrls?.[index],
     localFileKey: message.localFileKeys?.[index],

@@ -1,6 +1,8 @@
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
 import {isSameYear} from 'date-fns/isSameYear';
+import {embedName} from '../../functions/shared/bidi';
+import {getDisplayedFileName} from './chatAttachments';
 import {formatClockTime, formatDuration} from './format';
 
 const ATTACHMENT_SUMMARIES = {
@@ -27,7 +29,10 @@ export const getContentSummary = ({content, noticeCode}) => {
     return NOTICE_SUMMARIES[noticeCode] ?? NOTICE_SUMMARIES.loading;
   }
   if (content.kind === 'file') {
-    return {icon: 'file-document-outline', text: content.files[0].name};
+    return {
+      icon: 'file-document-outline',
+      text: getDisplayedFileName(content.files[0]),
+    };
   }
   return ATTACHMENT_SUMMARIES[content.kind] ?? {text: content.text};
 };
@@ -67,7 +72,7 @@ export const getEventSummary = (
     memberLeft: 'left the group',
   };
   return {
-    text: `${senderName} ${actionsByName[event.name] ?? 'updated the group'}`,
+    text: `${embedName(senderName)} ${actionsByName[event.name] ?? 'updated the group'}`,
   };
 };
 

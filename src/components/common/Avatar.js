@@ -12,34 +12,45 @@ const getAvatarColor = colorKey => {
   return avatarColors[hash % avatarColors.length];
 };
 
-/** Shows imageUrl over the initials of name, or over icon if name is empty. */
-const Avatar = ({colorKey, name, imageUrl, icon = 'account', size = 44}) => (
-  <View
-    aria-hidden
-    style={[
-      styles.circle,
-      {
-        width: size,
-        height: size,
-        backgroundColor: getAvatarColor(colorKey ?? ''),
-      },
-    ]}>
-    {name ? (
-      <AppText
-        variant="bodyStrong"
-        color="onFill"
-        allowFontScaling={false}
-        style={{fontSize: size * 0.38, lineHeight: size * 0.6}}>
-        {getInitials(name)}
-      </AppText>
-    ) : (
-      <Icon name={icon} size={size * 0.55} color="onFill" />
-    )}
-    {imageUrl ? (
-      <Image source={{uri: imageUrl}} style={StyleSheet.absoluteFill} />
-    ) : null}
-  </View>
-);
+/** Shows imageUrl over the initials of name, or over icon if it has none. */
+const Avatar = ({
+  colorKey,
+  name,
+  imageUrl,
+  icon = 'account',
+  size = 44,
+  style,
+}) => {
+  const initials = getInitials(name ?? '');
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.circle,
+        {
+          width: size,
+          height: size,
+          backgroundColor: getAvatarColor(colorKey ?? ''),
+        },
+        style,
+      ]}>
+      {initials ? (
+        <AppText
+          variant="bodyStrong"
+          color="onFill"
+          allowFontScaling={false}
+          style={{fontSize: size * 0.38, lineHeight: size * 0.6}}>
+          {initials}
+        </AppText>
+      ) : (
+        <Icon name={icon} size={size * 0.55} color="onFill" />
+      )}
+      {imageUrl ? (
+        <Image source={{uri: imageUrl}} style={StyleSheet.absoluteFill} />
+      ) : null}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   circle: {

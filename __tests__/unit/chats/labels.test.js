@@ -1,0 +1,16 @@
+import {
+  getContentSummary,
+  getEventSummary,
+} from '../../../src/utils/chatLabels';
+
+test('shows the real extension of a file in its summary', () => {
+  const content = {kind: 'file', files: [{name: 'plan\u202efdp.apk'}]};
+
+  expect(getContentSummary({content}).text).toBe('planfdp.apk');
+});
+
+test('keeps the direction of an event that starts with a right-to-left name', () => {
+  const {text} = getEventSummary({name: 'memberLeft'}, {senderName: 'ليلى'});
+
+  expect(text).toBe('\u200eليلى\u200e left the group');
+});
