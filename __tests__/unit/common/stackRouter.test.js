@@ -21,6 +21,8 @@ test.each([
   [StackActions.replace('Result'), 'Form', ['Tabs', 'List', 'Result', 'Call']],
   [CommonActions.goBack(), 'Call', ['Tabs', 'List', 'Form']],
   [CommonActions.goBack(), undefined, ['Tabs', 'List', 'Form']],
+  [CommonActions.goBack(), 'Closed', ROUTE_NAMES],
+  [StackActions.replace('Result'), 'Closed', ROUTE_NAMES],
 ])('%j from the screen %s leaves %j', (action, source, expected) => {
   const {getStateForAction} = extendStackRouter(StackRouter({}));
 
