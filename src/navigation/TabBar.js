@@ -16,9 +16,16 @@ const ICONS_BY_TAB = {
 
 const TabBar = ({state, navigation, insets}) => {
   const styles = useThemedStyles(createStyles);
+
+  const handlePress = ({key, name}) => {
+    // A press on the selected tab scrolls its list to the top.
+    navigation.emit({type: 'tabPress', target: key});
+    navigation.navigate(name);
+  };
+
   return (
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
-      {state.routes.map(({name}, index) => {
+      {state.routes.map(({key, name}, index) => {
         const isSelected = index === state.index;
         const Badge = getTabSections(name)[0].badge;
         return (
@@ -26,7 +33,7 @@ const TabBar = ({state, navigation, insets}) => {
             key={name}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => handlePress({key, name})}
             style={styles.tab}>
             {({pressed}) => (
               <>
@@ -44,7 +51,7 @@ const TabBar = ({state, navigation, insets}) => {
                   variant="caption"
                   color={isSelected ? 'text' : 'secondaryText'}
                   numberOfLines={1}
-                  maxFontSizeMultiplier={1.15}
+                  maxFontSizeMultiplier={1.3}
                   style={[styles.label, !isSelected && styles.idleLabel]}>
                   {name}
                 </AppText>
@@ -66,6 +73,7 @@ const createStyles = colors =>
   StyleSheet.create({
     bar: {
       flexDirection: 'row',
+      paddingHorizontal: spacing.xs,
       backgroundColor: colors.surface,
       borderTopWidth: 1,
       borderTopColor: colors.outline,
@@ -77,7 +85,7 @@ const createStyles = colors =>
       paddingVertical: spacing.sm,
     },
     indicator: {
-      width: 56,
+      width: 52,
       height: 30,
       alignItems: 'center',
       justifyContent: 'center',

@@ -34,8 +34,8 @@ const createStyles = colors =>
       padding: spacing.xs,
       borderRadius: radii.control,
       borderWidth: 1,
-      borderColor: colors.outline,
-      backgroundColor: colors.surfaceVariant,
+      borderColor: colors.controlOutline,
+      backgroundColor: colors.control,
     },
     selected: {
       borderWidth: 2,

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {clampValue} from '../../../functions/shared/numbers';
 import {useAudioPlayback} from '../../hooks/common/useAudioPlayback';
 import {MIN_TOUCH_SIZE, spacing} from '../../theme/tokens';
 import {formatDuration} from '../../utils/format';
@@ -18,8 +19,7 @@ const AudioPlayer = ({loadUri, durationMs, waveform, isOnFill = false}) => {
   const [trackWidth, setTrackWidth] = useState(1);
   const textColor = isOnFill ? 'onFill' : 'secondaryText';
 
-  const handleSeek = targetMs =>
-    seekTo(Math.min(durationMs, Math.max(0, targetMs)));
+  const handleSeek = targetMs => seekTo(clampValue(targetMs, 0, durationMs));
 
   const handleAccessibilityAction = ({nativeEvent: {actionName}}) =>
     handleSeek(

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useColors} from '../../hooks/common/useThemedStyles';
-import {radii, spacing} from '../../theme/tokens';
+import {MIN_TOUCH_SIZE, radii, spacing} from '../../theme/tokens';
 import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
@@ -46,6 +46,7 @@ const Banner = ({
           variant="text"
           isCompact
           onPress={onAction}
+          style={onDismiss && styles.narrowAction}
         />
       )}
       {onDismiss && (
@@ -68,6 +69,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   text: {flex: 1, paddingVertical: spacing.md, paddingLeft: spacing.md},
+  narrowAction: {minWidth: MIN_TOUCH_SIZE, paddingHorizontal: spacing.xs},
   lastItem: {paddingRight: spacing.lg},
 });
 

@@ -8,7 +8,7 @@ import SpringPressable from './SpringPressable';
 
 export const BUTTON_COLORS = {
   primary: {fill: 'primary', content: 'onFill'},
-  secondary: {fill: 'surfaceVariant', content: 'text', border: 'outline'},
+  secondary: {fill: 'control', content: 'text', border: 'controlOutline'},
   tonal: {fill: 'primaryContainer', content: 'accent'},
   success: {fill: 'success', content: 'onFill'},
   danger: {fill: 'danger', content: 'onFill'},

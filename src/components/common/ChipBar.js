@@ -8,14 +8,7 @@ import SpringPressable from './SpringPressable';
  * A scrolling single choice among options, each `{value, label}`.
  * isTonal suits a filter below a tab's segments.
  */
-const ChipBar = ({
-  label,
-  options,
-  value,
-  onChange,
-  isInset = true,
-  isTonal = false,
-}) => {
+const ChipBar = ({label, options, value, onChange, isTonal = false}) => {
   const styles = useThemedStyles(createStyles);
   return (
     <View role="radiogroup" aria-label={label}>
@@ -23,7 +16,7 @@ const ChipBar = ({
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={[styles.row, isInset && styles.inset]}>
+        contentContainerStyle={styles.row}>
         {options.map(option => {
           const isSelected = option.value === value;
           return (
@@ -55,8 +48,7 @@ const ChipBar = ({
 
 const createStyles = colors =>
   StyleSheet.create({
-    row: {gap: spacing.sm},
-    inset: {paddingHorizontal: spacing.lg},
+    row: {gap: spacing.sm, paddingHorizontal: spacing.lg},
     target: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
     chip: {
       paddingHorizontal: spacing.lg,

@@ -1,4 +1,5 @@
-import {useContext} from 'react';
+import {useScrollToTop} from '@react-navigation/native';
+import {useContext, useImperativeHandle, useRef} from 'react';
 import {FlatList, RefreshControl, StyleSheet} from 'react-native';
 import {DockInsetContext} from '../../context/DockInsetContext';
 import {useColors} from '../../hooks/common/useThemedStyles';
@@ -17,6 +18,7 @@ const getItemId = ({id}) => id;
  * cardHeight, items are spaced as cards and the skeleton has that height.
  */
 const DataList = ({
+  ref,
   source,
   emptyState,
   cardHeight,
@@ -26,6 +28,9 @@ const DataList = ({
   const colors = useColors();
   const paddingBottom = spacing.lg + useContext(DockInsetContext);
   const {data, isLoading, error, retry, loadMore, refresh} = source;
+  const listRef = useRef(null);
+  useImperativeHandle(ref, () => listRef.current);
+  useScrollToTop(listRef);
 
   const renderPlaceholder = () => {
     if (isLoading) {
@@ -51,6 +56,7 @@ const DataList = ({
 
   return (
     <FlatList
+      ref={listRef}
       data={data}
       keyExtractor={getItemId}
       keyboardShouldPersistTaps="handled"

@@ -1,12 +1,10 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useIsShortWindow} from '../../hooks/common/useIsShortWindow';
 import {spacing} from '../../theme/tokens';
 import AppText from './AppText';
 import Button from './Button';
 import ConcentricRings from './ConcentricRings';
 import Icon from './Icon';
-
-// Below this height, the full-size icon would push the action out of view.
-const COMPACT_WINDOW_HEIGHT = 640;
 
 const EmptyState = ({
   icon,
@@ -16,7 +14,7 @@ const EmptyState = ({
   onAction,
   children,
 }) => {
-  const scale = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 0.55 : 1;
+  const scale = useIsShortWindow() ? 0.55 : 1;
   return (
     <View style={styles.container}>
       <ConcentricRings

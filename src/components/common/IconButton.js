@@ -17,14 +17,16 @@ const IconButton = ({
   style,
   ...props
 }) => {
-  const backgroundColor = useColors()[BUTTON_COLORS[variant].fill];
+  const colors = useColors();
+  const {fill, border} = BUTTON_COLORS[variant];
   return (
     <SpringPressable
       aria-label={label}
       pressedScale={0.9}
       style={[
         styles.button,
-        {width: size, height: size, backgroundColor},
+        {width: size, height: size, backgroundColor: colors[fill]},
+        border && [styles.outlined, {borderColor: colors[border]}],
         style,
       ]}
       {...props}>
@@ -43,6 +45,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.full,
   },
+  outlined: {borderWidth: 1},
 });
 
 export default IconButton;

@@ -13,7 +13,16 @@ const SwitchListItem = ({value, onChange, ...props}) => {
       onPress={() => onChange(!value)}
       trailing={
         <View aria-hidden style={styles.indicator}>
-          <Switch value={value} color={colors.selection} />
+          <Switch
+            value={value}
+            color={colors.accent}
+            thumbColor={value ? colors.accent : colors.secondaryText}
+            trackColor={{
+              false: colors.controlOutline,
+              true: colors.accentTrack,
+            }}
+            ios_backgroundColor={colors.controlOutline}
+          />
         </View>
       }
       {...props}

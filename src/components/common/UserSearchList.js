@@ -7,13 +7,31 @@ import DataList from './DataList';
 import EmptyState from './EmptyState';
 import ListItem from './ListItem';
 import SearchField from './SearchField';
+import UserListItem from './UserListItem';
 
-/** A search field with its matching users. children show below the field. */
-const UserSearchList = ({onSelect, renderTrailing, children}) => {
+/**
+ * A search field with its matching users, or suggestedUserIds while it is empty.
+ * children show below the field.
+ */
+const UserSearchList = ({
+  suggestedUserIds = [],
+  onSelect,
+  renderTrailing,
+  children,
+}) => {
   const [inputText, setInputText] = useState('');
   const search = useUserSearch(inputText);
 
-  const renderUser = ({item: user}) => (
+  const getRowProps = user => ({
+    trailing: renderTrailing?.(user),
+    onPress: () => onSelect(user),
+  });
+
+  const renderSuggestion = ({item}) => (
+    <UserListItem userId={item.id} {...getRowProps(item)} />
+  );
+
+  const renderMatch = ({item: user}) => (
     <ListItem
       leading={
         <Avatar
@@ -25,8 +43,7 @@ const UserSearchList = ({onSelect, renderTrailing, children}) => {
       title={user.displayName}
       titleLineCount={1}
       subtitle={`@${user.handle}`}
-      trailing={renderTrailing?.(user)}
-      onPress={() => onSelect(user)}
+      {...getRowProps(user)}
     />
   );
 
@@ -41,8 +58,12 @@ const UserSearchList = ({onSelect, renderTrailing, children}) => {
       />
       {children}
       <DataList
-        source={search}
-        renderItem={renderUser}
+        source={
+          search.searchText
+            ? search
+            : {data: suggestedUserIds.map(id => ({id}))}
+        }
+        renderItem={search.searchText ? renderMatch : renderSuggestion}
         emptyState={
           <EmptyState
             icon="account-search-outline"

@@ -34,7 +34,7 @@ export const usePagedList = (endpoint, argument, options) => {
     }
   };
 
-  const refresh = async () => {
+  const refreshList = async () => {
     setIsRefreshing(true);
     await query.refetch({refetchCachedPages: false});
     setIsRefreshing(false);
@@ -44,11 +44,11 @@ export const usePagedList = (endpoint, argument, options) => {
     data,
     isLoading: query.isFetching && data === undefined,
     error: query.isError ? query.error : null,
-    retry: query.isFetchNextPageError ? loadMore : refresh,
+    retry: query.isFetchNextPageError ? loadMore : refreshList,
     hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     loadMore,
     isRefreshing,
-    refresh,
+    refresh: refreshList,
   };
 };

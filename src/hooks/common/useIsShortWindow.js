@@ -1,0 +1,7 @@
+import {useWindowDimensions} from 'react-native';
+
+const MIN_TALL_WINDOW_HEIGHT = 640;
+
+/** True where a full-size illustration would push the content out of view. */
+export const useIsShortWindow = () =>
+  useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
