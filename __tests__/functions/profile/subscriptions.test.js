@@ -69,6 +69,27 @@ test('accepts the same receipt again from its account', async () => {
   await expect(redeemReceipt(user, 'receipt-restored')).resolves.toBeNull();
 });
 
+test('keeps plus for the period of a later receipt of the subscription', async () => {
+  const user = await createUser();
+  const expiriesByReceipt = {
+    first: clock.now() + DAY_MS,
+    second: clock.now() + 31 * DAY_MS,
+  };
+  context.receiptVerifier = {
+    verifyReceipt: async receipt => ({
+      subscriptionId: user.userId,
+      expiresAt: expiriesByReceipt[receipt],
+    }),
+  };
+  await redeemReceipt(user, 'first');
+  await redeemReceipt(user, 'second');
+  clock.advance(2 * DAY_MS);
+
+  await expireSubscriptions(context);
+
+  expect(await readPlan(user)).toBe('plus');
+});
+
 test.each([
   ['ended', 1, 'free'],
   ['renewed', 31, 'plus'],
@@ -81,7 +102,7 @@ test.each([
     setStoreExpiry(clock.now() + dayCount * DAY_MS);
     clock.advance(2 * DAY_MS);
 
-    await expireSubscriptions(context);
+    await Promise.all([context, context].map(expireSubscriptions));
 
     expect(await readPlan(user)).toBe(expected);
   },

@@ -48,11 +48,15 @@ export const redeemReceipt = async (context, userId, {receipt}) => {
   const reference = db.doc(`subscriptions/${id}`);
   const expiresAt = new Date(purchase.expiresAt);
   await createIfAbsent(reference, {userId, receipt, expiresAt});
-  if ((await readDocument(reference)).userId !== userId) {
+  const subscription = await readDocument(reference);
+  if (subscription.userId !== userId) {
     throw new DomainError(
       'receipt-in-use',
       `Subscription "${id}" belongs to another account`,
     );
+  }
+  if (purchase.expiresAt > subscription.expiresAt) {
+    await reference.update({receipt, expiresAt});
   }
   await updatePlan(context, userId);
 };
