@@ -63,7 +63,7 @@ const createStyles = colors =>
     row: {flexDirection: 'row', minHeight: 48},
     featureRow: {borderTopWidth: 1, borderTopColor: colors.outline},
     labelCell: {
-      width: '48%',
+      width: '44%',
       justifyContent: 'center',
       paddingLeft: spacing.lg,
       paddingVertical: spacing.xs,

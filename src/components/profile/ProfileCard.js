@@ -13,7 +13,7 @@ const ProfileCard = ({user, onEdit}) => (
       <AppText variant="heading" numberOfLines={2}>
         {user.displayName}
       </AppText>
-      <AppText color="secondaryText" numberOfLines={1}>
+      <AppText variant="metadata" color="secondaryText" numberOfLines={1}>
         @{user.handle}
       </AppText>
       {user.plan === 'plus' && (
@@ -25,7 +25,7 @@ const ProfileCard = ({user, onEdit}) => (
 );
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
+  card: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   text: {flex: 1},
   badge: {alignSelf: 'flex-start', marginTop: spacing.xs},
 });

@@ -40,14 +40,14 @@ const CreateProfileScreen = () => {
         <View style={styles.introduction}>
           <Avatar
             colorKey={userId}
-            name={form.watch('displayName').trim()}
+            name={form.watch('displayName')}
             size={88}
           />
           <AppText role="heading" variant="title" isCentered>
             Set up your profile
           </AppText>
           <AppText color="secondaryText" isCentered>
-            This is how people see you in channels and chats.
+            This is how people see and find you.
           </AppText>
         </View>
         <FormField
@@ -64,7 +64,7 @@ const CreateProfileScreen = () => {
           name="handle"
           label="Handle"
           icon="at"
-          hint="People find you by this. 3 to 20 letters, digits or underscores."
+          hint="3 to 20 letters, digits or underscores. You can’t change it later."
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="done"

@@ -1,6 +1,8 @@
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import BrandMark from '../../components/auth/BrandMark';
 import Button from '../../components/common/Button';
+import ConfirmDialog from '../../components/common/ConfirmDialog';
 import ErrorState from '../../components/common/ErrorState';
 import Screen from '../../components/common/Screen';
 import Spinner from '../../components/common/Spinner';
@@ -9,13 +11,18 @@ import {spacing} from '../../theme/tokens';
 
 /** Shown until the profile of the signed-in user is known. */
 const LaunchScreen = ({error, onRetry}) => {
-  const [signOut] = useSignOut();
+  const [signOut, isSigningOut] = useSignOut();
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Screen>
       {error ? (
         <>
           <ErrorState error={error} onRetry={onRetry} />
-          <Button label="Sign out" variant="text" onPress={signOut} />
+          <Button
+            label="Sign out"
+            variant="text"
+            onPress={() => setIsConfirming(true)}
+          />
         </>
       ) : (
         <View style={styles.content}>
@@ -23,6 +30,15 @@ const LaunchScreen = ({error, onRetry}) => {
           <Spinner />
         </View>
       )}
+      <ConfirmDialog
+        isVisible={isConfirming}
+        title="Sign out?"
+        message="Anything that hasn’t been sent will be lost, and you’ll need your recovery code to read your chats again."
+        confirmLabel="Sign out"
+        isPending={isSigningOut}
+        onConfirm={signOut}
+        onCancel={() => setIsConfirming(false)}
+      />
     </Screen>
   );
 };

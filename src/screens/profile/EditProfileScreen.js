@@ -28,7 +28,7 @@ const EditProfileScreen = ({navigation}) => {
         <View style={styles.avatar}>
           <Avatar
             colorKey={user.id}
-            name={editor.form.watch('displayName').trim()}
+            name={editor.form.watch('displayName')}
             imageUrl={editor.avatarUri}
             size={112}
           />
@@ -69,7 +69,12 @@ const EditProfileScreen = ({navigation}) => {
 
 const styles = StyleSheet.create({
   avatar: {alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.lg},
-  avatarActions: {flexDirection: 'row', gap: spacing.sm},
+  avatarActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
 });
 
 export default EditProfileScreen;

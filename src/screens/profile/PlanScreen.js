@@ -1,4 +1,4 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/common/AppText';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
@@ -9,11 +9,10 @@ import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import ScrollContent from '../../components/common/ScrollContent';
 import PlanComparison from '../../components/profile/PlanComparison';
+import {useIsShortWindow} from '../../hooks/common/useIsShortWindow';
 import {usePlan} from '../../hooks/profile/usePlan';
 import {spacing} from '../../theme/tokens';
 import {getErrorMessage} from '../../utils/errorMessages';
-
-const TALL_WINDOW_HEIGHT = 700;
 
 const MESSAGES_BY_STATUS = {
   purchased: 'Thank you. Turning on Plus…',
@@ -46,7 +45,7 @@ const PlanScreen = () => {
   const billing = usePlan();
   const {offer} = billing;
   const isPlus = billing.plan === 'plus';
-  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const bannerProps = getBannerProps(billing);
 
   const footer = !isPlus && (
@@ -76,7 +75,7 @@ const PlanScreen = () => {
     <Screen header={<ScreenHeader title="Plan" />} footer={footer}>
       <ScrollContent>
         <View style={styles.introduction}>
-          {isTallWindow && (
+          {!isShortWindow && (
             <ConcentricRings size={104} coreSize={60}>
               <Icon
                 name={isPlus ? 'check-bold' : 'star-four-points'}
