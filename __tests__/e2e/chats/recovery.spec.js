@@ -63,5 +63,7 @@ test('continues with new keys and a changed safety code without the code', async
   ).toBeVisible();
   const currentCode = await readSafetyCode(peerPhone);
   expect(currentCode).not.toBe(previousCode);
+  await newPhone.restartApp();
+  await newPhone.openLink(`chats/${chatId}`);
   expect(await readSafetyCode(newPhone)).toBe(currentCode);
 });

@@ -227,13 +227,15 @@ test('reports the sender of a request', async () => {
   ]);
 });
 
-test.each([
+const READ_ONLY_CHATS = [
   [
     'a blocked user',
     {repositories: {blocks: {subscribeToBlocks: emitValue([{id: 'maya'}])}}},
   ],
   ['a deleted account', {chatFields: {deletedMemberId: 'maya'}}],
-])('has no text box for %s', async (_, options) => {
+];
+
+test.each(READ_ONLY_CHATS)('has no text box for %s', async (_, options) => {
   await renderChat(options);
 
   expect(screen.queryByLabelText('Message')).toBeNull();
@@ -250,6 +252,15 @@ test.each([
   expect(navigations).toEqual([
     {name: 'Call', params: {chatId: 'alex--maya', kind}},
   ]);
+});
+
+test.each([
+  ['a request', {chatFields: {pendingIds: ['alex']}}],
+  ...READ_ONLY_CHATS,
+])('has no call button for %s', async (_, options) => {
+  await renderChat(options);
+
+  expect(screen.queryByLabelText('Audio call')).toBeNull();
 });
 
 test('points to Settings when the microphone is denied', async () => {

@@ -9,12 +9,18 @@ import Section from '../common/Section';
 import UserListItem from '../common/UserListItem';
 import GroupMemberActions from './GroupMemberActions';
 
+const COLLAPSED_MEMBER_COUNT = 6;
+
 const GroupOptions = ({chat, isLeaving, onLeave}) => {
   const {navigate} = useNavigation();
   const userId = useUserId();
   const [selectedId, setSelectedId] = useState(null);
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   const params = {chatId: chat.id};
+  const visibleIds = isExpanded
+    ? chat.memberIds
+    : chat.memberIds.slice(0, COLLAPSED_MEMBER_COUNT);
 
   const renderRole = memberId => {
     const isAdmin = memberId === chat.adminId;
@@ -50,7 +56,7 @@ const GroupOptions = ({chat, isLeaving, onLeave}) => {
         />
       </Section>
       <Section title="Members" note="New members can’t read earlier messages.">
-        {chat.memberIds.map(memberId => (
+        {visibleIds.map(memberId => (
           <UserListItem
             key={memberId}
             userId={memberId}
@@ -58,6 +64,13 @@ const GroupOptions = ({chat, isLeaving, onLeave}) => {
             onPress={memberId === userId ? null : () => setSelectedId(memberId)}
           />
         ))}
+        {visibleIds.length < chat.memberIds.length && (
+          <ListItem
+            icon="chevron-down"
+            title={`Show all ${chat.memberIds.length} members`}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
       </Section>
       {selectedId && (
         <GroupMemberActions

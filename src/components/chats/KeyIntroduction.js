@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useIsShortWindow} from '../../hooks/common/useIsShortWindow';
 import {spacing} from '../../theme/tokens';
 import AppText from '../common/AppText';
 import ConcentricRings from '../common/ConcentricRings';
@@ -7,9 +8,11 @@ import Icon from '../common/Icon';
 /** The icon and explanation at the top of a screen about keys. */
 const KeyIntroduction = ({icon, children}) => (
   <View style={styles.container}>
-    <ConcentricRings size={104} coreSize={60}>
-      <Icon name={icon} size={30} color="onFill" />
-    </ConcentricRings>
+    {!useIsShortWindow() && (
+      <ConcentricRings size={104} coreSize={60}>
+        <Icon name={icon} size={30} color="onFill" />
+      </ConcentricRings>
+    )}
     <AppText color="secondaryText" isCentered>
       {children}
     </AppText>

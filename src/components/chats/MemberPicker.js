@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {MAX_GROUP_SIZE} from '../../../functions/shared/chats';
+import {useRecentPeerIds} from '../../hooks/chats/useRecentPeerIds';
 import {useToast} from '../../hooks/common/useToast';
 import {spacing} from '../../theme/tokens';
 import AppText from '../common/AppText';
@@ -14,6 +15,7 @@ import MemberChip from './MemberChip';
 /** A screen that selects people to join memberIds, and submits their ids. */
 const MemberPicker = ({title, memberIds, submitLabel, isPending, onSubmit}) => {
   const {showError} = useToast();
+  const recentPeerIds = useRecentPeerIds();
   const [selectedIds, setSelectedIds] = useState([]);
   const totalCount = new Set([...memberIds, ...selectedIds]).size;
 
@@ -62,6 +64,7 @@ const MemberPicker = ({title, memberIds, submitLabel, isPending, onSubmit}) => {
   return (
     <Screen header={header}>
       <UserSearchList
+        suggestedUserIds={recentPeerIds}
         onSelect={({id}) => toggleUser(id)}
         renderTrailing={renderTrailing}>
         <View>

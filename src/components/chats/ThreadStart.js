@@ -18,7 +18,7 @@ const ThreadStart = ({thread: {isLoading, error, retry, hasMore}}) => {
           tone="warning"
           title="Messages didn’t load"
           message={getErrorMessage(error)}
-          actionLabel="Retry"
+          actionLabel="Try again"
           onAction={retry}
         />
       );

@@ -23,16 +23,10 @@ const ChatMediaScreen = ({route}) => {
   const {shareFile} = useAttachmentSharing(attachment);
   const [hasDecodingFailed, setHasDecodingFailed] = useState(false);
   const handleError = () => setHasDecodingFailed(true);
-  const handleRetry = () => {
-    setHasDecodingFailed(false);
-    retry();
-  };
 
   const renderContent = () => {
     if (error || hasDecodingFailed) {
-      return (
-        <ErrorState error={error ?? DECODING_ERROR} onRetry={handleRetry} />
-      );
+      return <ErrorState error={error ?? DECODING_ERROR} onRetry={retry} />;
     }
     if (!uri) {
       return (

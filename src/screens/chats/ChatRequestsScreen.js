@@ -4,11 +4,12 @@ import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import {useChatList} from '../../hooks/chats/useChatList';
 
-const ChatRequestsScreen = () => (
+const ChatRequestsScreen = ({route}) => (
   <Screen header={<ScreenHeader title="Message requests" />}>
     <ChatList
       source={useChatList()}
       showsRequests
+      minItemCount={route.params.requestCount}
       emptyState={
         <EmptyState
           icon="message-check-outline"

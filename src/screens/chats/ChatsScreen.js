@@ -36,11 +36,19 @@ const ChatsScreen = () => {
       )}
       {requestCount > 0 && (
         <ListItem
-          leading={<Avatar icon="message-question-outline" size={52} />}
+          leading={
+            <Avatar
+              icon="message-question-outline"
+              size={52}
+              style={styles.avatar}
+            />
+          }
           title="Message requests"
           subtitle={`${requestCount} waiting for your answer`}
           hasChevron
-          onPress={() => navigation.navigate(ROUTES.CHAT_REQUESTS)}
+          onPress={() =>
+            navigation.navigate(ROUTES.CHAT_REQUESTS, {requestCount})
+          }
         />
       )}
     </>
@@ -64,6 +72,7 @@ const ChatsScreen = () => {
 };
 
 const styles = StyleSheet.create({
+  avatar: {marginVertical: spacing.xs},
   banner: {marginHorizontal: spacing.lg, marginBottom: spacing.sm},
 });
 
