@@ -1,4 +1,10 @@
-import {captureScreen, expect, test} from '../support/screenshots.js';
+import {restartWithoutCache} from '../support/heldRequests.js';
+import {
+  captureLoadingAndError,
+  captureScreen,
+  expect,
+  test,
+} from '../support/screenshots.js';
 
 test('sign-in and profile form', async ({openPhone}) => {
   const phone = await openPhone(null);
@@ -12,6 +18,13 @@ test('sign-in and profile form', async ({openPhone}) => {
   await phone.getButton('Continue').click();
   await expect(phone.getText(/Use only letters/)).toBeVisible();
   await captureScreen(phone, 'auth/profile-invalid');
+});
+
+test('launch', async ({backend, openPhone}) => {
+  const phone = await openPhone(await backend.createUser());
+  await captureLoadingAndError(phone, 'auth/launch', {
+    openScreen: () => restartWithoutCache(phone),
+  });
 });
 
 test('sign-in while offline', async ({openPhone}) => {

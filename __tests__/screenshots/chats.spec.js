@@ -2,46 +2,28 @@ import {
   createImageContent,
   createVideoContent,
 } from '../../dev/seed/chatContent.js';
-import {seedChats} from '../../dev/seed/chats.js';
-import {DEMO_USERS} from '../../dev/seed/demoUsers.js';
-import {seedPeople} from '../../dev/seed/people.js';
-import {deriveIdentity} from '../../src/crypto/identity.js';
-import {createRecoveryCode} from '../../src/crypto/recoveryCode.js';
 import {
   getMessagesWithStatus,
   openChatPhone,
   openMessageOptions,
-  selectPerson,
   sendDocument,
   sendText,
 } from '../support/chatPhones.js';
 import {createAcceptedChat, createChatUser} from '../support/chats.js';
-import {captureScreen, test} from '../support/screenshots.js';
-
-const captureWithText = async (phone, text, name) => {
-  await phone.getText(text).first().waitFor();
-  await captureScreen(phone, `chats/${name}`);
-};
-
-const pressButtons = async (phone, ...names) => {
-  for (const name of names) {
-    await phone.getButton(name).click();
-  }
-};
-
-const createDemoUsers = async backend => {
-  const users = {};
-  for (const [name, {displayName}] of Object.entries(DEMO_USERS)) {
-    users[name] = await backend.createUser({displayName});
-  }
-  await seedPeople(backend.context, users);
-  await seedChats(backend.context, users);
-  backend.clock.reset();
-  return users;
-};
+import {
+  captureWithText,
+  pressButtons,
+  seedDemoChats,
+} from '../support/chatScreenshots.js';
+import {restartWithoutCache} from '../support/heldRequests.js';
+import {
+  captureLoadingAndError,
+  captureScreen,
+  test,
+} from '../support/screenshots.js';
 
 test('list, threads and details', async ({backend, openPhone}) => {
-  const {alex} = await createDemoUsers(backend);
+  const {alex} = await seedDemoChats(backend);
   const stranger = await createChatUser(backend, 'Noor Haddad');
   const requestId = await stranger.openChat(alex);
   await stranger.sendMessage(requestId, await createImageContent('city'));
@@ -68,32 +50,17 @@ test('list, threads and details', async ({backend, openPhone}) => {
   await pressButtons(phone, 'Open photo');
   await phone.page.locator('[aria-label="Photo"]').waitFor();
   await captureScreen(phone, 'chats/photo');
-  await pressButtons(phone, 'Back', /^Chat details/);
-  await captureWithText(phone, 'Theo Brandt', 'group-details');
 
   await pressButtons(phone, 'Back', 'Back', /^Message requests/);
   await captureWithText(phone, /hiring/, 'requests');
   await pressButtons(phone, /^Noor/);
   await phone.getButton('Open photo').waitFor();
   await captureScreen(phone, 'chats/request');
-});
-
-test('first use and a new group', async ({backend, openPhone}) => {
-  const member = await createChatUser(backend, DEMO_USERS.max.displayName);
-  const phone = await openPhone(await backend.createUser());
-  await phone.openTab('Chats');
-  await phone.getButton('Save').waitFor();
-  await captureWithText(phone, 'No chats yet', 'empty');
-
-  await pressButtons(phone, 'Save');
-  await captureWithText(phone, 'Copy code', 'recovery-code');
-  await pressButtons(phone, 'I’ve saved it', 'New chat');
-  await captureScreen(phone, 'chats/new-chat');
-  await pressButtons(phone, 'New group');
-  await selectPerson(phone, member);
-  await captureWithText(phone, 'Maximiliana', 'new-group');
-  await pressButtons(phone, 'Next', 'Create group');
-  await captureWithText(phone, 'Enter a group name.', 'name-group');
+  await pressButtons(phone, 'Block');
+  await phone.confirmDialog('Block');
+  await captureWithText(phone, 'You blocked this person.', 'blocked');
+  await pressButtons(phone, 'Back');
+  await captureWithText(phone, 'No requests', 'requests-empty');
 });
 
 test('sending states', async ({backend, openPhone}) => {
@@ -113,6 +80,12 @@ test('sending states', async ({backend, openPhone}) => {
   await phone.setDevice({isOnline: false});
   await sendDocument(phone, 'Stage plan.pdf', Buffer.alloc(2500000));
   await captureWithText(phone, 'Stage plan.pdf', 'unsent');
+  await pressButtons(phone, 'Attach');
+  await captureScreen(phone, 'chats/attach');
+  await phone.confirmDialog('Close');
+  await phone.getField('Message').fill('Cue list. '.repeat(402));
+  await captureWithText(phone, /^Too long/, 'too-long');
+  await phone.getField('Message').clear();
   await pressButtons(phone, 'Record a voice note');
   await captureWithText(phone, /^0:0[2-9]$/, 'recording');
 });
@@ -123,39 +96,35 @@ test('unread messages', async ({backend, openPhone}) => {
   for (let index = 1; index <= 20; index += 1) {
     await maya.sendText(chatId, `Cue ${index} is checked`);
   }
-  const phone = await openChatPhone(openPhone, alex, chatId);
+  const phone = await openChatPhone(openPhone, alex);
+  await phone.page.setViewportSize({width: 320, height: 540});
+  await phone.openLink(`chats/${chatId}`);
   await phone.getButton('Scroll to the latest message').waitFor();
   await captureScreen(phone, 'chats/unread');
 });
 
-test('a changed safety code', async ({backend, openPhone}) => {
+test('loading and errors', async ({backend, openPhone}) => {
   const {alex, maya, chatId} = await createAcceptedChat(backend);
-  await maya.sendText(chatId, `https://example.com/${'long'.repeat(20)}`);
-  const phone = await openChatPhone(openPhone, alex, chatId);
-  await pressButtons(phone, /^Chat details/, 'Safety code');
-  await phone.getByRole('switch', 'Mark as verified').click();
-  await pressButtons(phone, 'Back', 'Back');
+  await maya.sendMessage(chatId, await createVideoContent());
+  const phone = await openChatPhone(openPhone, alex);
+  await phone.getText('Video').waitFor();
 
-  await maya.call('publishIdentity', {
-    identityKey: (await deriveIdentity(crypto.subtle, createRecoveryCode()))
-      .identityKey,
-    previousIdentityKey: (await maya.keyring.loadIdentity()).identityKey,
+  await captureLoadingAndError(phone, 'chats/list', {
+    pattern: /"chats"/,
+    openScreen: async () => {
+      await restartWithoutCache(phone);
+      await phone.openTab('Chats');
+    },
   });
-  await backend.db
-    .doc(`chats/${chatId}/typing/${maya.userId}`)
-    .set({updatedAt: new Date()});
-  await captureWithText(phone, /no longer verified/, 'safety-code-changed');
-});
+  await captureLoadingAndError(phone, 'chats/thread', {
+    pattern: /"messages"/,
+    openScreen: () => pressButtons(phone, /^Maya Okafor/),
+  });
 
-test('a new phone', async ({backend, openPhone}) => {
-  const {alex, maya, chatId} = await createAcceptedChat(backend);
-  await maya.sendText(chatId, 'See you at the gate');
-  const phone = await openPhone(alex);
-  await phone.openTab('Chats');
-  await captureWithText(phone, 'Maya Okafor', 'locked');
-
-  await pressButtons(phone, 'Restore', 'Restore chats');
-  await captureWithText(phone, /32 letters/, 'restore');
-  await pressButtons(phone, 'I don’t have the code');
-  await captureScreen(phone, 'chats/new-keys');
+  await phone.getButton('Play video').locator('img').waitFor();
+  await phone.page.route('**/media/*', () => {});
+  await pressButtons(phone, 'Play video');
+  await captureScreen(phone, 'chats/video-loading');
+  await phone.setDevice({isOnline: false});
+  await captureWithText(phone, 'Try again', 'video-error');
 });

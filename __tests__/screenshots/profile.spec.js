@@ -1,4 +1,6 @@
 import {DEMO_USERS} from '../../dev/seed/demoUsers.js';
+import {holdRequests} from '../support/heldRequests.js';
+import {createPhotoFile, pickFiles} from '../support/media.js';
 import {openProfileItem} from '../support/profile.js';
 import {captureScreen, expect, test} from '../support/screenshots.js';
 
@@ -29,6 +31,32 @@ test('profile and settings', async ({backend, openPhone}) => {
   await captureScreen(phone, 'profile/account');
   await phone.getButton('Delete account').click();
   await captureScreen(phone, 'profile/delete-account');
+});
+
+test('profile form states', async ({backend, openPhone}) => {
+  const phone = await openPhone(await backend.createUser());
+  await openProfileItem(phone, 'Edit profile');
+  await phone.getField('Name').clear();
+  await phone.getButton('Save').click();
+  await expect(phone.getText('Enter your name.')).toBeVisible();
+  await captureScreen(phone, 'profile/edit-invalid');
+
+  await phone.getField('Name').fill('ليلى الحسيني');
+  await pickFiles(phone, 'Add photo', await createPhotoFile());
+  await phone.getButton('Back').click();
+  await captureScreen(phone, 'profile/edit-discard');
+  await phone.confirmDialog('Keep editing');
+
+  const {expireRequests} = await holdRequests(phone, /updateProfile/);
+  const request = phone.page.waitForRequest(candidate =>
+    /updateProfile/.test(candidate.postData()),
+  );
+  await phone.getButton('Save').click();
+  await request;
+  await captureScreen(phone, 'profile/edit-saving');
+  await expireRequests();
+  await expect(phone.getToast()).toBeVisible();
+  await captureScreen(phone, 'profile/edit-error');
 });
 
 test('plan', async ({backend, openPhone}) => {

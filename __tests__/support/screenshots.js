@@ -1,23 +1,16 @@
-import axe from 'axe-core';
+import {appendFile, readFile} from 'node:fs/promises';
+import {join} from 'node:path';
 import {holdRequests} from './heldRequests.js';
 import {expect, test as phoneTest} from './phones.js';
+import {
+  findAccessibilityViolations,
+  findHorizontalOverflow,
+  findSmallControls,
+} from './screenChecks.js';
 
-const SIZES = [
-  {width: 320, height: 568, insets: {top: 20, bottom: 0}},
-  {width: 390, height: 844, insets: {top: 47, bottom: 34}},
-];
-
-const ACCESSIBILITY_RULES = [
-  'aria-command-name',
-  'aria-input-field-name',
-  'aria-progressbar-name',
-  'aria-toggle-field-name',
-  'button-name',
-  'color-contrast',
-  'label',
-  'link-name',
-  'role-img-alt',
-];
+const SMALL_PHONE = {width: 320, height: 568, insets: {top: 20, bottom: 0}};
+const LARGE_PHONE = {width: 390, height: 844, insets: {top: 47, bottom: 34}};
+const LARGE_FONT_SCALE = 1.3;
 
 // Safe-area insets reach the app at the end of a 50 ms CSS transition.
 const waitForLayout = page =>
@@ -35,64 +28,66 @@ const waitForLayout = page =>
     }
   });
 
-const findAccessibilityViolations = async page => {
-  if (!(await page.evaluate(() => 'axe' in window))) {
-    await page.evaluate(axe.source);
-  }
-  return page.evaluate(async runOnly => {
-    const {violations} = await window.axe.run(
-      {exclude: '[aria-hidden="true"]'},
-      {runOnly, resultTypes: ['violations']},
-    );
-    return violations.flatMap(({nodes}) =>
-      nodes.map(({html, failureSummary}) => `${failureSummary} ${html}`),
-    );
-  }, ACCESSIBILITY_RULES);
-};
+/** Runs in the page. Icons and avatars have inline sizes, which stay unchanged. */
+const createScaledTextCss = fontScale =>
+  [...document.styleSheets]
+    .flatMap(sheet => [...sheet.cssRules])
+    .flatMap(({selectorText, style}) =>
+      ['font-size', 'line-height']
+        .filter(name => style?.[name].endsWith('px'))
+        .map(
+          name =>
+            `${selectorText} {${name}: calc(${style[name]} * ${fontScale})}`,
+        ),
+    )
+    .join('');
 
-/** Returns the texts and controls that cross the left or right screen edge. */
-const findHorizontalOverflow = page =>
-  page
-    .locator('[dir], [role="button"], input, textarea')
-    .and(page.locator(':not([aria-hidden="true"], [aria-hidden="true"] *)'))
-    .evaluateAll(elements => {
-      const isInScrollView = element =>
-        element !== null &&
-        (getComputedStyle(element).overflowX === 'auto' ||
-          element.ariaLabel === 'Map' ||
-          isInScrollView(element.parentElement));
-      return elements
-        .filter(element => {
-          const {left, right} = element.getBoundingClientRect();
-          const isOutside = left < -1 || right > window.innerWidth + 1;
-          return isOutside && !isInScrollView(element);
-        })
-        .map(element => element.ariaLabel ?? element.textContent);
-    });
+const getRouteLogPath = () =>
+  join(phoneTest.info().project.outputDir, 'capturedRoutes.txt');
+
+export const readCapturedRoutes = async () =>
+  (await readFile(getRouteLogPath(), 'utf8')).split('\n');
 
 /**
- * Writes `screenshots/<name>.<width>.<theme>.png` for both sizes and themes, and
- * fails the test on an unlabelled control, low contrast or horizontal overflow.
+ * Writes `screenshots/<name>.<width>.<variant>.png` for both sizes and themes, and
+ * for large text. Fails the test on horizontal overflow, a small or unlabelled
+ * control, or low contrast.
  */
 export const captureScreen = async ({page}, name) => {
   const session = await page.context().newCDPSession(page);
-  for (const {insets, ...viewport} of SIZES) {
+
+  const captureVariant = async (size, colorScheme, variant = colorScheme) => {
+    const {insets, ...viewport} = size;
+    const path = `screenshots/${name}.${size.width}.${variant}.png`;
     await page.setViewportSize(viewport);
     await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
-    for (const colorScheme of ['light', 'dark']) {
-      await page.emulateMedia({colorScheme});
-      await waitForLayout(page);
-      await page.screenshot({
-        path: `screenshots/${name}.${viewport.width}.${colorScheme}.png`,
-      });
-      if (viewport.width === SIZES.at(-1).width) {
-        expect.soft(await findAccessibilityViolations(page), name).toEqual([]);
-      }
-    }
+    await page.emulateMedia({colorScheme});
+    await waitForLayout(page);
+    await page.screenshot({path});
     expect
-      .soft(await findHorizontalOverflow(page), `${name}.${viewport.width}`)
+      .soft(await findHorizontalOverflow(page), `Overflow in ${path}`)
       .toEqual([]);
+  };
+
+  await captureVariant(SMALL_PHONE, 'light');
+  await captureVariant(SMALL_PHONE, 'dark');
+  expect
+    .soft(await findSmallControls(page), `Small controls in ${name}`)
+    .toEqual([]);
+
+  const styleElement = await page.addStyleTag({
+    content: await page.evaluate(createScaledTextCss, LARGE_FONT_SCALE),
+  });
+  await captureVariant(SMALL_PHONE, 'dark', 'large-text');
+  await styleElement.evaluate(element => element.remove());
+
+  for (const colorScheme of ['light', 'dark']) {
+    await captureVariant(LARGE_PHONE, colorScheme);
+    expect.soft(await findAccessibilityViolations(page), name).toEqual([]);
   }
+
+  // React Navigation sets the document title to the name of the focused route.
+  await appendFile(getRouteLogPath(), `${await page.title()}\n`);
 };
 
 /**
