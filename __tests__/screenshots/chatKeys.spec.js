@@ -26,7 +26,8 @@ test('a changed safety code', async ({backend, openPhone}) => {
   await pressButtons(phone, 'Back', 'Back');
 
   await maya.call('publishIdentity', {
-    identityKey: (await deriveIdentity(createRecoveryCode())).identityKey,
+    identityKey: (await deriveIdentity(crypto.subtle, createRecoveryCode()))
+      .identityKey,
     previousIdentityKey: (await maya.keyring.loadIdentity()).identityKey,
   });
   await backend.db

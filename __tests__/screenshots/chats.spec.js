@@ -97,7 +97,7 @@ test('unread messages', async ({backend, openPhone}) => {
     await maya.sendText(chatId, `Cue ${index} is checked`);
   }
   const phone = await openChatPhone(openPhone, alex);
-  await phone.page.setViewportSize({width: 320, height: 540});
+  await phone.page.setViewportSize({width: 320, height: 520});
   await phone.openLink(`chats/${chatId}`);
   await phone.getButton('Scroll to the latest message').waitFor();
   await captureScreen(phone, 'chats/unread');

@@ -3,7 +3,7 @@ import {spacing} from '../../theme/tokens';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 
-/** Shows the groups of a code, four to a line. */
+/** Shows the groups of a code, up to four to a line. */
 const CodeCard = ({label, groups}) => (
   <Card>
     <View
@@ -12,13 +12,7 @@ const CodeCard = ({label, groups}) => (
       aria-label={`${label}: ${groups.map(group => [...group].join(' ')).join(', ')}`}
       style={styles.grid}>
       {groups.map((group, index) => (
-        <AppText
-          key={index}
-          variant="heading"
-          isCentered
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={styles.group}>
+        <AppText key={index} variant="heading" isCentered style={styles.group}>
           {group}
         </AppText>
       ))}
@@ -30,11 +24,17 @@ const styles = StyleSheet.create({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
     rowGap: spacing.md,
     marginHorizontal: -spacing.sm,
     paddingVertical: spacing.xs,
   },
-  group: {width: '25%', fontWeight: '500', fontVariant: ['tabular-nums']},
+  group: {
+    minWidth: '25%',
+    paddingHorizontal: spacing.xs,
+    fontWeight: '500',
+    fontVariant: ['tabular-nums'],
+  },
 });
 
 export default CodeCard;

@@ -6,11 +6,19 @@ import Footnote from '../common/Footnote';
 import Skeleton from '../common/Skeleton';
 import Spinner from '../common/Spinner';
 
+const BUBBLE_STYLES = [
+  {width: '70%'},
+  {width: '45%'},
+  {width: '60%', alignSelf: 'flex-end'},
+  {width: '55%'},
+  {width: '40%', alignSelf: 'flex-end'},
+];
+
 /** What precedes the oldest loaded message of a useThread result. */
 const ThreadStart = ({thread: {isLoading, error, retry, hasMore}}) => {
   const renderContent = () => {
     if (isLoading) {
-      return <Skeleton rowCount={4} cardHeight={42} style={styles.skeleton} />;
+      return <Skeleton cardHeight={42} cardStyles={BUBBLE_STYLES} />;
     }
     if (error) {
       return (
@@ -34,7 +42,6 @@ const ThreadStart = ({thread: {isLoading, error, retry, hasMore}}) => {
 
 const styles = StyleSheet.create({
   container: {paddingTop: spacing.lg, paddingBottom: spacing.xs},
-  skeleton: {width: '70%'},
 });
 
 export default ThreadStart;

@@ -46,7 +46,7 @@ const Banner = ({
           variant="text"
           isCompact
           onPress={onAction}
-          style={onDismiss && styles.narrowAction}
+          style={[styles.action, !onDismiss && styles.lastItem]}
         />
       )}
       {onDismiss && (
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   text: {flex: 1, paddingVertical: spacing.md, paddingLeft: spacing.md},
-  narrowAction: {minWidth: MIN_TOUCH_SIZE, paddingHorizontal: spacing.xs},
+  action: {minWidth: MIN_TOUCH_SIZE, paddingHorizontal: spacing.xs},
   lastItem: {paddingRight: spacing.lg},
 });
 

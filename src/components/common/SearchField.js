@@ -8,7 +8,7 @@ import IconButton from './IconButton';
 const SearchField = ({label, value, onChangeText, style, ...props}) => {
   const styles = useThemedStyles(createStyles);
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, !value && styles.emptyFrame, style]}>
       <Icon name="magnify" color="secondaryText" />
       <AppTextInput
         aria-label={label}
@@ -44,6 +44,7 @@ const createStyles = colors =>
       borderColor: colors.outline,
       backgroundColor: colors.surface,
     },
+    emptyFrame: {paddingRight: spacing.lg},
   });
 
 export default SearchField;

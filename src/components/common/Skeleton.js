@@ -4,8 +4,11 @@ import {useReducedMotion} from '../../context/ReducedMotionContext';
 import {useThemedStyles} from '../../hooks/common/useThemedStyles';
 import {radii, spacing} from '../../theme/tokens';
 
-/** Pulsing placeholders: avatar rows, or cards if cardHeight is given. */
-const Skeleton = ({rowCount = 5, cardHeight, style}) => {
+/**
+ * Pulsing placeholders: avatar rows, or cards if cardHeight is given. cardStyles
+ * holds a further style for each card.
+ */
+const Skeleton = ({rowCount = 5, cardHeight, cardStyles = [], style}) => {
   const styles = useThemedStyles(createStyles);
   const isReducedMotion = useReducedMotion();
   const [opacity] = useState(() => new Animated.Value(1));
@@ -37,7 +40,10 @@ const Skeleton = ({rowCount = 5, cardHeight, style}) => {
       style={[styles.container, {opacity}, style]}>
       {Array.from({length: rowCount}, (_, index) =>
         cardHeight ? (
-          <View key={index} style={[styles.card, {height: cardHeight}]} />
+          <View
+            key={index}
+            style={[styles.card, {height: cardHeight}, cardStyles[index]]}
+          />
         ) : (
           <View key={index} style={styles.row}>
             <View style={[styles.shape, styles.avatar]} />

@@ -51,6 +51,7 @@ const UserSearchList = ({
     <>
       <SearchField
         label="Search by handle or name"
+        placeholder="Handle or name"
         value={inputText}
         onChangeText={setInputText}
         autoFocus

@@ -9,12 +9,14 @@ import ScrollContent from '../../components/common/ScrollContent';
 import {useSignOut} from '../../hooks/auth/useAuthActions';
 import {useUserId} from '../../hooks/auth/useUser';
 import {useOperation} from '../../hooks/common/useAction';
+import {useIsShortWindow} from '../../hooks/common/useIsShortWindow';
 import {useSchemaForm} from '../../hooks/common/useSchemaForm';
 import {spacing} from '../../theme/tokens';
 import {getErrorMessage} from '../../utils/errorMessages';
 
 const CreateProfileScreen = () => {
   const userId = useUserId();
+  const isShortWindow = useIsShortWindow();
   const [signOut] = useSignOut();
   const form = useSchemaForm(createProfileSchema, {
     displayName: '',
@@ -38,11 +40,13 @@ const CreateProfileScreen = () => {
       }>
       <ScrollContent>
         <View style={styles.introduction}>
-          <Avatar
-            colorKey={userId}
-            name={form.watch('displayName')}
-            size={88}
-          />
+          {!isShortWindow && (
+            <Avatar
+              colorKey={userId}
+              name={form.watch('displayName')}
+              size={88}
+            />
+          )}
           <AppText role="heading" variant="title" isCentered>
             Set up your profile
           </AppText>

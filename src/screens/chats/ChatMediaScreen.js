@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import ChatVideo from '../../components/chats/ChatVideo';
 import ProgressRing from '../../components/chats/ProgressRing';
 import ErrorState from '../../components/common/ErrorState';
+import Footnote from '../../components/common/Footnote';
 import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
@@ -13,6 +14,8 @@ import {
   useAttachmentSharing,
   useAttachmentUri,
 } from '../../hooks/chats/useAttachment';
+import {spacing} from '../../theme/tokens';
+import {formatFileSize} from '../../utils/format';
 
 const DECODING_ERROR = {code: 'file-unreadable'};
 
@@ -32,6 +35,7 @@ const ChatMediaScreen = ({route}) => {
       return (
         <View style={styles.centered}>
           <ProgressRing label="Downloading" progress={progress} />
+          <Footnote>{`Downloading ${formatFileSize(attachment.sizeBytes)}…`}</Footnote>
         </View>
       );
     }
@@ -60,7 +64,12 @@ const ChatMediaScreen = ({route}) => {
 };
 
 const styles = StyleSheet.create({
-  centered: {flex: 1, alignItems: 'center', justifyContent: 'center'},
+  centered: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
 });
 
 export default ChatMediaScreen;

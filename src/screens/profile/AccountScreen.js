@@ -48,8 +48,8 @@ const AccountScreen = () => {
       </ScrollContent>
       <Dialog
         isVisible={isConfirming}
-        title={`Delete @${handle}?`}
-        message={`This erases your account and can’t be undone.${planWarning}`}
+        title="Delete your account?"
+        message={`This erases @${handle} and can’t be undone.${planWarning}`}
         confirmLabel="Delete forever"
         isPending={isDeleting}
         onConfirm={deleteAccount}
