@@ -43,6 +43,7 @@ export const reportDetailsSchema = v.object({
 export const reportSchema = v.object({
   ...reportTargetSchema.entries,
   ...reportDetailsSchema.entries,
+  requestId: v.nullish(idSchema, null),
 });
 
 export const listCasesSchema = v.object({

@@ -1,4 +1,5 @@
 import {
+  backend,
   createScenario,
   expectRefusal,
   push,
@@ -92,4 +93,17 @@ test('refuses to invite a user who has blocked the sender', async () => {
     callAs(owner, 'inviteToChannel', outsider),
     'user-unreachable',
   );
+});
+
+test('replaces an invitation whose sender the invitee has blocked', async () => {
+  const {owner, member, outsider, channelId, callAs} = await createInvitation();
+  await outsider.call('blockUser', {userId: member.userId});
+
+  await callAs(owner, 'inviteToChannel', outsider);
+
+  expect(
+    await backend.readDocument(
+      `channelInvitations/${channelId}_${outsider.userId}`,
+    ),
+  ).toMatchObject({inviterId: owner.userId});
 });

@@ -1,4 +1,5 @@
 import {CODE_LOOKUP_LIMIT} from '../../../functions/src/domain/channels/joining.js';
+import {suspendUser} from '../../../functions/src/domain/moderation/accounts.js';
 import {
   backend,
   createScenario,
@@ -117,6 +118,27 @@ describe('a request to join a workplace channel', () => {
     expect([owner, admin, member].map(countRequestNotifications)).toEqual([
       1, 1, 0,
     ]);
+  });
+
+  test('does not notify an admin who has blocked the requester', async () => {
+    const {owner, admin, outsider, code} = await createScenario(
+      ['admin', 'outsider'],
+      {type: 'workplace'},
+    );
+    await admin.call('blockUser', {userId: outsider.userId});
+
+    await outsider.call('joinChannel', {code});
+
+    expect([owner, admin].map(countRequestNotifications)).toEqual([1, 0]);
+  });
+
+  test('cannot be approved for a suspended requester', async () => {
+    const {owner, outsider, callAs} = await createRequest();
+    await suspendUser(backend.context, outsider.userId);
+
+    const approval = callAs(owner, 'approveJoinRequest', outsider);
+
+    await expectRefusal(approval, 'requester-suspended');
   });
 
   test('adds and notifies the requester once on a repeated approval', async () => {

@@ -28,6 +28,14 @@ test('keeps the member count when creation is repeated', async () => {
   expect((await readCommunity(communityId)).memberCount).toBe(2);
 });
 
+test('applies the edited details of a repeated creation', async () => {
+  const {communityId, owner} = await createCommunityWithMember(backend);
+
+  await owner.call('createCommunity', {communityId, ...DETAILS});
+
+  expect(await readCommunity(communityId)).toMatchObject(DETAILS);
+});
+
 test.each(['', '\u200b\u3164', 'a'.repeat(41)])(
   'refuses the name %j',
   async name => {

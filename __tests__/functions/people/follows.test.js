@@ -127,14 +127,20 @@ test('refuses a follow above the limit and keeps both counts', async () => {
   expect(await readCounts(follower, followee)).toEqual([2000, 0]);
 });
 
-test.each(['follower', 'followee'])(
-  'corrects the counts once when the account of the %s is deleted',
-  async role => {
+test.each([
+  ['follower', 'followee', 'followerCount'],
+  ['followee', 'follower', 'followingCount'],
+])(
+  'on a repeated deletion of the %s, decrements the count of the %s once',
+  async (deletedRole, remainingRole, field) => {
     const follow = await createFollow();
+    const {context} = backend;
 
-    await controller.deleteUserData(backend.context, follow[role].userId);
-    await controller.deleteUserData(backend.context, follow[role].userId);
+    await controller.deleteUserData(context, follow[deletedRole].userId);
+    await controller.deleteUserData(context, follow[deletedRole].userId);
 
-    expect(await readCounts(follow.follower, follow.followee)).toEqual([0, 0]);
+    expect(
+      await readUserCount(context, follow[remainingRole].userId, field),
+    ).toBe(0);
   },
 );

@@ -1,6 +1,7 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import {MAX_HIDDEN_TARGET_COUNT} from '../../../functions/shared/moderation';
+import {createId} from '../../utils/ids';
 
 export const reportedTargetsSchema = v.object({keys: v.array(v.string())});
 
@@ -40,7 +41,10 @@ export const {selectReportedKeys} = reportedTargetsSlice.selectors;
 export const submitReport =
   report =>
   async (dispatch, getState, {outbox}) => {
-    await outbox.enqueueJob({type: 'reportContent', payload: report});
+    await outbox.enqueueJob({
+      type: 'reportContent',
+      payload: {...report, requestId: createId()},
+    });
     dispatch(targetsReported([report]));
   };
 

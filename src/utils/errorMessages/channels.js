@@ -3,6 +3,7 @@ export default {
     `Your plan allows ${maxChannelCount} channels. Leave one to make room.`,
   'requester-at-channel-limit':
     'They’re in as many channels as their plan allows. Ask them to leave one first.',
+  'requester-suspended': 'Their account is suspended, so they can’t join.',
   'invite-code-unknown':
     'No channel has this code. Check it, or ask for a new one.',
   'banned-from-channel': 'An admin has banned you from this channel.',

@@ -6,6 +6,7 @@ import {
 import {getSearchKeys} from '../../../shared/search.js';
 import {retryOnConflict} from '../common/compareAndSet.js';
 import {readDocument} from '../common/documents.js';
+import {requireActiveUser} from '../moderation/publishing.js';
 import {requireChannel, requireMember} from './access.js';
 import {createAdditionBatch} from './membership.js';
 import {getChannelReference, getCodeReference} from './references.js';
@@ -68,6 +69,7 @@ export const updateChannel = async (
   {channelId, name, org, videoEnabled},
 ) => {
   await requireMember(context, channelId, userId, 'admin');
+  await requireActiveUser(context, userId);
   const {type} = await requireChannel(context, channelId);
   const changes = {
     ...(name && {name, searchKeys: getChannelSearchKeys({name, type})}),

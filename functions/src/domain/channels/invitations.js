@@ -1,7 +1,12 @@
 import {canInvite} from '../../../shared/channels.js';
 import {DomainError} from '../../../shared/errors.js';
 import {readDocument} from '../common/documents.js';
-import {assertNotBlocked, requireUser} from '../common/users.js';
+import {
+  assertNotBlocked,
+  isBlockedBetween,
+  requireUser,
+} from '../common/users.js';
+import {requireActiveUser} from '../moderation/publishing.js';
 import {
   assertNotBanned,
   getChannelSummary,
@@ -12,15 +17,20 @@ import {
 import {addMember} from './membership.js';
 import {getDailyNotificationId, getInvitationReference} from './references.js';
 
-/** An invitation is valid only while its sender is still allowed to invite. */
+/** An invitation is valid only while its sender could still send it. */
 const readValidInvitation = async (context, reference) => {
   const invitation = await readDocument(reference);
   if (!invitation) {
     return null;
   }
-  const {channelId, inviterId, channel} = invitation;
-  const inviter = await readMember(context, channelId, inviterId);
-  return canInvite(inviter?.role, channel.type) ? invitation : null;
+  const {channelId, userId, inviterId, channel} = invitation;
+  const [inviter, isBlocked] = await Promise.all([
+    readMember(context, channelId, inviterId),
+    isBlockedBetween(context, inviterId, userId),
+  ]);
+  return canInvite(inviter?.role, channel.type) && !isBlocked
+    ? invitation
+    : null;
 };
 
 const assertInvitable = async (context, channelId, inviterId, inviteeId) => {
@@ -53,7 +63,7 @@ export const inviteToChannel = async (
   if (await readValidInvitation(context, reference)) {
     return;
   }
-  const {displayName} = await requireUser(context, userId);
+  const {displayName} = await requireActiveUser(context, userId);
   const nowMs = context.clock.now();
   await reference.set({
     channelId,

@@ -1,7 +1,7 @@
 import {ROLE_RANKS} from '../../../shared/channels.js';
 import {DomainError} from '../../../shared/errors.js';
 import {createIfAbsent, readDocument, readQuery} from '../common/documents.js';
-import {requireUser} from '../common/users.js';
+import {isBlockedBetween, requireUser} from '../common/users.js';
 import {
   assertNotBanned,
   getChannelSummary,
@@ -18,6 +18,12 @@ import {
 
 const MAX_NOTIFIED_ADMIN_COUNT = 25;
 
+// These refusals concern the requester, but their codes describe the caller.
+const APPROVAL_ERROR_CODES = {
+  'channel-limit-reached': 'requester-at-channel-limit',
+  'account-disabled': 'requester-suspended',
+};
+
 const notifyAdmins = async (context, channelId, notification) => {
   const admins = await readQuery(
     queryMembersByRank(context, channelId)
@@ -25,7 +31,11 @@ const notifyAdmins = async (context, channelId, notification) => {
       .limit(MAX_NOTIFIED_ADMIN_COUNT),
   );
   await Promise.all(
-    admins.map(admin => context.push.send(admin.userId, notification)),
+    admins.map(async ({userId}) => {
+      if (!(await isBlockedBetween(context, userId, notification.senderId))) {
+        await context.push.send(userId, notification);
+      }
+    }),
   );
 };
 
@@ -88,10 +98,8 @@ export const approveJoinRequest = async (
     );
   }
   await addMember(context, channelId, memberId).catch(error => {
-    // The limit is the requester's, so the admin is not offered an upgrade.
-    throw error.code === 'channel-limit-reached'
-      ? new DomainError('requester-at-channel-limit', error.message)
-      : error;
+    const code = APPROVAL_ERROR_CODES[error.code];
+    throw code ? new DomainError(code, error.message) : error;
   });
   await context.push.send(memberId, {
     id: `channel-approval-${channelId}-${request.createdAt}`,

@@ -6,7 +6,7 @@ import {
   readWithPrecondition,
   retryOnConflict,
 } from '../common/compareAndSet.js';
-import {requireUser} from '../common/users.js';
+import {requireActiveUser} from '../moderation/publishing.js';
 import {assertNotBanned, readMember} from './access.js';
 import {
   getBanReference,
@@ -22,7 +22,7 @@ export const getRoleFields = role => ({role, roleRank: ROLE_RANKS[role]});
 /** Returns the user's channel list, or throws if it is at the plan's limit. */
 export const requireChannelCapacity = async (context, userId) => {
   const [{plan}, list] = await Promise.all([
-    requireUser(context, userId),
+    requireActiveUser(context, userId),
     readWithPrecondition(getChannelListReference(context, userId)),
   ]);
   const {maxChannelCount} = PLAN_LIMITS[plan];

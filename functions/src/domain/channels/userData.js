@@ -1,6 +1,6 @@
-import {deleteMatches} from '../common/documents.js';
+import {deleteMatches, readDocument} from '../common/documents.js';
 import {readJoinedChannelIds} from './access.js';
-import {getChannelListReference} from './references.js';
+import {getChannelListReference, getChannelReference} from './references.js';
 import {leaveChannel} from './removal.js';
 
 const USER_ID_FIELDS = [
@@ -9,6 +9,15 @@ const USER_ID_FIELDS = [
   ['channelRequests', 'userId'],
   ['channelBans', 'userId'],
 ];
+
+export const leavePublicChannels = async (context, userId) => {
+  for (const channelId of await readJoinedChannelIds(context, userId)) {
+    const channel = await readDocument(getChannelReference(context, channelId));
+    if (channel?.type === 'public') {
+      await leaveChannel(context, userId, {channelId});
+    }
+  }
+};
 
 export const deleteUserData = async (context, userId) => {
   // Requests go first, so that no approval adds the user to a channel later.

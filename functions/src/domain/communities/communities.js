@@ -11,6 +11,14 @@ const getDetailFields = ({name, description}) => ({
   searchKeys: getSearchKeys([name]),
 });
 
+export const updateCommunity = async (context, userId, input) => {
+  await assertCommunityOwner(context, input.communityId, userId);
+  await assertCanPublish(context, userId);
+  await getCommunityReference(context, input.communityId).update(
+    getDetailFields(input),
+  );
+};
+
 export const createCommunity = async (context, userId, input) => {
   const {communityId} = input;
   await assertCanPublish(context, userId);
@@ -25,15 +33,7 @@ export const createCommunity = async (context, userId, input) => {
   if (await tryCommitBatch(batch)) {
     await verifyMembership(context, communityId, userId);
   } else {
-    // The id is in use, which is acceptable only for a repeated request.
-    await assertCommunityOwner(context, communityId, userId);
+    // A retry after a lost response can carry details that were edited since.
+    await updateCommunity(context, userId, input);
   }
-};
-
-export const updateCommunity = async (context, userId, input) => {
-  await assertCommunityOwner(context, input.communityId, userId);
-  await assertCanPublish(context, userId);
-  await getCommunityReference(context, input.communityId).update(
-    getDetailFields(input),
-  );
 };

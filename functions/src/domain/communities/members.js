@@ -9,7 +9,7 @@ import {
   readQuery,
   requireDocument,
 } from '../common/documents.js';
-import {requireUser} from '../common/users.js';
+import {requireActiveUser} from '../moderation/publishing.js';
 import {requireOtherUser} from '../people/follows.js';
 import {assertCommunityOwner} from './access.js';
 import {purgeCommunity} from './deletion.js';
@@ -115,7 +115,7 @@ export const verifyMembership = async (context, communityId, userId) => {
 
 export const joinCommunity = async (context, userId, {communityId}) => {
   await Promise.all([
-    requireUser(context, userId),
+    requireActiveUser(context, userId),
     assertNotBanned(context, communityId, userId),
   ]);
   const reference = getCommunityReference(context, communityId);

@@ -1,6 +1,7 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {DomainError} from '../../../shared/errors.js';
 import {updateProfile} from '../auth/profiles.js';
+import {leavePublicChannels} from '../channels/userData.js';
 import {deleteSentNotifications} from '../common/sentNotifications.js';
 import {requireUser} from '../common/users.js';
 import {leaveAllCommunities} from '../communities/members.js';
@@ -52,6 +53,7 @@ export const suspendUser = async (context, userId) => {
     await disableAccount(context, userId);
   }
   for (const removeContent of [
+    leavePublicChannels,
     deleteStreamData,
     deleteProProfile,
     deleteFeedData,

@@ -1,4 +1,3 @@
-import {FieldValue} from 'firebase-admin/firestore';
 import {DomainError} from '../../../shared/errors.js';
 import {FLAGGING_REPORT_COUNT} from '../../../shared/moderation.js';
 import {leaveChannel} from '../channels/removal.js';
@@ -8,38 +7,8 @@ import {requireUser} from '../common/users.js';
 import {leaveCommunity} from '../communities/members.js';
 import {blockUser, deleteBlocksOfUser} from './blocks.js';
 import {getCaseReference} from './cases.js';
+import {recordReport} from './reportRecords.js';
 import {readTargetContent, setTargetFlagged} from './targets.js';
-
-/** Stores the report and counts it in its case, once per reporter and target. */
-const recordReport = async (context, reporterId, report, authorId) => {
-  const {db, clock} = context;
-  const {targetType, targetId, parentId, reason, note} = report;
-  const caseReference = getCaseReference(context, report);
-  const reportReference = db.doc(`reports/${reporterId}:${caseReference.id}`);
-  const [caseSnapshot, reportSnapshot] = await db.getAll(
-    caseReference,
-    reportReference,
-  );
-  if (reportSnapshot.exists) {
-    return;
-  }
-  const fields = {targetType, targetId, createdAt: new Date(clock.now())};
-  const batch = db.batch().create(reportReference, {
-    ...fields,
-    caseId: caseReference.id,
-    reporterId,
-    reason,
-    note,
-  });
-  if (!caseSnapshot.exists) {
-    batch.create(caseReference, {...fields, parentId, authorId});
-  }
-  batch.update(caseReference, {
-    reportCount: FieldValue.increment(1),
-    [`reasonCounts.${reason}`]: FieldValue.increment(1),
-  });
-  await batch.commit();
-};
 
 /** Ends the reporter's membership of the target, or blocks its author. */
 const applyReporterActions = async (context, reporterId, report, authorId) => {

@@ -4,6 +4,7 @@ import {tryCommitBatch} from '../common/batches.js';
 import {forEachSnapshot} from '../common/documents.js';
 import {assertNotBlocked, requireUser} from '../common/users.js';
 import {backfillTimeline, removeAuthorFromTimeline} from '../feed/timelines.js';
+import {requireActiveUser} from '../moderation/publishing.js';
 import {incrementUserCount, readUserCount} from './userCounts.js';
 
 const getFollowReference = ({db}, {followerId, followeeId}) =>
@@ -15,18 +16,18 @@ const assertOtherUser = (userId, otherUserId) => {
   }
 };
 
-const createCountBatch = (context, {followerId, followeeId}, amount) => {
+const COUNT_FIELDS_BY_SIDE = {
+  followerId: 'followingCount',
+  followeeId: 'followerCount',
+};
+
+/** Adds amount to the count of each user that sides names. */
+const createCountBatch = (context, sides, amount) => {
   const batch = context.db.batch();
-  incrementUserCount(context, batch, {
-    userId: followerId,
-    field: 'followingCount',
-    amount,
-  });
-  incrementUserCount(context, batch, {
-    userId: followeeId,
-    field: 'followerCount',
-    amount,
-  });
+  for (const [side, userId] of Object.entries(sides)) {
+    const field = COUNT_FIELDS_BY_SIDE[side];
+    incrementUserCount(context, batch, {userId, field, amount});
+  }
   return batch;
 };
 
@@ -84,7 +85,7 @@ export const requireOtherUser = (context, userId, otherUserId) => {
 export const followUser = async (context, followerId, {userId: followeeId}) => {
   await requireOtherUser(context, followerId, followeeId);
   const [follower] = await Promise.all([
-    requireUser(context, followerId),
+    requireActiveUser(context, followerId),
     assertNotBlocked(context, followerId, followeeId),
   ]);
   const follow = {followerId, followeeId};
@@ -117,11 +118,22 @@ export const unfollowUser = (context, followerId, {userId: followeeId}) =>
 export const removeFollower = (context, followeeId, {userId: followerId}) =>
   deleteFollow(context, {followerId, followeeId});
 
+/**
+ * Changes only the counts of the other users. Those of userId are deleted with
+ * the account, and parallel writes to that one document would contend.
+ */
 export const deleteUserFollows = async (context, userId) => {
-  for (const field of ['followerId', 'followeeId']) {
+  for (const [ownSide, otherSide] of [
+    ['followerId', 'followeeId'],
+    ['followeeId', 'followerId'],
+  ]) {
     await forEachSnapshot(
-      context.db.collection('follows').where(field, '==', userId),
-      snapshot => deleteFollowDocument(context, snapshot.data()),
+      context.db.collection('follows').where(ownSide, '==', userId),
+      snapshot => {
+        const sides = {[otherSide]: snapshot.get(otherSide)};
+        const batch = createCountBatch(context, sides, -1);
+        return tryCommitBatch(batch.delete(snapshot.ref, {exists: true}));
+      },
     );
   }
 };
