@@ -89,21 +89,65 @@ export const getSearchKeys = texts => {
   return Object.fromEntries(keys.map(key => [key, true]));
 };
 
+const limitKeyGroups = keyGroups =>
+  keyGroups
+    .map(keys => removeDuplicates(keys).slice(0, MAX_DISJUNCTION_COUNT))
+    .filter(keys => keys.length > 0);
+
+const getAllWordKeyGroups = searchText => {
+  const words = splitSearchWords(searchText);
+  return limitKeyGroups([
+    [getExactKey(searchText)],
+    words.length > 1 ? [getCombinationKey(getLeadingPrefixes(words))] : [],
+    getPhraseKeys(words),
+  ]);
+};
+
+const getAnyWordKeyGroups = searchText => {
+  const words = splitSearchWords(searchText);
+  return limitKeyGroups([
+    words.length > 2 ? getPairKeys(words) : [],
+    words.flatMap(getTypoKeys),
+    words.map(word => getPrefix(word)),
+  ]);
+};
+
 /**
  * Returns one group of keys per candidate query, most selective first. Separate
  * queries prevent a common prefix from displacing a close match.
  */
-export const getSearchKeyGroups = searchText => {
+export const getSearchKeyGroups = searchText => [
+  ...getAllWordKeyGroups(searchText),
+  ...getAnyWordKeyGroups(searchText),
+];
+
+/**
+ * Returns the key groups in stages. A search ends with the first stage that has
+ * a close match, since the queries for single words read the most documents.
+ */
+export const getSearchStages = searchText => {
   const words = splitSearchWords(searchText);
-  const prefixes = getLeadingPrefixes(words);
-  return [
-    [getExactKey(searchText)],
-    prefixes.length > 2 ? [getCombinationKey(prefixes)] : [],
-    getPhraseKeys(words),
-    getPairKeys(words),
-    words.flatMap(getTypoKeys),
-    words.map(word => getPrefix(word)),
-  ]
-    .map(keys => removeDuplicates(keys).slice(0, MAX_DISJUNCTION_COUNT))
-    .filter(keys => keys.length > 0);
+  // A combination key cannot match a word by fewer than PREFIX_LENGTH letters.
+  const isCombinable =
+    words.length > 1 && words.every(word => [...word].length >= PREFIX_LENGTH);
+  return isCombinable
+    ? [getAllWordKeyGroups(searchText), getAnyWordKeyGroups(searchText)]
+    : [getSearchKeyGroups(searchText)];
+};
+
+/**
+ * Returns true if each word of searchText starts a word of text, or if the two
+ * texts differ by one typo.
+ */
+export const isCloseMatch = (text, searchText) => {
+  const words = splitSearchWords(text);
+  const variants = getDeletionVariants(normalizeSearchText(text));
+  return (
+    splitSearchWords(searchText).every(searchWord =>
+      words.some(word => word.startsWith(searchWord)),
+    ) ||
+    getDeletionVariants(normalizeSearchText(searchText)).some(variant =>
+      variants.includes(variant),
+    )
+  );
 };

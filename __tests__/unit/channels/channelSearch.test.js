@@ -1,52 +1,23 @@
-import {createHash} from 'node:crypto';
-import {getDocsFromServer} from 'firebase/firestore';
-import {getSearchKeys} from '../../../functions/shared/search';
 import {createChannelRepository} from '../../../src/repositories/channels';
 import {CHANNEL_NAMES} from '../../support/channelNames';
+import {countReads, indexDocuments} from '../../support/searchQueries';
 
-jest.mock('firebase/firestore', () => ({
-  collection: () => ({}),
-  query: (...constraints) => Object.assign({}, ...constraints),
-  FieldPath: jest.fn((_, key) => ({key})),
-  where: field => ({field}),
-  or: (...filters) => ({searchKeys: filters.map(({field}) => field.key)}),
-  limit: maxCount => ({maxCount}),
-  getDocsFromServer: jest.fn(),
-}));
+jest.mock(
+  'firebase/firestore',
+  () => require('../../support/searchQueries').firestoreMock,
+);
 
 const SAMPLE_NAMES = CHANNEL_NAMES.filter((_, index) => index % 23 === 0);
 const VISIBLE_RESULT_COUNT = 5;
 
 const {searchChannels} = createChannelRepository({});
-const channelsByKey = new Map();
-let readCount = 0;
 
-const compareIds = (a, b) => (a.id < b.id ? -1 : 1);
-
-/** Answers as Firestore does: the first maxCount matches in id order. */
-const runQuery = async ({searchKeys, maxCount}) => {
-  const matches = new Set(
-    searchKeys.flatMap(key => channelsByKey.get(key)?.slice(0, maxCount) ?? []),
-  );
-  const docs = [...matches].sort(compareIds).slice(0, maxCount);
-  readCount += docs.length;
-  return {docs};
-};
-
-beforeAll(() => {
-  const channels = CHANNEL_NAMES.map(name => ({
-    id: createHash('sha256').update(name).digest('hex'),
-    exists: () => true,
-    data: () => ({name}),
-  }));
-  for (const channel of channels.sort(compareIds)) {
-    for (const key of Object.keys(getSearchKeys([channel.data().name]))) {
-      channelsByKey.set(key, channelsByKey.get(key) ?? []);
-      channelsByKey.get(key).push(channel);
-    }
-  }
-  getDocsFromServer.mockImplementation(runQuery);
-});
+beforeAll(() =>
+  indexDocuments(
+    CHANNEL_NAMES.map(name => ({name})),
+    ({name}) => [name],
+  ),
+);
 
 const findMissedNames = async (getSearchText, resultCount) => {
   const missedNames = [];
@@ -93,10 +64,19 @@ test('finds a channel by some of its words, one of them mistyped', async () => {
   ]);
 });
 
-test('reads at most 120 documents for a common search text', async () => {
-  readCount = 0;
+test('falls back to single words if no name has them all', async () => {
+  const [firstResult] = await searchChannels('quidditch kayakers');
 
-  await searchChannels('san trail watch');
+  expect(firstResult.name).toMatch(/Kayakers$/);
+});
 
-  expect(readCount).toBeLessThanOrEqual(120);
+test.each([
+  [120, 'san trail watch'],
+  [10, 'san diego trail riders'],
+  [10, 'sna diego trail riders'],
+  [10, 'diego trail'],
+])('reads at most %i documents for %j', async (maxCount, searchText) => {
+  const readCount = await countReads(() => searchChannels(searchText));
+
+  expect(readCount).toBeLessThanOrEqual(maxCount);
 });

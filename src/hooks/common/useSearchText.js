@@ -1,25 +1,23 @@
 import {useEffect, useState} from 'react';
-import {
-  MAX_SEARCH_TEXT_LENGTH,
-  normalizeSearchText,
-} from '../../../functions/shared/search';
+import {MAX_SEARCH_TEXT_LENGTH} from '../../../functions/shared/search';
 
 const DEBOUNCE_DELAY_MS = 200;
 
-/** Returns inputText normalized, once it has stopped changing. */
+/** Returns inputText trimmed and in lower case, once it has stopped changing. */
 export const useSearchText = inputText => {
-  const normalizedText = normalizeSearchText(
-    inputText.trim().slice(0, MAX_SEARCH_TEXT_LENGTH),
-  );
-  const [searchText, setSearchText] = useState(normalizedText);
+  const currentText = inputText
+    .trim()
+    .slice(0, MAX_SEARCH_TEXT_LENGTH)
+    .toLowerCase();
+  const [searchText, setSearchText] = useState(currentText);
 
   useEffect(() => {
     const timer = setTimeout(
-      () => setSearchText(normalizedText),
+      () => setSearchText(currentText),
       DEBOUNCE_DELAY_MS,
     );
     return () => clearTimeout(timer);
-  }, [normalizedText]);
+  }, [currentText]);
 
-  return normalizedText && searchText;
+  return currentText && searchText;
 };

@@ -1,5 +1,5 @@
 import {FieldPath, limit, or, query, where} from 'firebase/firestore';
-import {getSearchKeyGroups} from '../../../functions/shared/search';
+import {getSearchStages, isCloseMatch} from '../../../functions/shared/search';
 import {removeDuplicateIds} from '../../utils/collections';
 import {rankCandidates} from '../../utils/searchRanking';
 import {fetchQuery} from './reads';
@@ -21,13 +21,20 @@ export const fetchSearchCandidates = async (baseQuery, keyGroups) => {
   return removeDuplicateIds(candidateGroups.flat());
 };
 
-/** Returns the best matches. Among equal matches, the shortest text is first. */
+/**
+ * Returns the best matches among documents whose texts are names. Among equal
+ * matches, the shortest text is first.
+ */
 export const searchDocuments = async (baseQuery, searchText, getTexts) => {
-  const candidates = await fetchSearchCandidates(
-    baseQuery,
-    getSearchKeyGroups(searchText),
-  );
+  const candidates = [];
+  for (const keyGroups of getSearchStages(searchText)) {
+    candidates.push(...(await fetchSearchCandidates(baseQuery, keyGroups)));
+    const texts = candidates.flatMap(getTexts);
+    if (texts.some(text => isCloseMatch(text, searchText))) {
+      break;
+    }
+  }
   const getLength = candidate => getTexts(candidate).join('').length;
   candidates.sort((a, b) => getLength(a) - getLength(b));
-  return rankCandidates(candidates, searchText, getTexts);
+  return rankCandidates(removeDuplicateIds(candidates), searchText, getTexts);
 };
