@@ -1,7 +1,7 @@
 import {createUniqueId} from './backend.js';
 
 /** Adds user to the channel through an invitation from admin. */
-export const addChannelMember = async (admin, channelId, user) => {
+const addChannelMember = async (admin, channelId, user) => {
   await admin.call('inviteToChannel', {channelId, memberId: user.userId});
   await user.call('acceptChannelInvitation', {channelId});
 };

@@ -9,7 +9,6 @@ import {
 import {subscribeToDocument, subscribeToQuery} from './common/listeners';
 
 const MAX_PENDING_COUNT = 100;
-const MAX_BAN_COUNT = 1000;
 
 export const createChannelMemberRepository = ({db, userId}) => {
   const queryNewest = (collectionName, field, value, maxCount) =>
@@ -61,9 +60,9 @@ export const createChannelMemberRepository = ({db, userId}) => {
         observer,
       ),
 
-    subscribeToBans: (channelId, observer) =>
+    subscribeToBans: ({channelId, maxCount}, observer) =>
       subscribeToQuery(
-        queryNewest('channelBans', 'channelId', channelId, MAX_BAN_COUNT),
+        queryNewest('channelBans', 'channelId', channelId, maxCount),
         observer,
       ),
   };

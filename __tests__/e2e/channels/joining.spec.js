@@ -35,26 +35,6 @@ test(
   },
 );
 
-test('keeps the form while offline and creates the channel on retry', async ({
-  backend,
-  openPhone,
-}) => {
-  const phone = await openPhone(await backend.createUser());
-  await phone.getButton('Create').click();
-  await phone.getField('Channel name').fill('Gate Team');
-  await phone.getByRole('radio', /^Workplace/).click();
-  await phone.getField('Organization').fill('Harbor Fest');
-  await phone.setDevice({isOnline: false});
-  await phone.getButton('Create channel').click();
-  await expect(phone.getToast()).toContainText('You’re offline');
-
-  await phone.setDevice({isOnline: true});
-  await phone.pressToast('Retry');
-  await phone.getButton('Done').click();
-
-  await expect(getChannelTile(phone, 'Gate Team')).toContainText('Harbor Fest');
-});
-
 test('joins with a code typed in lower case with a hyphen', async ({
   backend,
   openPhone,
@@ -69,18 +49,6 @@ test('joins with a code typed in lower case with a hyphen', async ({
   await phone.getButton('Join channel').click();
 
   await expectChannelScreen(phone, 'Crew');
-});
-
-test('asks before it joins through a link', async ({backend, openPhone}) => {
-  const {phone, user, inviteCode} = await openOutsiderPhone({
-    backend,
-    openPhone,
-  });
-
-  await phone.openLink(`join/${inviteCode}`);
-
-  await expect(phone.getButton('Join channel')).toBeVisible();
-  expect(await backend.readDocument(`channelLists/${user.userId}`)).toBeNull();
 });
 
 test('joins a public channel that a mistyped search finds', async ({

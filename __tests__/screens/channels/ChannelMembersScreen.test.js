@@ -1,6 +1,7 @@
 import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {FlatList} from 'react-native';
 import ChannelMembersScreen from '../../../src/screens/channels/ChannelMembersScreen';
+import {mockOperation, pressControl} from '../../support/operations';
 import {renderScreen} from '../../support/renderScreen';
 import {emitValue} from '../../support/testSession';
 
@@ -12,10 +13,11 @@ const REMOVAL_ACTIONS = ['Remove from channel', 'Ban from channel'];
 
 const createMember = (id, role = 'member') => ({id, userId: id, role});
 
-const renderMembers = (role, members) =>
+const renderMembers = (role, members, callOperation) =>
   renderScreen(ChannelMembersScreen, {
     params: {channelId: CHANNEL.id},
     repositories: {
+      callOperation,
       channels: {subscribeToJoinedChannels: emitValue([CHANNEL])},
       channelMembers: {
         subscribeToMembership: emitValue({role}),
@@ -44,6 +46,25 @@ test.each([
     expect(actions.map(({props}) => props.children)).toEqual(expected);
   },
 );
+
+test.each([
+  ['setChannelRole', ['Make admin'], {role: 'admin'}],
+  ['transferChannel', ['Make owner', 'Transfer ownership'], {}],
+  ['removeChannelMember', ['Remove from channel', 'Remove'], {}],
+])('calls %s after %j', async (operationName, buttonNames, input) => {
+  const {operation, callOperation} = mockOperation(operationName);
+  await renderMembers('owner', [createMember('maya')], callOperation);
+
+  for (const name of [/Alex Kim/, ...buttonNames]) {
+    await pressControl(name);
+  }
+
+  expect(operation).toHaveBeenCalledWith({
+    channelId: CHANNEL.id,
+    memberId: 'maya',
+    ...input,
+  });
+});
 
 test('loads one more page at the end of the list', async () => {
   const members = Array.from({length: 70}, (_, index) =>

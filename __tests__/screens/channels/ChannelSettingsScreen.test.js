@@ -1,5 +1,6 @@
 import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import ChannelSettingsScreen from '../../../src/screens/channels/ChannelSettingsScreen';
+import {mockOperation, pressControl} from '../../support/operations';
 import {renderScreen} from '../../support/renderScreen';
 import {emitValue} from '../../support/testSession';
 
@@ -14,13 +15,13 @@ const CHANNEL = {
 };
 
 const renderSettings = async () => {
-  const updateChannel = jest.fn();
+  const {operation: updateChannel, callOperation} =
+    mockOperation('updateChannel');
   const subscribeToJoinedChannels = jest.fn(emitValue([CHANNEL]));
   await renderScreen(ChannelSettingsScreen, {
     params: {channelId: CHANNEL.id},
     repositories: {
-      callOperation: async (name, input) =>
-        name === 'updateChannel' ? updateChannel(input) : new Promise(() => {}),
+      callOperation,
       channels: {subscribeToJoinedChannels},
       channelMembers: {subscribeToMembership: emitValue({role: 'admin'})},
     },
@@ -65,5 +66,17 @@ test('saves only the edited field', async () => {
   expect(updateChannel).toHaveBeenCalledWith({
     channelId: CHANNEL.id,
     org: 'Winter Fest',
+  });
+});
+
+test('switches video at once, without the unsaved names', async () => {
+  const {updateChannel} = await renderSettings();
+  await enterOrganization('Winter Fest');
+
+  await pressControl('Video', 'switch');
+
+  expect(updateChannel).toHaveBeenCalledWith({
+    channelId: CHANNEL.id,
+    videoEnabled: true,
   });
 });

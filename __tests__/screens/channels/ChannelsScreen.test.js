@@ -2,6 +2,7 @@ import {fireEventAsync, screen} from '@testing-library/react-native';
 import {DomainError} from '../../../functions/shared/errors';
 import ChannelsHeaderActions from '../../../src/components/channels/ChannelsHeaderActions';
 import ChannelsScreen from '../../../src/screens/channels/ChannelsScreen';
+import {pressControl} from '../../support/operations';
 import {renderScreen} from '../../support/renderScreen';
 import {emitError, emitValue} from '../../support/testSession';
 
@@ -14,17 +15,20 @@ const ChannelsTab = () => (
   </>
 );
 
-const renderTab = ({channels, callOperation, services} = {}) =>
+const renderTab = ({channels, services, ...repositories} = {}) =>
   renderScreen(ChannelsTab, {
     services,
     repositories: {
-      callOperation,
+      ...repositories,
       channels: {subscribeToJoinedChannels: emitValue([CHANNEL]), ...channels},
     },
   });
 
-const pressControl = async (role, name) =>
-  fireEventAsync.press(await screen.findByRole(role, {name}));
+const enterSearchText = () =>
+  fireEventAsync.changeText(
+    screen.getByLabelText('Search public channels'),
+    'riders',
+  );
 
 test.each([
   ['Mute all', 'Muted'],
@@ -32,7 +36,7 @@ test.each([
 ])('changes the tile when "%s" is switched', async (name, expected) => {
   await renderTab();
 
-  await pressControl('switch', name);
+  await pressControl(name, 'switch');
 
   expect(
     await screen.findByRole('button', {name: /^Riders,/}),
@@ -59,15 +63,37 @@ test('offers Plus when a join exceeds the free plan', async () => {
     channels: {searchChannels: async () => [{...CHANNEL, id: 'other'}]},
     callOperation: () => Promise.reject(error),
   });
-  await fireEventAsync.changeText(
-    screen.getByLabelText('Search public channels'),
-    'riders',
-  );
+  await enterSearchText();
 
-  await pressControl('button', 'Join Riders');
+  await pressControl('Join Riders');
 
   expect(await screen.findByText(/allows 10 channels/)).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'See Plus'})).toBeOnTheScreen();
+});
+
+test('omits a search result whose owner is blocked', async () => {
+  const blockedChannel = {...CHANNEL, id: 'ads', name: 'Ads', ownerId: 'theo'};
+  await renderTab({
+    channels: {searchChannels: async () => [blockedChannel, CHANNEL]},
+    blocks: {subscribeToBlocks: emitValue([{id: 'theo'}])},
+  });
+
+  await enterSearchText();
+
+  await screen.findByLabelText('Open Riders');
+  expect(screen.queryByText('Ads')).toBeNull();
+});
+
+test('does not offer to report the user’s own search result', async () => {
+  await renderTab({
+    channels: {searchChannels: async () => [{...CHANNEL, ownerId: 'alex'}]},
+  });
+  await enterSearchText();
+
+  await fireEventAsync.press(await screen.findByText('3 members'));
+
+  await screen.findByText('Share channel');
+  expect(screen.queryByText('Report channel')).toBeNull();
 });
 
 test('requests the notification permission only after its explanation', async () => {
@@ -79,7 +105,7 @@ test('requests the notification permission only after its explanation', async ()
   await renderTab({services: {permissions}});
   expect(permissions.requestPermission).not.toHaveBeenCalled();
 
-  await pressControl('button', 'Allow');
+  await pressControl('Allow');
 
   expect(permissions.requestPermission).toHaveBeenCalledWith('notifications');
 });

@@ -27,6 +27,18 @@ test.each([
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
+test('asks before it joins through a link', async () => {
+  const callOperation = jest.fn(async () => CHANNEL);
+
+  await openLink({callOperation});
+
+  await screen.findByText('Join channel');
+  expect(callOperation).not.toHaveBeenCalledWith(
+    'joinChannel',
+    expect.anything(),
+  );
+});
+
 test('offers to open a channel that the user has joined', async () => {
   await openLink({joinedChannels: [CHANNEL]});
 

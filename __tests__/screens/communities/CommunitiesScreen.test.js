@@ -64,3 +64,16 @@ test('offers a retry when the memberships fail to load', async () => {
 
   expect(await screen.findByText('Try again')).toBeOnTheScreen();
 });
+
+test('reports a joined community that fails to load', async () => {
+  await renderScreen(CommunitiesScreen, {
+    repositories: {
+      communities: {
+        subscribeToMemberships: emitValue([{id: 'Hikers'}]),
+        subscribeToCommunity: emitError('unavailable'),
+      },
+    },
+  });
+
+  expect(await screen.findByText(/couldn’t be loaded/)).toBeOnTheScreen();
+});

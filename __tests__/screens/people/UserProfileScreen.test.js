@@ -1,12 +1,8 @@
-import {
-  act,
-  fireEvent,
-  fireEventAsync,
-  screen,
-} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {ROUTES} from '../../../src/navigation/routes';
 import UserProfileScreen from '../../../src/screens/people/UserProfileScreen';
 import {submitReport} from '../../../src/store/moderation/reportedTargetsSlice';
+import {mockOperation, pressControl} from '../../support/operations';
 import {renderScreen} from '../../support/renderScreen';
 import {emitValue, TEST_USER} from '../../support/testSession';
 
@@ -16,28 +12,23 @@ const renderProfile = (userId, repositories) =>
 test('opens the direct chat from the message button', async () => {
   const {navigations} = await renderProfile('maya');
 
-  await fireEventAsync.press(await screen.findByLabelText('Message'));
+  await pressControl('Message');
 
   expect(navigations).toEqual([{name: ROUTES.CHAT, params: {userId: 'maya'}}]);
 });
 
 test('sends one request for a double tap on the follow button', async () => {
-  const callOperation = jest.fn(() => new Promise(() => {}));
+  const {operation, callOperation} = mockOperation('followUser');
+  operation.mockReturnValue(new Promise(() => {}));
   await renderProfile('maya', {
     callOperation,
     follows: {subscribeToFollow: emitValue(false)},
   });
-  const button = await screen.findByRole('button', {
-    name: 'Follow',
-    disabled: false,
-  });
 
-  fireEvent.press(button);
-  fireEvent.press(button);
+  await pressControl('Follow');
+  await pressControl('Follow');
 
-  expect(
-    callOperation.mock.calls.filter(([name]) => name === 'followUser'),
-  ).toHaveLength(1);
+  expect(operation).toHaveBeenCalledTimes(1);
 });
 
 test('offers editing instead of following on the user’s own page', async () => {

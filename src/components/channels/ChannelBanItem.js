@@ -1,24 +1,18 @@
 import {memo} from 'react';
-import {useOperation} from '../../hooks/common/useAction';
-import Button from '../common/Button';
+import OperationButton from '../common/OperationButton';
 import UserListItem from '../common/UserListItem';
 
-const ChannelBanItem = ({ban: {channelId, userId}}) => {
-  const [unbanMember, isPending] = useOperation('unbanChannelMember');
-  return (
-    <UserListItem
-      userId={userId}
-      action={
-        <Button
-          label="Unban"
-          variant="secondary"
-          isCompact
-          isLoading={isPending}
-          onPress={() => unbanMember({channelId, memberId: userId})}
-        />
-      }
-    />
-  );
-};
+const ChannelBanItem = ({ban: {channelId, userId}}) => (
+  <UserListItem
+    userId={userId}
+    action={
+      <OperationButton
+        label="Unban"
+        operationName="unbanChannelMember"
+        input={{channelId, memberId: userId}}
+      />
+    }
+  />
+);
 
 export default memo(ChannelBanItem);

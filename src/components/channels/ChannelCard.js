@@ -6,29 +6,31 @@ import Card from '../common/Card';
 import ChannelTypeBadge from './ChannelTypeBadge';
 
 /** Describes a channel that the user has not joined yet. */
-const ChannelCard = ({channel: {name, type, org, memberCount}, children}) => {
-  const details = [org, memberCount && formatCount(memberCount, 'member')]
-    .filter(Boolean)
-    .join(' · ');
-  return (
-    <Card style={styles.card}>
-      <ChannelTypeBadge type={type} style={styles.badge} />
-      <View>
-        <AppText variant="heading">{name}</AppText>
-        {details ? (
-          <AppText variant="metadata" color="secondaryText">
-            {details}
-          </AppText>
-        ) : null}
-      </View>
-      {children}
-    </Card>
-  );
-};
+const ChannelCard = ({channel: {name, type, org, memberCount}, children}) => (
+  <Card style={styles.card}>
+    <View style={styles.header}>
+      <ChannelTypeBadge type={type} />
+      {memberCount > 0 && (
+        <AppText variant="metadata" color="secondaryText">
+          {formatCount(memberCount, 'member')}
+        </AppText>
+      )}
+    </View>
+    <View>
+      <AppText variant="heading">{name}</AppText>
+      {org ? (
+        <AppText variant="metadata" color="secondaryText">
+          {org}
+        </AppText>
+      ) : null}
+    </View>
+    {children}
+  </Card>
+);
 
 const styles = StyleSheet.create({
   card: {gap: spacing.md},
-  badge: {alignSelf: 'flex-start'},
+  header: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
 });
 
 export default ChannelCard;

@@ -4,6 +4,7 @@ import {spacing} from '../../theme/tokens';
 import DataList from '../common/DataList';
 import EmptyState from '../common/EmptyState';
 import NotificationPrompt from '../notifications/NotificationPrompt';
+import ChannelGridSkeleton from './ChannelGridSkeleton';
 import ChannelListControls from './ChannelListControls';
 import ChannelTile, {TILE_HEIGHT} from './ChannelTile';
 import InvitationsBanner from './InvitationsBanner';
@@ -27,6 +28,8 @@ const ChannelGrid = ({onOpen}) => {
       numColumns={2}
       initialNumToRender={4}
       maxToRenderPerBatch={4}
+      // Each mounted tile follows the radio, so few are kept outside the viewport.
+      windowSize={2}
       cardHeight={TILE_HEIGHT}
       renderItem={({item}) => (
         <ChannelTile channel={item} width={tileWidth} onOpen={onOpen} />
@@ -46,6 +49,7 @@ const ChannelGrid = ({onOpen}) => {
           message="Create or join a channel."
         />
       }
+      {...(channels.isLoading && {ListEmptyComponent: <ChannelGridSkeleton />})}
       columnWrapperStyle={[styles.block, styles.row]}
       contentContainerStyle={styles.content}
     />

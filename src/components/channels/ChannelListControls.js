@@ -19,6 +19,7 @@ const ChannelListControls = ({hasChannels, style}) => {
         icon="key-outline"
         label="Join with code"
         onPress={() => navigation.navigate(ROUTES.JOIN_CHANNEL)}
+        style={styles.wideTile}
       />
       {hasChannels && (
         <ActionTile
@@ -34,6 +35,7 @@ const ChannelListControls = ({hasChannels, style}) => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.md},
+  wideTile: {minWidth: 104},
 });
 
 export default ChannelListControls;

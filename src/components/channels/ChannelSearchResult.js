@@ -1,4 +1,5 @@
 import {memo} from 'react';
+import {StyleSheet} from 'react-native';
 import {useMembershipOperation} from '../../hooks/channels/useMembershipOperation';
 import {formatCount} from '../../utils/format';
 import Avatar from '../common/Avatar';
@@ -29,10 +30,13 @@ const ChannelSearchResult = ({channel, isJoined, onOpen, onSelect}) => {
           onPress={() =>
             isJoined ? onOpen(channelId) : joinChannel({channelId})
           }
+          style={styles.button}
         />
       }
     />
   );
 };
+
+const styles = StyleSheet.create({button: {minWidth: 72}});
 
 export default memo(ChannelSearchResult);

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {useUserId} from '../../hooks/auth/useUser';
 import {useJoinedChannels} from '../../hooks/channels/useChannels';
 import {useChannelSearch} from '../../hooks/channels/useChannelSearch';
 import {useInviteSharing} from '../../hooks/channels/useInviteSharing';
@@ -15,6 +16,7 @@ const ChannelSearchResults = ({searchText, onOpen}) => {
   const {data: joinedChannels = []} = useJoinedChannels();
   const [selectedChannel, setSelectedChannel] = useState(null);
   const {shareInvite} = useInviteSharing(selectedChannel);
+  const isOwner = useUserId() === selectedChannel?.ownerId;
 
   const handleReport = () =>
     navigation.navigate(ROUTES.REPORT, {
@@ -49,8 +51,12 @@ const ChannelSearchResults = ({searchText, onOpen}) => {
         title={selectedChannel?.name}
         onDismiss={() => setSelectedChannel(null)}
         actions={[
-          {icon: 'share-variant', title: 'Share channel', onPress: shareInvite},
           {
+            icon: 'share-variant-outline',
+            title: 'Share channel',
+            onPress: shareInvite,
+          },
+          !isOwner && {
             icon: 'flag-outline',
             title: 'Report channel',
             isDestructive: true,

@@ -7,10 +7,9 @@ import {useChannelRadio} from '../../hooks/radio/useChannelRadio';
 import {spacing} from '../../theme/tokens';
 import {describeChannelTile} from '../../utils/channelTiles';
 import AppText from '../common/AppText';
-import Badge from '../common/Badge';
 import Card from '../common/Card';
 import Icon from '../common/Icon';
-import ChannelTypeBadge from './ChannelTypeBadge';
+import ChannelTileSummary from './ChannelTileSummary';
 
 export const TILE_HEIGHT = 144;
 const MIN_WIDTH_FOR_INLINE_DETAILS = 168;
@@ -25,7 +24,6 @@ const ChannelTile = ({channel, width, onOpen}) => {
     isOnline,
     speakerName,
   });
-  const hasInlineDetails = width >= MIN_WIDTH_FOR_INLINE_DETAILS;
 
   return (
     <Card
@@ -33,40 +31,20 @@ const ChannelTile = ({channel, width, onOpen}) => {
       isPadded={false}
       onPress={() => onOpen(channel.id)}
       style={[styles.tile, styles[status.highlight], {width}]}>
-      <View style={styles.badges}>
-        <ChannelTypeBadge type={channel.type} style={styles.shrinkable} />
-        {radio.unreadCount > 0 && (
-          <Badge
-            icon="play"
-            count={radio.unreadCount}
-            fill="text"
-            color="surface"
-            style={styles.unreadBadge}
-          />
-        )}
-      </View>
-      <View style={styles.body}>
-        <AppText variant="heading" numberOfLines={2}>
-          {channel.name}
-        </AppText>
-        <View style={hasInlineDetails && styles.inlineDetails}>
-          {detail && (
-            <AppText variant="metadata" color="secondaryText" numberOfLines={1}>
-              {hasInlineDetails ? `${detail} ·` : detail}
-            </AppText>
-          )}
-          <AppText variant="metadata" color="secondaryText">
-            {headcount}
-          </AppText>
-        </View>
-      </View>
+      <ChannelTileSummary
+        channel={channel}
+        unreadCount={radio.unreadCount}
+        detail={detail}
+        headcount={headcount}
+        hasInlineDetails={width >= MIN_WIDTH_FOR_INLINE_DETAILS}
+      />
       <View style={styles.status}>
         <Icon name={status.icon} size={18} color={status.iconColor} />
         <AppText
           variant="metadata"
           color={status.textColor}
           numberOfLines={2}
-          style={styles.shrinkable}>
+          style={styles.statusText}>
           {status.text}
         </AppText>
       </View>
@@ -88,16 +66,8 @@ const createStyles = colors => {
       borderColor: colors.transmitting,
       backgroundColor: colors.transmittingContainer,
     },
-    badges: {flexDirection: 'row', justifyContent: 'space-between', gap: 2},
-    unreadBadge: {gap: 0, paddingLeft: spacing.xs},
-    body: {flexGrow: 1},
-    inlineDetails: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      columnGap: spacing.xs,
-    },
     status: {flexDirection: 'row', alignItems: 'center', gap: 6},
-    shrinkable: {flexShrink: 1},
+    statusText: {flexShrink: 1},
   });
 };
 

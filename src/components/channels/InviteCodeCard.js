@@ -16,12 +16,14 @@ const InviteCodeCard = ({channel}) => {
         <AppText
           variant="title"
           selectable
+          numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.1}
           aria-label={`Invite code ${spellInviteCode(channel.inviteCode)}`}
           style={styles.code}>
           {channel.inviteCode}
         </AppText>
-        <AppText color="secondaryText" isCentered>
+        <AppText color="secondaryText" isCentered style={styles.note}>
           {CHANNEL_TYPES[channel.type].description}
         </AppText>
       </Card>
@@ -37,6 +39,7 @@ const InviteCodeCard = ({channel}) => {
 const styles = StyleSheet.create({
   card: {alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xl},
   code: {fontSize: 32, lineHeight: 40, letterSpacing: 4},
+  note: {maxWidth: 260},
   actions: {flexDirection: 'row', gap: spacing.md},
 });
 

@@ -2,6 +2,7 @@ import {memo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useUser} from '../../hooks/auth/useUser';
 import {useOperation} from '../../hooks/common/useAction';
+import {useOpenProfile} from '../../hooks/people/useOpenProfile';
 import {spacing} from '../../theme/tokens';
 import {getBanDialogProps} from '../../utils/channels';
 import Card from '../common/Card';
@@ -21,6 +22,7 @@ const JoinRequestCard = ({request: {channelId, userId}}) => {
     <Card isPadded={false} style={styles.card}>
       <UserListItem
         userId={userId}
+        onPress={useOpenProfile(userId)}
         action={
           <IconButton
             icon="cancel"

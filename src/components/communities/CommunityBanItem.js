@@ -1,26 +1,19 @@
 import {memo} from 'react';
-import {useOperation} from '../../hooks/common/useAction';
-import Button from '../common/Button';
+import OperationButton from '../common/OperationButton';
 import UserListItem from '../common/UserListItem';
 
-const CommunityBanItem = ({communityId, userId, onUnbanned}) => {
-  const [unbanMember, isPending] = useOperation('unbanCommunityMember', {
-    onSuccess: () => onUnbanned(userId),
-  });
-  return (
-    <UserListItem
-      userId={userId}
-      action={
-        <Button
-          label="Allow back"
-          variant="secondary"
-          isCompact
-          isLoading={isPending}
-          onPress={() => unbanMember({communityId, userId})}
-        />
-      }
-    />
-  );
-};
+const CommunityBanItem = ({communityId, userId, onUnbanned}) => (
+  <UserListItem
+    userId={userId}
+    action={
+      <OperationButton
+        label="Allow back"
+        operationName="unbanCommunityMember"
+        input={{communityId, userId}}
+        onSuccess={() => onUnbanned(userId)}
+      />
+    }
+  />
+);
 
 export default memo(CommunityBanItem);

@@ -8,6 +8,7 @@ import {
 import {ROUTES} from '../../navigation/routes';
 import {formatCount} from '../../utils/format';
 import AppText from '../common/AppText';
+import Banner from '../common/Banner';
 import LinkCard from '../common/LinkCard';
 import Skeleton from '../common/Skeleton';
 import CommunityAvatar from './CommunityAvatar';
@@ -20,17 +21,30 @@ const CommunityCard = ({communityId, fetchedCommunity}) => {
   const navigation = useNavigation();
   const userId = useUserId();
   const isMember = useIsCommunityMember(communityId);
-  const {data: community = fetchedCommunity, isLoading} =
-    useCommunity(communityId);
+  const {
+    data: community = fetchedCommunity,
+    error,
+    retry,
+  } = useCommunity(communityId);
 
+  if (community === null) {
+    return null;
+  }
   if (!community) {
-    return isLoading ? (
+    return error ? (
+      <Banner
+        tone="warning"
+        message="This community couldn’t be loaded."
+        actionLabel="Try again"
+        onAction={retry}
+      />
+    ) : (
       <Skeleton rowCount={1} cardHeight={COMMUNITY_CARD_HEIGHT} />
-    ) : null;
+    );
   }
   return (
     <LinkCard
-      leading={<CommunityAvatar communityId={communityId} size={48} />}
+      leading={<CommunityAvatar community={community} size={48} />}
       hasChevron={isMember}
       action={
         isMember === false && (

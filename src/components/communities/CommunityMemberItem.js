@@ -10,9 +10,7 @@ const CommunityMemberItem = ({communityId, member, canRemove, onRemoved}) => {
   return (
     <UserListItem
       userId={userId}
-      trailing={
-        isOwner && <Badge text="Owner" fill="primaryContainer" color="accent" />
-      }
+      trailing={isOwner && <Badge text="Owner" />}
       action={
         canRemove &&
         !isOwner && (

@@ -17,7 +17,7 @@ const CommunitySummary = ({community}) => {
   return (
     <View style={styles.summary}>
       <View style={styles.row}>
-        <CommunityAvatar communityId={communityId} size={64} />
+        <CommunityAvatar community={community} size={64} />
         <View style={styles.fill}>
           <AppText variant="heading">{name}</AppText>
           <AppText color="secondaryText">

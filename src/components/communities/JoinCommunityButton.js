@@ -1,18 +1,13 @@
-import {useOperation} from '../../hooks/common/useAction';
-import Button from '../common/Button';
+import OperationButton from '../common/OperationButton';
 
-const JoinCommunityButton = ({community, ...props}) => {
-  const [joinCommunity, isPending] = useOperation('joinCommunity');
-  return (
-    <Button
-      label="Join"
-      aria-label={`Join ${community.name}`}
-      isCompact
-      isLoading={isPending}
-      onPress={() => joinCommunity({communityId: community.id})}
-      {...props}
-    />
-  );
-};
+const JoinCommunityButton = ({community, variant = 'primary'}) => (
+  <OperationButton
+    label="Join"
+    aria-label={`Join ${community.name}`}
+    variant={variant}
+    operationName="joinCommunity"
+    input={{communityId: community.id}}
+  />
+);
 
 export default JoinCommunityButton;

@@ -1,7 +1,6 @@
-import {StyleSheet} from 'react-native';
 import {useJoinedChannels} from '../../hooks/channels/useChannels';
-import {spacing} from '../../theme/tokens';
 import Banner from '../common/Banner';
+import Section from '../common/Section';
 import SwitchListItem from '../common/SwitchListItem';
 
 const NOTICES = {
@@ -18,30 +17,30 @@ const ReportConsequence = ({targetType, targetId, form}) => {
   });
 
   if (NOTICES[targetType]) {
-    return <Banner message={NOTICES[targetType]} style={styles.notice} />;
+    return <Banner message={NOTICES[targetType]} />;
   }
   if (targetType === 'channel') {
     return (
       joinedChannels.some(({id}) => id === targetId) && (
-        <SwitchListItem
-          title="Also leave this channel"
-          subtitle="You stop seeing and hearing it"
-          {...getSwitchProps('shouldLeaveChannel')}
-        />
+        <Section>
+          <SwitchListItem
+            title="Also leave this channel"
+            subtitle="You stop seeing and hearing it"
+            {...getSwitchProps('shouldLeaveChannel')}
+          />
+        </Section>
       )
     );
   }
   return (
-    <SwitchListItem
-      title={`Also block the ${targetType === 'stream' ? 'host' : 'author'}`}
-      subtitle="Ends follows and SOS alerts too"
-      {...getSwitchProps('shouldBlockAuthor')}
-    />
+    <Section>
+      <SwitchListItem
+        title={`Also block the ${targetType === 'stream' ? 'host' : 'author'}`}
+        subtitle="Ends follows and SOS alerts too"
+        {...getSwitchProps('shouldBlockAuthor')}
+      />
+    </Section>
   );
 };
-
-const styles = StyleSheet.create({
-  notice: {marginHorizontal: spacing.lg, marginTop: spacing.sm},
-});
 
 export default ReportConsequence;

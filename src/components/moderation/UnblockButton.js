@@ -1,17 +1,12 @@
-import {useOperation} from '../../hooks/common/useAction';
-import Button from '../common/Button';
+import OperationButton from '../common/OperationButton';
 
-const UnblockButton = ({userId}) => {
-  const [unblockUser, isPending] = useOperation('unblockUser');
-  return (
-    <Button
-      label="Unblock"
-      variant="secondary"
-      isCompact
-      isLoading={isPending}
-      onPress={() => unblockUser({userId})}
-    />
-  );
-};
+const UnblockButton = ({userId, ...props}) => (
+  <OperationButton
+    label="Unblock"
+    operationName="unblockUser"
+    input={{userId}}
+    {...props}
+  />
+);
 
 export default UnblockButton;

@@ -1,4 +1,5 @@
 import {memo} from 'react';
+import {StyleSheet} from 'react-native';
 import {useUserId} from '../../hooks/auth/useUser';
 import {useOpenProfile} from '../../hooks/people/useOpenProfile';
 import UserListItem from '../common/UserListItem';
@@ -15,7 +16,7 @@ const FollowListItem = ({userId, isRemovable, onRemoved}) => {
       onRemoved={onRemoved}
     />
   ) : (
-    <FollowButton userId={userId} />
+    <FollowButton userId={userId} style={styles.button} />
   );
 
   return (
@@ -26,5 +27,7 @@ const FollowListItem = ({userId, isRemovable, onRemoved}) => {
     />
   );
 };
+
+const styles = StyleSheet.create({button: {minWidth: 92}});
 
 export default memo(FollowListItem);

@@ -7,6 +7,7 @@ import {
 } from '../../store/channels/memberEndpoints';
 import {useListener} from '../common/useListener';
 import {useIsHidden} from '../moderation/useIsHidden';
+import {useGrowingListener} from './useGrowingListener';
 
 /** Returns the user's invitations, except from blocked users or reported channels. */
 export const useChannelInvitations = () => {
@@ -32,4 +33,8 @@ export const useJoinRequests = (channelId, role) =>
   useListener(getJoinRequests, channelId, {skip: !hasRole(role, 'admin')});
 
 export const useChannelBans = (channelId, role) =>
-  useListener(getChannelBans, channelId, {skip: !hasRole(role, 'admin')});
+  useGrowingListener(getChannelBans, {
+    channelId,
+    maxListedCount: 1000,
+    skip: !hasRole(role, 'admin'),
+  });

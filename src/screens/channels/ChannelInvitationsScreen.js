@@ -31,10 +31,12 @@ const ChannelInvitationsScreen = ({navigation}) => {
 
   const handleAccept = useCallback(
     channelId => {
-      setAcceptedChannelId(channelId);
-      acceptInvitation({channelId});
+      if (!isAccepting) {
+        setAcceptedChannelId(channelId);
+        acceptInvitation({channelId});
+      }
     },
-    [acceptInvitation],
+    [acceptInvitation, isAccepting],
   );
 
   const renderItem = ({item}) =>

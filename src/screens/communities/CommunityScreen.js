@@ -1,10 +1,9 @@
 import EmptyState from '../../components/common/EmptyState';
-import ErrorState from '../../components/common/ErrorState';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
-import Skeleton from '../../components/common/Skeleton';
 import CommunityMenu from '../../components/communities/CommunityMenu';
 import CommunityPosts from '../../components/communities/CommunityPosts';
+import PagePlaceholder from '../../components/people/PagePlaceholder';
 import {useOperation} from '../../hooks/common/useAction';
 import {useCommunity} from '../../hooks/communities/useCommunities';
 import {useIsHidden} from '../../hooks/moderation/useIsHidden';
@@ -37,7 +36,7 @@ const CommunityScreen = ({navigation, route}) => {
     if (community) {
       return <CommunityPosts key={communityId} community={community} />;
     }
-    return error ? <ErrorState error={error} onRetry={retry} /> : <Skeleton />;
+    return <PagePlaceholder error={error} onRetry={retry} />;
   };
 
   return (

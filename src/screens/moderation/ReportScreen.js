@@ -1,21 +1,18 @@
-import {
-  REPORT_REASONS,
-  reportDetailsSchema,
-} from '../../../functions/shared/moderation';
+import {reportDetailsSchema} from '../../../functions/shared/moderation';
 import Button from '../../components/common/Button';
 import DiscardChangesDialog from '../../components/common/DiscardChangesDialog';
 import Footnote from '../../components/common/Footnote';
 import FormField from '../../components/common/FormField';
-import RadioListItem from '../../components/common/RadioListItem';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import ScrollContent from '../../components/common/ScrollContent';
 import Section from '../../components/common/Section';
 import ReportConsequence from '../../components/moderation/ReportConsequence';
+import ReportReasonPicker from '../../components/moderation/ReportReasonPicker';
 import {useSchemaForm} from '../../hooks/common/useSchemaForm';
 import {useToast} from '../../hooks/common/useToast';
 import {useSubmitReport} from '../../hooks/moderation/useModeration';
-import {REASON_LABELS, TARGET_NOUNS} from '../../utils/moderationLabels';
+import {TARGET_NOUNS} from '../../utils/moderationLabels';
 
 const ReportScreen = ({navigation, route}) => {
   const {targetType, targetId, parentId} = route.params;
@@ -58,31 +55,31 @@ const ReportScreen = ({navigation, route}) => {
       }>
       <ScrollContent>
         <Section title={`What’s wrong with this ${noun}?`}>
-          {REPORT_REASONS.map(option => (
-            <RadioListItem
-              key={option}
-              title={REASON_LABELS[option]}
-              isSelected={option === reason}
-              onPress={() => form.setValue('reason', option)}
-            />
-          ))}
+          <ReportReasonPicker
+            reason={reason}
+            onChange={value => form.setValue('reason', value)}
+          />
         </Section>
-        <FormField
-          control={form.control}
-          name="note"
-          label="Details (optional)"
-          hint="Only moderators see this, without your name."
-          multiline
-        />
+        {reason && (
+          <>
+            <ReportConsequence
+              targetType={targetType}
+              targetId={targetId}
+              form={form}
+            />
+            <FormField
+              control={form.control}
+              name="note"
+              label="Details (optional)"
+              hint="Only moderators see this, without your name."
+              multiline
+            />
+          </>
+        )}
         <Footnote>
           If someone is in danger, call your local emergency number.
         </Footnote>
       </ScrollContent>
-      <ReportConsequence
-        targetType={targetType}
-        targetId={targetId}
-        form={form}
-      />
       <DiscardChangesDialog hasChanges={note !== '' && !isSubmitting} />
     </Screen>
   );

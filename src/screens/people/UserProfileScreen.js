@@ -1,27 +1,23 @@
+import {StyleSheet} from 'react-native';
 import EmptyState from '../../components/common/EmptyState';
-import ErrorState from '../../components/common/ErrorState';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
-import Skeleton from '../../components/common/Skeleton';
+import UnblockButton from '../../components/moderation/UnblockButton';
+import PagePlaceholder from '../../components/people/PagePlaceholder';
 import ProfileMenu from '../../components/people/ProfileMenu';
 import ProfilePosts from '../../components/people/ProfilePosts';
 import {useBlockedUserIds} from '../../hooks/auth/useBlockedUserIds';
 import {useUserListener} from '../../hooks/auth/useUser';
-import {useOperation} from '../../hooks/common/useAction';
+import {spacing} from '../../theme/tokens';
 
 const UserProfileScreen = ({route}) => {
   const {userId} = route.params;
   const {data: user, error, retry} = useUserListener(userId);
   const isBlocked = useBlockedUserIds().has(userId);
-  const [unblockUser] = useOperation('unblockUser');
 
   const renderContent = () => {
     if (user === undefined) {
-      return error ? (
-        <ErrorState error={error} onRetry={retry} />
-      ) : (
-        <Skeleton />
-      );
+      return <PagePlaceholder error={error} onRetry={retry} />;
     }
     if (user === null || user.isSuspended) {
       return (
@@ -39,10 +35,13 @@ const UserProfileScreen = ({route}) => {
       <EmptyState
         icon="account-cancel-outline"
         title={`You blocked ${user.displayName}`}
-        message="Unblock them to see their posts and get in touch."
-        actionLabel="Unblock"
-        onAction={() => unblockUser({userId})}
-      />
+        message="Unblock them to see their posts and get in touch.">
+        <UnblockButton
+          userId={userId}
+          variant="primary"
+          style={styles.button}
+        />
+      </EmptyState>
     ) : (
       <ProfilePosts key={userId} user={user} />
     );
@@ -59,5 +58,7 @@ const UserProfileScreen = ({route}) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({button: {marginTop: spacing.sm}});
 
 export default UserProfileScreen;

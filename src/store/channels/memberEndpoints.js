@@ -1,7 +1,7 @@
 import {api} from '../common/api';
 import {createListenerEndpoint} from '../common/listenerEndpoint';
 
-export const MEMBER_PAGE_SIZE = 30;
+export const FIRST_PAGE_SIZE = 30;
 
 export const {
   getChannelMembers,
@@ -17,9 +17,7 @@ export const {
         subscribe: (argument, {repositories}, observer) =>
           repositories.channelMembers.subscribeToMembers(argument, observer),
         getCacheKey: ({channelId, maxCount}) =>
-          maxCount === MEMBER_PAGE_SIZE
-            ? `channels/${channelId}/members`
-            : null,
+          maxCount === FIRST_PAGE_SIZE ? `channels/${channelId}/members` : null,
       }),
     ),
     getChannelMembership: build.query(
@@ -57,8 +55,8 @@ export const {
     ),
     getChannelBans: build.query(
       createListenerEndpoint({
-        subscribe: (channelId, {repositories}, observer) =>
-          repositories.channelMembers.subscribeToBans(channelId, observer),
+        subscribe: (argument, {repositories}, observer) =>
+          repositories.channelMembers.subscribeToBans(argument, observer),
       }),
     ),
   }),
