@@ -1,28 +1,17 @@
 import {seedChannels} from '../../dev/seed/channels.js';
-import {DEMO_USERS} from '../../dev/seed/demoUsers.js';
 import {updateFloor} from '../../functions/src/domain/radio/floor.js';
-import {createChannel, getChannelTile} from '../support/channels.js';
+import {createAreaCapture} from '../support/areaCaptures.js';
+import {
+  createChannel,
+  getChannelTile,
+  LONG_CHANNEL_FIELDS,
+} from '../support/channels.js';
+import {holdRequests, restartWithoutCache} from '../support/heldRequests.js';
+import {createDemoUsers} from '../support/people.js';
 import {openProfileItem} from '../support/profile.js';
-import {captureScreen, expect, test} from '../support/screenshots.js';
+import {captureLoadingAndError, expect, test} from '../support/screenshots.js';
 
-const LONG_FIELDS = {
-  name: 'Main Stage Lighting and Sound Engineers',
-  type: 'workplace',
-  org: 'International Harbor Festival Productions',
-};
-
-const createDemoUsers = async backend => {
-  const users = {};
-  for (const [name, {displayName}] of Object.entries(DEMO_USERS)) {
-    users[name] = await backend.createUser({displayName});
-  }
-  return users;
-};
-
-const captureAfterText = async (phone, text, name) => {
-  await expect(phone.getText(text).first()).toBeVisible();
-  await captureScreen(phone, `channels/${name}`);
-};
+const captureAfterText = createAreaCapture('channels');
 
 /** Makes speaker hold the floor. Returns the function that stops the heartbeat. */
 const holdFloor = async ({context}, speaker, channelId) => {
@@ -56,11 +45,18 @@ test('channel list and search', async ({backend, openPhone}) => {
 
   await phone.getField('Search public channels').fill('harbr trail');
   await captureAfterText(phone, 'Trail Runners', 'search');
+  await phone.getText('Trail Runners').first().click();
+  await captureAfterText(phone, 'Report channel', 'search-sheet');
+  await phone.confirmDialog('Share channel');
   await phone.getField('Search public channels').fill('zzzz');
   await captureAfterText(phone, /^No public channel/, 'search-empty');
   await phone.getButton('Clear search').click();
 
-  for (const fields of [LONG_FIELDS, {name: 'فريق البوابة الشرقية'}, {}]) {
+  for (const fields of [
+    LONG_CHANNEL_FIELDS,
+    {name: 'فريق البوابة الشرقية'},
+    {},
+  ]) {
     await createChannel(users.alex, fields);
   }
   await expect(getChannelTile(phone, 'Crew')).toBeAttached();
@@ -75,7 +71,7 @@ test('channel list and search', async ({backend, openPhone}) => {
 
 test('creating and joining', async ({backend, openPhone}) => {
   const {alex, max} = await createDemoUsers(backend);
-  const {inviteCode} = await createChannel(max, LONG_FIELDS);
+  const {inviteCode} = await createChannel(max, LONG_CHANNEL_FIELDS);
   const phone = await openPhone(alex, {
     undeterminedPermissions: ['notifications'],
     deniedPermissions: ['notifications'],
@@ -110,44 +106,39 @@ test('creating and joining', async ({backend, openPhone}) => {
   await captureAfterText(phone, 'Always on', 'notification-settings');
 });
 
-test('administration', async ({backend, openPhone}) => {
-  const {alex, maya, jonas, priya, theo, layla, max} =
-    await createDemoUsers(backend);
-  const {channelId, inviteCode} = await createChannel(alex, {
-    ...LONG_FIELDS,
-    members: [maya, layla, max],
+test('channel list without a server', async ({backend, openPhone}) => {
+  const phone = await openPhone(await backend.createUser());
+
+  await captureLoadingAndError(phone, 'channels/list', {
+    pattern: /channelLists/,
+    openScreen: async () => {
+      await restartWithoutCache(phone);
+      await phone.getField('Search public channels').waitFor();
+    },
   });
-  await alex.call('setChannelRole', {
-    channelId,
-    memberId: max.userId,
-    role: 'admin',
+  await phone.getText('Create or join a channel.').waitFor();
+  await captureLoadingAndError(phone, 'channels/search', {
+    pattern: /searchKeys/,
+    openScreen: () => phone.getField('Search public channels').fill('crew'),
   });
-  await alex.call('banChannelMember', {channelId, memberId: theo.userId});
-  await jonas.call('joinChannel', {code: inviteCode});
-  const phone = await openPhone(alex);
+  await captureLoadingAndError(phone, 'channels/invitations', {
+    pattern: /channelInvitations/,
+    openScreen: async () => {
+      await restartWithoutCache(phone);
+      await phone.getText('Create or join a channel.').waitFor();
+      await phone.openLink('invitations');
+    },
+  });
+  await captureAfterText(phone, /^You have no invit/, 'invitations-empty');
 
-  await phone.openLink(`channels/${channelId}/settings`);
-  await captureAfterText(phone, 'Requests to join', 'settings');
-  await phone.getButton('Delete channel').click();
-  await captureAfterText(phone, 'Cancel', 'delete');
-  await phone.confirmDialog('Cancel');
-  await phone.getButton('Banned people').click();
-  await captureAfterText(phone, 'Theo Brandt', 'bans');
+  await phone.getButton('Join with a code').click();
+  await captureAfterText(phone, 'Find channel', 'join-empty');
+  await phone.getButton('Back').click();
 
-  await phone.openLink(`channels/${channelId}/members`);
-  await captureAfterText(phone, 'Maya Okafor', 'members');
-  await phone.getButton(/^Maya Okafor/).click();
-  await captureAfterText(phone, 'Make admin', 'member-sheet');
-  await phone.openLink(`channels/${channelId}/requests`);
-  await captureAfterText(phone, 'Jonas Reyes', 'requests');
-
-  await phone.openLink(`channels/${channelId}/invite`);
-  await captureAfterText(phone, inviteCode, 'invite');
-  await phone.getButton('Invite by handle').click();
-  await phone.getField('Search by handle or name').fill(priya.handle);
-  await phone.getText(`@${priya.handle}`).click();
-  await captureAfterText(phone, 'Invited', 'invite-by-handle');
-
-  await alex.call('deleteChannel', {channelId});
-  await captureAfterText(phone, 'You’re not in this channel', 'unavailable');
+  await phone.getButton('Create').click();
+  await phone.getField('Channel name').fill('فريق البوابة الشرقية');
+  await holdRequests(phone, /createChannel/);
+  await phone.getButton('Create channel').click();
+  await phone.page.getByRole('progressbar').waitFor();
+  await captureAfterText(phone, 'Who can join', 'create-saving');
 });

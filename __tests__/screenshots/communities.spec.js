@@ -1,46 +1,61 @@
 import {seedCommunities} from '../../dev/seed/communities.js';
-import {DEMO_USERS} from '../../dev/seed/demoUsers.js';
+import {createAreaCapture} from '../support/areaCaptures.js';
 import {
   openCommunities,
   selectCommunityOption,
 } from '../support/communities.js';
-import {captureScreen, expect, test} from '../support/screenshots.js';
+import {createDemoUsers} from '../support/people.js';
+import {
+  captureLoadingAndError,
+  captureScreen,
+  expect,
+  test,
+} from '../support/screenshots.js';
+
+const captureAfterText = createAreaCapture('communities');
 
 test('directory, community and members', async ({backend, openPhone}) => {
-  const users = {};
-  for (const [name, {displayName}] of Object.entries(DEMO_USERS)) {
-    users[name] = await backend.createUser({displayName});
-  }
+  const users = await createDemoUsers(backend);
   await seedCommunities(backend.context, users);
   const phone = await openPhone(users.alex);
 
-  await openCommunities(phone);
+  await captureLoadingAndError(phone, 'communities/directory', {
+    pattern: /communit/,
+    openScreen: () => openCommunities(phone),
+  });
   await expect(phone.getText('Suggested')).toBeVisible();
-  await expect(phone.getText('6 members · Owner')).toBeVisible();
-  await captureScreen(phone, 'communities/directory');
+  await captureAfterText(phone, '6 members · Owner', 'directory');
 
   await phone.getText('Harbor Photographers').click();
-  await expect(phone.getText('Ten minutes before the fog.')).toBeVisible();
-  await captureScreen(phone, 'communities/visitor');
+  await captureAfterText(phone, 'Ten minutes before the fog.', 'visitor');
 
   await phone.getButton('Back').click();
   await phone.getText('6 members · Owner').click();
-  await expect(phone.getText('Priya Shah')).toBeVisible();
-  await captureScreen(phone, 'communities/owner');
+  await captureAfterText(phone, 'Priya Shah', 'owner');
 
   await phone.getButton('Community options').click();
   await captureScreen(phone, 'communities/menu');
 
   await phone.confirmDialog('Share community');
-  await phone.getButton('Members').click();
-  await expect(phone.getText('Theo Brandt')).toBeVisible();
-  await captureScreen(phone, 'communities/members');
+  await captureLoadingAndError(phone, 'communities/members', {
+    pattern: /"members"/,
+    openScreen: () => phone.getButton('Members').click(),
+  });
+  await captureAfterText(phone, 'Theo Brandt', 'members');
 
   await phone.getButton('Remove Theo Brandt').click();
   await phone.confirmDialog('Remove');
   await phone.getByRole('radio', 'Removed').click();
   await expect(phone.getButton('Allow back')).toBeVisible();
   await captureScreen(phone, 'communities/removed');
+  await phone.getButton('Allow back').click();
+  await captureAfterText(phone, /^You haven’t removed/, 'removed-empty');
+
+  await captureLoadingAndError(phone, 'communities/community', {
+    pattern: /communities\/deleted/,
+    openScreen: () => phone.openLink('communities/deleted'),
+  });
+  await captureAfterText(phone, /no longer exists/, 'community-deleted');
 });
 
 test('search, editor and a new community', async ({backend, openPhone}) => {
@@ -48,13 +63,15 @@ test('search, editor and a new community', async ({backend, openPhone}) => {
   await openCommunities(phone);
 
   await phone.getField('Search communities').fill('zzzz');
-  await expect(phone.getText('No community has that name yet.')).toBeVisible();
-  await captureScreen(phone, 'communities/search-empty');
+  await captureAfterText(
+    phone,
+    'No community has that name yet.',
+    'search-empty',
+  );
 
   await phone.getButton('Start a community').click();
   await phone.getButton('Create community').click();
-  await expect(phone.getText('Give the community a name.')).toBeVisible();
-  await captureScreen(phone, 'communities/editor-invalid');
+  await captureAfterText(phone, 'Give the community a name.', 'editor-invalid');
 
   await phone.getField('Name').fill('Riverside Allotment and Orchard Stewards');
   await phone.getButton('Create community').click();
@@ -72,8 +89,7 @@ test('search, editor and a new community', async ({backend, openPhone}) => {
 
   await phone.page.unrouteAll();
   await phone.pressToast('Retry');
-  await expect(phone.getText(/^No posts yet/)).toBeVisible();
-  await captureScreen(phone, 'communities/empty');
+  await captureAfterText(phone, /^No posts yet/, 'empty');
 
   await selectCommunityOption(phone, 'Delete community');
   await captureScreen(phone, 'communities/delete');

@@ -1,7 +1,15 @@
 import {DEMO_USERS} from '../../dev/seed/demoUsers.js';
 import {publishPost, uploadPicture} from '../../dev/seed/posts.js';
+import {createAreaCapture} from '../support/areaCaptures.js';
 import {createUsers, followUser} from '../support/people.js';
-import {captureScreen, expect, test} from '../support/screenshots.js';
+import {
+  captureLoadingAndError,
+  captureScreen,
+  expect,
+  test,
+} from '../support/screenshots.js';
+
+const captureAfterText = createAreaCapture('people');
 
 test('another person’s page', async ({backend, openPhone}) => {
   const user = await backend.createUser();
@@ -14,9 +22,15 @@ test('another person’s page', async ({backend, openPhone}) => {
   const phone = await openPhone(user);
 
   await phone.openLink('people');
-  await phone.getField('Search by handle or name').fill(author.handle);
-  await expect(phone.getText(`@${author.handle}`)).toBeVisible();
-  await captureScreen(phone, 'people/search');
+  await captureAfterText(phone, /^Type a handle/, 'search-idle');
+  const searchField = phone.getField('Search by handle or name');
+  await captureLoadingAndError(phone, 'people/search', {
+    pattern: /searchKeys/,
+    openScreen: () => searchField.fill('zzzz'),
+  });
+  await captureAfterText(phone, /^No one matches/, 'search-empty');
+  await searchField.fill(author.handle);
+  await captureAfterText(phone, `@${author.handle}`, 'search');
 
   await phone.getText(`@${author.handle}`).click();
   await expect(phone.getText('The last ferry of the day.')).toBeVisible();
@@ -34,9 +48,15 @@ test('another person’s page', async ({backend, openPhone}) => {
   await expect(phone.getButton('Unblock')).toBeVisible();
   await captureScreen(phone, 'people/profile-blocked');
 
-  await phone.openLink('people/unknown');
-  await expect(phone.getText('This account no longer exists.')).toBeVisible();
-  await captureScreen(phone, 'people/profile-deleted');
+  await captureLoadingAndError(phone, 'people/profile', {
+    pattern: /users\/unknown/,
+    openScreen: () => phone.openLink('people/unknown'),
+  });
+  await captureAfterText(
+    phone,
+    'This account no longer exists.',
+    'profile-deleted',
+  );
 });
 
 test('own page and follow lists', async ({backend, openPhone}) => {
@@ -47,16 +67,26 @@ test('own page and follow lists', async ({backend, openPhone}) => {
   const phone = await openPhone(user);
 
   await phone.openLink(`people/${user.userId}`);
-  await expect(phone.getText('No posts yet.')).toBeVisible();
-  await captureScreen(phone, 'people/profile-own');
+  await captureAfterText(phone, 'No posts yet.', 'profile-own');
 
-  await phone.getButton('6 Followers').click();
-  await expect(phone.getText('Maya Okafor')).toBeVisible();
-  await captureScreen(phone, 'people/followers');
+  await captureLoadingAndError(phone, 'people/followers', {
+    pattern: /followeeId/,
+    openScreen: () => phone.getButton('6 Followers').click(),
+  });
+  await captureAfterText(phone, 'Maya Okafor', 'followers');
 
   await phone.getByRole('radio', 'Following').click();
   await expect(phone.getButton('Find people')).toBeVisible();
   await captureScreen(phone, 'people/following-empty');
+
+  await phone.getByRole('radio', 'Followers').click();
+  await phone.getButton(/^Remove Maximiliana/).click();
+  await captureAfterText(phone, 'Cancel', 'follower-removal');
+  await phone.confirmDialog('Cancel');
+
+  await followUser(user, await backend.createUser({displayName: 'Sam Rivera'}));
+  await phone.getByRole('radio', 'Following').click();
+  await captureAfterText(phone, 'Unfollow', 'following');
 });
 
 test('people while offline', async ({backend, openPhone}) => {

@@ -1,5 +1,11 @@
 import {createUniqueId} from './backend.js';
 
+export const LONG_CHANNEL_FIELDS = {
+  name: 'Main Stage Lighting and Sound Engineers',
+  type: 'workplace',
+  org: 'International Harbor Festival Productions',
+};
+
 /** Adds user to the channel through an invitation from admin. */
 const addChannelMember = async (admin, channelId, user) => {
   await admin.call('inviteToChannel', {channelId, memberId: user.userId});

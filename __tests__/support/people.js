@@ -1,3 +1,4 @@
+import {DEMO_USERS} from '../../dev/seed/demoUsers.js';
 import {grantModeratorRole} from '../../functions/src/domain/moderation/accounts.js';
 
 const DISPLAY_NAMES = ['Alex Kim', 'Maya Okafor', 'Jonas Reyes', 'Priya Shah'];
@@ -8,6 +9,15 @@ export const createUsers = (backend, userCount) =>
       backend.createUser({displayName: DISPLAY_NAMES[index]}),
     ),
   );
+
+/** Returns new users with the keys and display names of DEMO_USERS. */
+export const createDemoUsers = async backend => {
+  const users = {};
+  for (const [name, {displayName}] of Object.entries(DEMO_USERS)) {
+    users[name] = await backend.createUser({displayName});
+  }
+  return users;
+};
 
 export const createModerator = async backend => {
   const moderator = await backend.createUser();

@@ -71,10 +71,11 @@ describe('an interrupted deletion', () => {
     );
   });
 
-  test('is completed by the schedule', async () => {
+  test('is completed by two simultaneous runs of the schedule', async () => {
     const {channelId} = await interruptDeletion();
+    const {handler} = controller.schedules.resumeChannelDeletions;
 
-    await controller.schedules.resumeChannelDeletions.handler(backend.context);
+    await Promise.all([handler(backend.context), handler(backend.context)]);
 
     expect(await findReferences(channelId)).toEqual([]);
   });

@@ -96,12 +96,14 @@ test('deletes the posts and memberships with the community', async () => {
   expect(documents).toEqual([null, null, null, null]);
 });
 
-test('completes an interrupted deletion on schedule', async () => {
+test('completes an interrupted deletion in two simultaneous runs', async () => {
   const {communityId, member} = await createCommunityWithMember(backend);
   await backend.db.doc(`communities/${communityId}`).delete();
   await backend.db.doc(`communityDeletions/${communityId}`).set({});
 
-  await resumeCommunityDeletions(backend.context);
+  await Promise.all(
+    [1, 2].map(() => resumeCommunityDeletions(backend.context)),
+  );
 
   expect(
     await backend.readCollection(`users/${member.userId}/communityMemberships`),

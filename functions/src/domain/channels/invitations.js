@@ -1,3 +1,4 @@
+import {embedName} from '../../../shared/bidi.js';
 import {canInvite} from '../../../shared/channels.js';
 import {DomainError} from '../../../shared/errors.js';
 import {readDocument} from '../common/documents.js';
@@ -77,7 +78,7 @@ export const inviteToChannel = async (
     category: 'channels',
     senderId: userId,
     title: channel.name,
-    body: `${displayName} invited you to this channel.`,
+    body: `${embedName(displayName)} invited you to this channel.`,
     link: 'invitations',
   });
 };

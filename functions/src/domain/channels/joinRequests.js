@@ -1,3 +1,4 @@
+import {embedName} from '../../../shared/bidi.js';
 import {ROLE_RANKS} from '../../../shared/channels.js';
 import {DomainError} from '../../../shared/errors.js';
 import {createIfAbsent, readDocument, readQuery} from '../common/documents.js';
@@ -59,7 +60,7 @@ export const createJoinRequest = async (context, channel, userId) => {
       category: 'channels',
       senderId: userId,
       title: channel.name,
-      body: `${displayName} asked to join.`,
+      body: `${embedName(displayName)} asked to join.`,
       link: `channels/${channel.id}/requests`,
     });
   }

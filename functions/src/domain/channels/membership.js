@@ -65,6 +65,8 @@ export const createRemovalBatch = (context, channelId, member) =>
       getMemberReference(context, channelId, member.userId),
       member.precondition,
     )
+    // The floor accepts this document as proof of membership.
+    .delete(context.db.doc(`channels/${channelId}/listeners/${member.userId}`))
     .update(getChannelListReference(context, member.userId), {
       entries: FieldValue.arrayRemove({
         channelId,

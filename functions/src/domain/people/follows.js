@@ -1,3 +1,4 @@
+import {embedName} from '../../../shared/bidi.js';
 import {DomainError} from '../../../shared/errors.js';
 import {getFollowId, MAX_FOLLOWING_COUNT} from '../../../shared/people.js';
 import {tryCommitBatch} from '../common/batches.js';
@@ -107,7 +108,7 @@ export const followUser = async (context, followerId, {userId: followeeId}) => {
     category: 'feed',
     senderId: followerId,
     title: 'New follower',
-    body: `${follower.displayName} started following you.`,
+    body: `${embedName(follower.displayName)} started following you.`,
     link: `people/${followerId}`,
   });
 };
