@@ -1,4 +1,4 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {ROUTES} from '../../../src/navigation/routes';
 import SosReceivedScreen from '../../../src/screens/sos/SosReceivedScreen';
 import {renderScreen} from '../../support/renderScreen';
@@ -79,6 +79,15 @@ test('does not call an old position live', async () => {
   expect(
     screen.getByText('Updated 10 min ago · accurate to 8 m'),
   ).toBeOnTheScreen();
+});
+
+test('does not call a position live while offline', async () => {
+  const {device} = await renderAlert();
+  await screen.findByText('Live location');
+
+  await act(async () => device.setState({isOnline: false}));
+
+  expect(screen.getByText('Last known location')).toBeOnTheScreen();
 });
 
 test.each([true, false])(

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {CATEGORY_LABELS} from '../../../functions/shared/proProfiles';
+import {CATEGORY_ICONS} from '../../utils/proProfiles';
 import BottomSheet from '../common/BottomSheet';
 import ListItem from '../common/ListItem';
 import RadioListItem from '../common/RadioListItem';
@@ -18,7 +19,11 @@ const CategoryField = ({control}) => {
   return (
     <Section title="Category">
       <ListItem
-        icon={fieldState.invalid ? 'alert-circle' : 'shape-outline'}
+        icon={
+          fieldState.invalid
+            ? 'alert-circle'
+            : CATEGORY_ICONS[field.value || 'other']
+        }
         title={
           fieldState.error?.message ??
           CATEGORY_LABELS[field.value] ??
@@ -35,6 +40,7 @@ const CategoryField = ({control}) => {
         {Object.entries(CATEGORY_LABELS).map(([category, label]) => (
           <RadioListItem
             key={category}
+            icon={CATEGORY_ICONS[category]}
             title={label}
             isSelected={category === field.value}
             onPress={() => handleSelect(category)}

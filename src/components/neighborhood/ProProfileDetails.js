@@ -2,10 +2,11 @@ import {StyleSheet, View} from 'react-native';
 import {useUser} from '../../hooks/auth/useUser';
 import {useArea} from '../../hooks/neighborhood/useArea';
 import {spacing} from '../../theme/tokens';
-import {formatProProfileSummary} from '../../utils/proProfiles';
+import {CATEGORY_ICONS, formatProProfileSummary} from '../../utils/proProfiles';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Footnote from '../common/Footnote';
+import LinkedText from '../common/LinkedText';
 import ScrollContent from '../common/ScrollContent';
 import UserAvatar from '../common/UserAvatar';
 import SkillList from './SkillList';
@@ -21,7 +22,7 @@ const ProProfileDetails = ({profile}) => {
           {displayName || profile.searchName}
         </AppText>
         <AppText isCentered>{profile.headline}</AppText>
-        <Footnote icon="briefcase-outline">
+        <Footnote icon={CATEGORY_ICONS[profile.category]}>
           {formatProProfileSummary(profile, center)}
         </Footnote>
       </View>
@@ -38,7 +39,7 @@ const ProProfileDetails = ({profile}) => {
           <AppText role="heading" variant="bodyStrong">
             About
           </AppText>
-          <AppText selectable>{profile.description}</AppText>
+          <LinkedText selectable text={profile.description} />
         </Card>
       ) : null}
     </ScrollContent>

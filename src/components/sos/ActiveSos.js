@@ -9,6 +9,7 @@ import {useSosRecipients} from '../../hooks/sos/useSosContacts';
 import {formatClockTime} from '../../utils/format';
 import Button from '../common/Button';
 import ConfirmDialog from '../common/ConfirmDialog';
+import Footnote from '../common/Footnote';
 import Section from '../common/Section';
 import DeliveryProblem from './DeliveryProblem';
 import DeliveryRow from './DeliveryRow';
@@ -49,7 +50,7 @@ const ActiveSos = ({alert}) => {
         color="danger"
         label="SOS"
         title={isSent ? 'Your SOS is active' : unsentTitle}
-        message={`Started at ${formatClockTime((event ?? alert).startedAt)} · Don’t close Earshot`}
+        message={`Started at ${formatClockTime((event ?? alert).startedAt)}`}
       />
       {problem && <DeliveryProblem name={problem} />}
       <OwnLocationCard alert={alert} event={event} />
@@ -59,6 +60,11 @@ const ActiveSos = ({alert}) => {
             <DeliveryRow key={delivery.contactId} delivery={delivery} />
           ))}
         </Section>
+      )}
+      {alert.isSharingLocation && (
+        <Footnote icon="cellphone-check">
+          Don’t close Earshot until you’re safe.
+        </Footnote>
       )}
       <ConfirmDialog
         isVisible={isConfirming}

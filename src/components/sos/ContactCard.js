@@ -1,4 +1,5 @@
 import {memo, useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {useOperation} from '../../hooks/common/useAction';
 import {useServerTime} from '../../hooks/common/useServerTime';
 import {
@@ -6,6 +7,7 @@ import {
   useRemoveSosContact,
   useSosContactName,
 } from '../../hooks/sos/useSosContacts';
+import {spacing} from '../../theme/tokens';
 import AppText from '../common/AppText';
 import ConfirmDialog from '../common/ConfirmDialog';
 import Icon from '../common/Icon';
@@ -61,6 +63,7 @@ const ContactCard = ({contact}) => {
             label={`Remove ${name}`}
             color="secondaryText"
             onPress={() => setIsConfirming(true)}
+            style={styles.removeButton}
           />
         }
       />
@@ -99,5 +102,9 @@ const ContactCard = ({contact}) => {
     </Section>
   );
 };
+
+const styles = StyleSheet.create({
+  removeButton: {marginHorizontal: -spacing.md},
+});
 
 export default memo(ContactCard);

@@ -53,7 +53,7 @@ const OwnLocationCard = ({alert, event}) => {
       <ListItem
         icon="crosshairs-question"
         title="Location unavailable"
-        subtitle="Still searching. Check that location is on."
+        subtitle="Still searching. Is location turned on?"
       />
     );
   };

@@ -1,12 +1,14 @@
+import {useCallback} from 'react';
 import {
   getProProfile,
   getProProfiles,
   saveProProfile,
 } from '../../store/neighborhood/proProfileEndpoints';
 import {useAction} from '../common/useAction';
+import {useFilteredPagedList} from '../common/useFilteredPagedList';
 import {useListener} from '../common/useListener';
 import {useSearchText} from '../common/useSearchText';
-import {useUserList} from '../people/useUserList';
+import {useIsHidden} from '../moderation/useIsHidden';
 
 export const useProProfile = userId => useListener(getProProfile, userId);
 
@@ -15,5 +17,14 @@ export const useSaveProProfile = callbacks =>
 
 export const useProProfileSearch = ({inputText, category, center}) => {
   const searchText = useSearchText(inputText);
-  return useUserList(getProProfiles, {searchText, category, center});
+  const isHidden = useIsHidden();
+  const isVisible = useCallback(
+    ({id}) => !isHidden({targetType: 'user', targetId: id, authorId: id}),
+    [isHidden],
+  );
+  return useFilteredPagedList(
+    getProProfiles,
+    {searchText, category, center},
+    isVisible,
+  );
 };

@@ -1,6 +1,7 @@
 import ErrorState from '../../components/common/ErrorState';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
+import ScrollContent from '../../components/common/ScrollContent';
 import Skeleton from '../../components/common/Skeleton';
 import ProProfileForm from '../../components/neighborhood/ProProfileForm';
 import {useUserId} from '../../hooks/auth/useUser';
@@ -12,7 +13,13 @@ const ProProfileEditorScreen = ({navigation}) => {
 
   return profile === undefined ? (
     <Screen header={header}>
-      {error ? <ErrorState error={error} onRetry={retry} /> : <Skeleton />}
+      {error ? (
+        <ErrorState error={error} onRetry={retry} />
+      ) : (
+        <ScrollContent>
+          <Skeleton rowCount={4} cardHeight={88} />
+        </ScrollContent>
+      )}
     </Screen>
   ) : (
     <ProProfileForm

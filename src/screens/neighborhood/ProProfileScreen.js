@@ -4,6 +4,7 @@ import ErrorState from '../../components/common/ErrorState';
 import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
+import ScrollContent from '../../components/common/ScrollContent';
 import Skeleton from '../../components/common/Skeleton';
 import ProProfileDetails from '../../components/neighborhood/ProProfileDetails';
 import {useBlockedUserIds} from '../../hooks/auth/useBlockedUserIds';
@@ -24,6 +25,8 @@ const ProProfileScreen = ({navigation, route}) => {
         <EmptyState
           icon="account-cancel-outline"
           message="You blocked this person."
+          actionLabel="Go back"
+          onAction={navigation.goBack}
         />
       );
     }
@@ -31,7 +34,11 @@ const ProProfileScreen = ({navigation, route}) => {
       return <ProProfileDetails profile={profile} />;
     }
     if (isLoading) {
-      return <Skeleton />;
+      return (
+        <ScrollContent>
+          <Skeleton rowCount={3} cardHeight={140} />
+        </ScrollContent>
+      );
     }
     return error && isTransientError(error) ? (
       <ErrorState error={error} onRetry={retry} />

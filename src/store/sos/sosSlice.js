@@ -125,9 +125,6 @@ const sosSlice = createSlice({
     selectSosAlert: state => state.alert,
     selectSosPhase: state => state.alert?.phase,
     selectEndedAlert: state => state.endedAlert,
-    /** True while this phone has a request to retry or a position to share. */
-    selectIsSosRunning: state =>
-      state.alert?.isSharingLocation || state.endedAlert?.state === 'ending',
     selectRemainingSeconds: state => state.remainingSeconds,
     selectSosPosition: state => state.position,
     selectAcknowledgedEventIds: state => state.acknowledgedEventIds,
@@ -150,7 +147,6 @@ export const {
   selectSosAlert,
   selectSosPhase,
   selectEndedAlert,
-  selectIsSosRunning,
   selectRemainingSeconds,
   selectSosPosition,
   selectAcknowledgedEventIds,

@@ -15,11 +15,12 @@ body {
   background: var(--background); color: var(--text); text-align: center;
   font: 16px/1.4 -apple-system, Roboto, Helvetica, Arial, sans-serif;
   overflow-wrap: anywhere; text-wrap: balance;
-  display: grid; grid-template-rows: 1fr auto; gap: 16px;
-  max-width: 420px; min-height: 100dvh; margin: auto; padding: 16px;
 }
 main, form, .card { display: grid; gap: 12px; }
-main { align-content: center; }
+main {
+  align-content: center; max-width: 420px; min-height: 100dvh;
+  margin: auto; padding: 16px;
+}
 h1 { font-size: clamp(20px, 3.5vh, 28px); line-height: 1.2; }
 p, summary, footer { color: var(--secondary); }
 label { margin-top: 8px; font-size: 14px; font-weight: 600; }
