@@ -1,3 +1,4 @@
+import {embedName} from './bidi.js';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from './time.js';
 
 const MAX_FRESH_AGE_MS = 2 * MINUTE_MS;
@@ -33,7 +34,7 @@ export const createMapUrl = location =>
 
 /** A line break in a name could imitate a separate sentence of an SMS. */
 export const formatSenderName = displayName =>
-  displayName.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+  embedName(displayName.replace(/[\s\p{Cc}]+/gu, ' ').trim());
 
 /**
  * Returns `9:39 AM PST`. An undefined timeZone selects the device's own, which

@@ -1,5 +1,6 @@
 import {format} from 'date-fns/format';
 import {StyleSheet} from 'react-native';
+import {embedName} from '../../../functions/shared/bidi';
 import {getEventPosition} from '../../../functions/shared/sos';
 import {useUser} from '../../hooks/auth/useUser';
 import {spacing} from '../../theme/tokens';
@@ -9,7 +10,7 @@ import SenderSummary from './SenderSummary';
 import SosHero from './SosHero';
 
 const ReceivedSosDetails = ({event, isSuperseded}) => {
-  const name = useUser(event.ownerId).displayName || 'Your contact';
+  const name = embedName(useUser(event.ownerId).displayName || 'Your contact');
   const time = format(event.startedAt, "p 'on' MMM d");
 
   const renderContent = () => {

@@ -1,5 +1,6 @@
 import {useState} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useIsShortWindow} from '../../hooks/common/useIsShortWindow';
 import {MIN_TOUCH_SIZE, spacing} from '../../theme/tokens';
 import AppText from '../common/AppText';
 import ConcentricRings from '../common/ConcentricRings';
@@ -7,11 +8,10 @@ import Icon from '../common/Icon';
 
 const MIN_RINGS_SIZE = 64;
 const MAX_RINGS_SIZE = 240;
-const SHORT_WINDOW_HEIGHT = 700;
 
 /** Rings around icon or label, sized to the free height, above a title. */
 const SosHero = ({color, icon, label, title, message}) => {
-  const {height} = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const [size, setSize] = useState(0);
 
   return (
@@ -44,7 +44,7 @@ const SosHero = ({color, icon, label, title, message}) => {
       <AppText
         role="heading"
         aria-live="polite"
-        variant={height < SHORT_WINDOW_HEIGHT ? 'heading' : 'title'}
+        variant={isShortWindow ? 'heading' : 'title'}
         isCentered
         style={styles.title}>
         {title}

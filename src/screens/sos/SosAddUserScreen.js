@@ -3,11 +3,13 @@ import ConfirmDialog from '../../components/common/ConfirmDialog';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import UserSearchList from '../../components/common/UserSearchList';
+import {useRecentPeerIds} from '../../hooks/chats/useRecentPeerIds';
 import {useOperation} from '../../hooks/common/useAction';
 import {useInvitationToast} from '../../hooks/sos/useSosContacts';
 
 const SosAddUserScreen = ({navigation}) => {
   const showOutcome = useInvitationToast();
+  const recentPeerIds = useRecentPeerIds();
   const [selectedUser, setSelectedUser] = useState(null);
   const [addContact, isSaving] = useOperation('addSosUserContact', {
     onSuccess: result => {
@@ -18,7 +20,10 @@ const SosAddUserScreen = ({navigation}) => {
 
   return (
     <Screen header={<ScreenHeader title="Add an Earshot contact" />}>
-      <UserSearchList onSelect={setSelectedUser} />
+      <UserSearchList
+        suggestedUserIds={recentPeerIds}
+        onSelect={setSelectedUser}
+      />
       {selectedUser && (
         <ConfirmDialog
           isVisible

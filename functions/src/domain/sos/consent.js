@@ -1,3 +1,4 @@
+import {embedName} from '../../../shared/bidi.js';
 import {DomainError} from '../../../shared/errors.js';
 import {readDocument, requireDocument} from '../common/documents.js';
 import {requireUser} from '../common/users.js';
@@ -21,7 +22,7 @@ const notifyOwner = async (context, contact, state) => {
     category: 'sosUpdates',
     senderId: contactUserId,
     title: NOTICES_BY_STATE[state].title,
-    body: `${name} ${NOTICES_BY_STATE[state].text}`,
+    body: `${embedName(name)} ${NOTICES_BY_STATE[state].text}`,
     link: 'sos/setup',
   });
 };

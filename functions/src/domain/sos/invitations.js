@@ -67,7 +67,7 @@ export const sendInvitation = async (context, contact, phoneNumber) => {
     category: 'sosUpdates',
     senderId: owner.id,
     title: 'SOS contact request',
-    body: `${owner.displayName} asks you to be their SOS contact.`,
+    body: `${formatSenderName(owner.displayName)} asks you to be their SOS contact.`,
     link: 'sos/setup',
   });
   return 'invited';
