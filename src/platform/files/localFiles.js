@@ -81,21 +81,14 @@ export const removeAllFiles = async () => {
 export const getPersistedUri = key =>
   convertPathToUri(`${PERSISTENT_DIRECTORY}/${key}`);
 
-// A retry after a failed save passes the URI of a file that has already moved.
-const keysByMovedUri = new Map();
-
 export const persistFile = async uri => {
   const sourcePath = convertUriToPath(uri);
-  if (keysByMovedUri.has(uri) && !(await fs.exists(sourcePath))) {
-    return keysByMovedUri.get(uri);
-  }
   const directoryName = createId();
   const key = `${directoryName}/${sourcePath.split('/').at(-1)}`;
   await fs.mkdir(`${PERSISTENT_DIRECTORY}/${directoryName}`, {
     NSURLIsExcludedFromBackupKey: true,
   });
   await fs.moveFile(sourcePath, `${PERSISTENT_DIRECTORY}/${key}`);
-  keysByMovedUri.set(uri, key);
   await removeFile(uri);
   return key;
 };
