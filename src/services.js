@@ -164,6 +164,8 @@
 
 /**
  * @typedef {object} WebRtc `services.webrtc`
+ * @property {boolean} [capturesOnlyWhileSending] True if the microphone starts
+ * only once a sender is active.
  * @property {(configuration) => RTCPeerConnection} createConnection Synchronous.
  * @property {() => MediaStreamTrack} openMicrophone
  * @property {({facingMode, width, height, frameRate}) => MediaStreamTrack} openCamera

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {
   mediaDevices,
   MediaStream,
@@ -47,6 +48,8 @@ const openTrack = async (permission, constraints) => {
 };
 
 export const webrtc = {
+  capturesOnlyWhileSending: Platform.OS === 'android',
+
   // The library rewrites the entries of iceServers in place.
   createConnection: configuration =>
     new Connection({
