@@ -15,6 +15,9 @@ import {
 } from './processes.js';
 
 const LOG_PATH = path.join(ROOT_DIRECTORY, 'emulators.log');
+// In a short run, the optimizing compiler doubles the emulator's CPU time.
+// `npm run bench` clears these options, since it measures a warm emulator.
+const DEFAULT_JAVA_OPTIONS = '-XX:TieredStopAtLevel=1';
 
 export const ports = getPorts(process.env.EARSHOT_PORT_OFFSET);
 
@@ -92,6 +95,7 @@ const startEmulators = () => {
       cwd: directory,
       stdio: ['ignore', 'pipe', 'pipe'],
       env: {
+        JDK_JAVA_OPTIONS: DEFAULT_JAVA_OPTIONS,
         ...process.env,
         XDG_CONFIG_HOME: directory,
         TMPDIR: directory,

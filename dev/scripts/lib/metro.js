@@ -1,5 +1,6 @@
 // Metro's own API keeps all traffic on loopback. The Expo CLI opens a socket to a
 // public address, and `react-native start` asks GitHub for the latest release.
+import {availableParallelism} from 'node:os';
 import {createDevServerMiddleware} from '@react-native-community/cli-server-api';
 import {createDevMiddleware} from '@react-native/dev-middleware';
 import {loadConfig, mergeConfig, runBuild, runServer} from 'metro';
@@ -8,7 +9,9 @@ import {ROOT_DIRECTORY} from './processes.js';
 
 const TRANSFORM_PROFILE = 'hermes-stable';
 
-const loadProjectConfig = () => loadConfig({cwd: ROOT_DIRECTORY});
+// On two cores, Metro's default is a single worker.
+const loadProjectConfig = () =>
+  loadConfig({cwd: ROOT_DIRECTORY, maxWorkers: availableParallelism()});
 
 /** Writes the release bundle of index.js to bundlePath, and its source map. */
 export const writeReleaseBundle = async ({platform, bundlePath, mapPath}) =>
