@@ -5,11 +5,19 @@ import {createDemoPicture} from '../../dev/seed/pictures.js';
 import {
   publishComment,
   publishPost,
+  publishStory,
   uploadPicture,
+  uploadVideo,
 } from '../../dev/seed/posts.js';
 import {createAuthorWithReader, openFeed} from '../support/feed.js';
+import {holdRequests} from '../support/heldRequests.js';
 import {pickFiles} from '../support/media.js';
-import {captureScreen, expect, test} from '../support/screenshots.js';
+import {
+  captureLoadingAndError,
+  captureScreen,
+  expect,
+  test,
+} from '../support/screenshots.js';
 
 const createPictureFile = async options => {
   const {body, contentType} = await createDemoPicture(options);
@@ -101,7 +109,10 @@ test('status feed, stories and a thread', async ({backend, openPhone}) => {
 
 test('empty feed, composers and queued posts', async ({backend, openPhone}) => {
   const {author} = await createAuthorWithReader(backend);
-  const phone = await openFeed(openPhone, author);
+  const phone = await openPhone(author);
+  await captureLoadingAndError(phone, 'feed/status', {
+    openScreen: () => phone.openTab('Feed'),
+  });
   await expect(phone.getButton('Find people to follow')).toBeVisible();
   await captureScreen(phone, 'feed/status-empty');
 
@@ -137,4 +148,111 @@ test('empty feed, composers and queued posts', async ({backend, openPhone}) => {
   await phone.getButton('Share story').click();
   await expect(phone.getButton('Discard story')).toBeVisible();
   await captureScreen(phone, 'feed/status-queued');
+  await phone.getButton('Discard story').click();
+  await captureScreen(phone, 'feed/discard-queued');
+  await phone.confirmDialog('Discard');
+
+  await phone.setDevice({isOnline: true, uploadMode: 'failing'});
+  await expect(phone.getText('Not posted yet. Trying again…')).toBeVisible();
+  await captureScreen(phone, 'feed/status-retrying');
+  await backend.db
+    .doc(`users/${author.userId}`)
+    .update({rulesAcceptedAt: null});
+  await phone.setDevice({uploadMode: 'normal'});
+  await expect(phone.getText(/^Not posted\. /)).toBeVisible({timeout: 60000});
+  await captureScreen(phone, 'feed/status-failed');
+});
+
+test('refused attachments and a post in progress', async ({
+  backend,
+  openPhone,
+}) => {
+  const {author} = await createAuthorWithReader(backend);
+  const phone = await openFeed(openPhone, author, {
+    deniedPermissions: ['microphone'],
+  });
+  await phone.getButton('New post').click();
+  await phone.getField('Post text').fill('البوابة الشرقية مفتوحة الآن.');
+  await phone.getButton('Record').click();
+  await expect(phone.getToast()).toContainText('Allow microphone access');
+  await captureScreen(phone, 'feed/compose-microphone-denied');
+  await pickFiles(phone, 'Video', {
+    name: 'truncated.mp4',
+    mimeType: 'video/mp4',
+    buffer: Buffer.alloc(4),
+  });
+  await expect(phone.getText(/remove location data/)).toBeVisible();
+  await captureScreen(phone, 'feed/compose-video-refused');
+  await expect(phone.getText(/remove location data/)).not.toBeInViewport();
+
+  await holdRequests(phone, /createPost/);
+  await phone.getButton('Post').click();
+  await expect(phone.getText('Posting…')).toBeVisible();
+  await captureScreen(phone, 'feed/status-posting');
+});
+
+test('the thread and video of the user’s own post', async ({
+  backend,
+  openPhone,
+}) => {
+  const author = await backend.createUser({
+    displayName: DEMO_USERS.max.displayName,
+  });
+  const postId = await publishPost(author, {
+    text: 'The harbor at dusk.',
+    media: [await uploadVideo(author)],
+  });
+  const textPostId = await publishPost(author, {text: 'Doors open at six.'});
+  const phone = await openPhone(author);
+  await captureLoadingAndError(phone, 'feed/comments', {
+    pattern: /"comments"/,
+    openScreen: () => phone.openLink(`posts/${textPostId}`),
+  });
+  await captureLoadingAndError(phone, 'feed/thread', {
+    openScreen: () => phone.openLink(`posts/${postId}`),
+  });
+  await expect(phone.getText(/^No comments yet/)).toBeVisible();
+  await captureScreen(phone, 'feed/thread-empty');
+
+  await phone.getField('Comment').fill('A very long comment. '.repeat(50));
+  await phone.getButton('Send comment').click();
+  await captureScreen(phone, 'feed/comment-invalid');
+  await phone.getField('Comment').fill('Thanks');
+
+  await phone.getButton('Play video').click();
+  await expect(phone.getByRole('progressbar', 'Loading')).toBeHidden();
+  await captureScreen(phone, 'feed/video');
+  await phone.getButton('Close').click();
+
+  await phone.getButton('Options for this post').click();
+  await captureScreen(phone, 'feed/post-menu-own');
+  await phone.confirmDialog('Delete');
+  await captureScreen(phone, 'feed/post-delete');
+  await phone.confirmDialog('Cancel');
+  await phone.getButton('Options for this post').click();
+  await phone.confirmDialog('Edit');
+  await expect(phone.getButton('Save')).toBeVisible();
+  await captureScreen(phone, 'feed/compose-edit');
+});
+
+test('a story that does not load', async ({backend, openPhone}) => {
+  const author = await backend.createUser({
+    displayName: DEMO_USERS.max.displayName,
+  });
+  const picture = await uploadPicture(author, {scene: 'harbor'});
+  await publishStory(author, {media: [picture]});
+  const phone = await openFeed(openPhone, author);
+  await phone.page.route(picture.url, route => route.abort());
+  await captureLoadingAndError(phone, 'feed/story', {
+    pattern: /\/stories\//,
+    openScreen: () => phone.getButton(/^Story by/).click(),
+  });
+  await expect(phone.getText('This photo didn’t load.')).toBeVisible();
+  await captureScreen(phone, 'feed/story-photo-error');
+
+  await phone.page.unroute(picture.url);
+  await phone.getButton('Pause story').click();
+  await phone.getButton('Try again').click();
+  await expect(phone.getByRole('progressbar', 'Loading')).toBeHidden();
+  await captureScreen(phone, 'feed/story-landscape');
 });

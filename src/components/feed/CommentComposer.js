@@ -29,7 +29,7 @@ const CommentComposer = ({postId, inputRef, onSent}) => {
           multiline
           value={field.value}
           onChangeText={field.onChange}
-          style={styles.input}
+          style={[styles.input, errorMessage && styles.invalidInput]}
         />
         <IconButton
           icon="send"
@@ -64,6 +64,7 @@ const createStyles = colors =>
       borderColor: colors.outline,
       backgroundColor: colors.surface,
     },
+    invalidInput: {borderColor: colors.dangerText},
   });
 
 export default CommentComposer;

@@ -4,6 +4,7 @@ import {useServices} from '../../context/ServicesContext';
 import {useConnectivity} from '../../hooks/common/useConnectivity';
 import {useThemedStyles} from '../../hooks/common/useThemedStyles';
 import {usePublicationJobActions} from '../../hooks/feed/usePublicationJobs';
+import {useRulesGate} from '../../hooks/moderation/useRulesGate';
 import {radii, spacing} from '../../theme/tokens';
 import {getErrorMessage} from '../../utils/errorMessages';
 import AppText from '../common/AppText';
@@ -11,6 +12,7 @@ import Card from '../common/Card';
 import ConfirmDialog from '../common/ConfirmDialog';
 import Icon from '../common/Icon';
 import IconButton from '../common/IconButton';
+import CommunityRulesSheet from '../moderation/CommunityRulesSheet';
 
 const MEDIA_LABELS = {image: 'Photo', video: 'Video', audio: 'Recording'};
 
@@ -34,6 +36,7 @@ const QueuedPostCard = ({job}) => {
   const {files} = useServices();
   const {isOnline} = useConnectivity();
   const actions = usePublicationJobActions(job.id);
+  const rulesGate = useRulesGate();
   const [isConfirming, setIsConfirming] = useState(false);
   const {text, media, storyId, isSensitive} = job.payload.input;
   const mediaType = media[0]?.type;
@@ -55,7 +58,9 @@ const QueuedPostCard = ({job}) => {
           <IconButton
             icon="refresh"
             label={`Retry ${noun}`}
-            onPress={actions.retryPublication}
+            onPress={() =>
+              rulesGate.runAfterAcceptance(actions.retryPublication)
+            }
           />
         )}
         <IconButton
@@ -80,6 +85,7 @@ const QueuedPostCard = ({job}) => {
         </AppText>
       </View>
       <View style={[styles.progress, {width: `${job.progress * 100}%`}]} />
+      <CommunityRulesSheet gate={rulesGate} />
       <ConfirmDialog
         isVisible={isConfirming}
         title={`Discard this ${noun}?`}
@@ -108,7 +114,7 @@ const createStyles = colors =>
       paddingBottom: spacing.md,
     },
     thumbnail: {width: 56, height: 56, borderRadius: radii.media},
-    excerpt: {flex: 1},
+    excerpt: {flex: 1, textAlign: 'auto'},
     progress: {height: 3, backgroundColor: colors.selection},
   });
 

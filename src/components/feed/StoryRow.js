@@ -44,7 +44,7 @@ const StoryRow = () => {
       ListHeaderComponent={
         <StoryRing
           variant="add"
-          caption="Your story"
+          caption={groups[0]?.id === userId ? 'Add' : 'Your story'}
           label="Add to your story"
           onPress={() => pickMedia({types: ['image', 'video'], maxCount: 1})}>
           {isPicking ? (

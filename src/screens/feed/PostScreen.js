@@ -52,6 +52,8 @@ const PostScreen = ({navigation, route}) => {
   );
 };
 
-const styles = StyleSheet.create({skeleton: {margin: spacing.lg}});
+const styles = StyleSheet.create({
+  skeleton: {marginHorizontal: spacing.lg, marginTop: spacing.sm},
+});
 
 export default PostScreen;
