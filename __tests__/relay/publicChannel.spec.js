@@ -1,28 +1,21 @@
 import {expect, test} from '../support/phones.js';
 import {openRadioPair, startTalkingTo} from '../support/radio.js';
+import {collectCandidateTypes} from '../support/relay.js';
 
-/** Returns the candidate types in every signal between two phones. */
-const collectCandidateTypes = async (fixtures, type) => {
-  const payloads = [];
-  const startedAt = new Date();
-  const unsubscribe = fixtures.backend.db
-    .collectionGroup('signals')
-    .where('updatedAt', '>=', startedAt)
-    .onSnapshot(({docs}) =>
-      payloads.push(...docs.map(signal => signal.get('payload'))),
-    );
-  const {alex, maya} = await openRadioPair(fixtures, {type});
-  await startTalkingTo(alex, maya);
-  unsubscribe();
-  const matches = payloads.join().matchAll(/ typ (\w+)/g);
-  return [...new Set([...matches].map(([, candidateType]) => candidateType))];
-};
+const collectChannelCandidateTypes = (fixtures, type) =>
+  collectCandidateTypes(fixtures.backend, async () => {
+    const {alex, maya} = await openRadioPair(fixtures, {type});
+    await startTalkingTo(alex, maya);
+  });
 
 test('carries a public channel’s audio with only relay candidates', async ({
   backend,
   openPhone,
 }) => {
-  const types = await collectCandidateTypes({backend, openPhone}, 'public');
+  const types = await collectChannelCandidateTypes(
+    {backend, openPhone},
+    'public',
+  );
 
   expect(types).toEqual(['relay']);
 });
@@ -31,7 +24,10 @@ test('lets members of a private channel connect directly', async ({
   backend,
   openPhone,
 }) => {
-  const types = await collectCandidateTypes({backend, openPhone}, 'private');
+  const types = await collectChannelCandidateTypes(
+    {backend, openPhone},
+    'private',
+  );
 
   expect(types).toContain('host');
 });

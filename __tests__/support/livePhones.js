@@ -1,4 +1,6 @@
+import {createUniqueId} from './backend.js';
 import {createStreamUser} from './live.js';
+import {expectRemoteVideos} from './receivedMedia.js';
 
 export const openLiveSection = async phone => {
   await phone.openTab('Feed');
@@ -36,4 +38,17 @@ export const openBroadcast = async ({backend, openPhone}, title) => {
     .where('hostId', '==', host.userId)
     .get();
   return {host, hostPhone, streamId: docs[0].id};
+};
+
+/** Like openBroadcast, plus a viewerPhone that decodes the host's frames. */
+export const openWatchedStream = async ({backend, openPhone}) => {
+  const title = `Sound check ${createUniqueId()}`;
+  const [broadcast, viewerPhone] = await Promise.all([
+    openBroadcast({backend, openPhone}, title),
+    createStreamUser(backend).then(viewer => openPhone(viewer)),
+  ]);
+  await openLiveSection(viewerPhone);
+  await viewerPhone.getText(title).click();
+  await expectRemoteVideos(viewerPhone, 1);
+  return {...broadcast, viewerPhone};
 };

@@ -1,13 +1,12 @@
 import {addDays} from 'date-fns/addDays';
 import {format} from 'date-fns/format';
-import {createUniqueId} from '../../support/backend.js';
 import {createStreamUser, scheduleStream} from '../../support/live.js';
 import {
   chooseStartTime,
   goLive,
-  openBroadcast,
   openLiveSection,
   openStreamForm,
+  openWatchedStream,
 } from '../../support/livePhones.js';
 import {expect, test} from '../../support/phones.js';
 import {
@@ -15,18 +14,6 @@ import {
   expectRemoteAudio,
   expectRemoteVideos,
 } from '../../support/receivedMedia.js';
-
-const openWatchedStream = async ({backend, openPhone}) => {
-  const title = `Sound check ${createUniqueId()}`;
-  const [broadcast, viewerPhone] = await Promise.all([
-    openBroadcast({backend, openPhone}, title),
-    createStreamUser(backend).then(viewer => openPhone(viewer)),
-  ]);
-  await openLiveSection(viewerPhone);
-  await viewerPhone.getText(title).click();
-  await expectRemoteVideos(viewerPhone, 1);
-  return {...broadcast, viewerPhone};
-};
 
 test(
   'shows an edited title and time, and removes the edit option once live',
