@@ -46,11 +46,12 @@ service cloud.firestore {
       allow read: if isUser(userId);
     }
 
-    // A callee offers while answerCall runs, and is answered only as a participant.
+    // Negotiation starts before answerCall commits. Only participants get media.
     function canSignalInCall(callId, recipientId) {
       let call = get(/databases/$(database)/documents/calls/$(callId)).data;
-      return recipientId in call.participantIds
-        && request.auth.uid in call.participantIds.concat(call.ringingIds);
+      let userIds = [request.auth.uid, recipientId];
+      return call.participantIds.hasAny(userIds)
+        && call.participantIds.concat(call.ringingIds).hasAll(userIds);
     }
 
     match /calls/{callId} {

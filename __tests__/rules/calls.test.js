@@ -5,9 +5,9 @@ import {writeSignal} from '../support/signals.js';
 const {getClient} = setUpRulesSuite('calls.rules', {
   'calls/call': {
     state: 'active',
-    memberIds: ['caller', 'participant', 'ringing', 'declined'],
+    memberIds: ['caller', 'participant', 'ringing', 'other', 'declined'],
     participantIds: ['caller', 'participant'],
-    ringingIds: ['ringing'],
+    ringingIds: ['ringing', 'other'],
   },
   'callLocks/chat': {callId: 'call'},
 });
@@ -52,7 +52,10 @@ describe.each(['calls/call', 'calls/new', 'callLocks/chat'])('%s', path => {
 test.each([
   ['caller', 'participant', 'allowed'],
   ['participant', 'caller', 'allowed'],
-  ['caller', 'ringing', 'denied'],
+  ['caller', 'ringing', 'allowed'],
+  ['caller', 'declined', 'denied'],
+  ['caller', 'outsider', 'denied'],
+  ['ringing', 'other', 'denied'],
   ['ringing', 'caller', 'allowed'],
   ['declined', 'caller', 'denied'],
   ['outsider', 'caller', 'denied'],

@@ -85,32 +85,6 @@ test('gives everyone in a group the audio and video of the others', async ({
   await Promise.all(phones.map(phone => expectRemoteAudio(phone, 2)));
 });
 
-test('tells the caller why a call is not answered', async ({
-  backend,
-  openPhone,
-}) => {
-  const {caller, callee, users} = await openCallPhones({backend, openPhone});
-
-  await test.step('declined', async () => {
-    await caller.getButton('Audio call').click();
-    await callee.getButton('Decline').click();
-    await expect(caller.getText('Call declined')).toBeVisible();
-  });
-
-  await test.step('busy', async () => {
-    const otherCaller = await backend.createUser();
-    const {userId} = users[1];
-    const {chatId} = await otherCaller.call('openDirectChat', {userId});
-    await users[1].call('acceptChat', {chatId});
-    await dialChat(otherCaller, chatId);
-    await callee.getButton('Answer').click();
-
-    await caller.getButton('Call again').click();
-
-    await expect(caller.getText('On another call')).toBeVisible();
-  });
-});
-
 test('stops ringing after the timeout and notifies of the missed call', async ({
   backend,
   openPhone,

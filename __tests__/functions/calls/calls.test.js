@@ -63,6 +63,23 @@ describe('starting', () => {
     expect(call).toMatchObject({state: 'missed', ringingIds: []});
   });
 
+  test('returns the same call to a participant who dials after a restart', async () => {
+    const {callee, callId, chatId} = await createActiveCall(2);
+
+    const call = await dialChat(callee, chatId);
+
+    expect(call).toMatchObject({id: callId, state: 'active'});
+  });
+
+  test('refuses an answer after a block', async () => {
+    const {caller, callee, callId} = await createRingingCall();
+    await caller.call('blockUser', {userId: callee.userId});
+
+    await expect(callee.call('answerCall', {callId})).rejects.toMatchObject({
+      code: 'user-unreachable',
+    });
+  });
+
   test('refuses to ring a stranger', async () => {
     const [caller, {userId}] = await Promise.all([
       backend.createUser(),
@@ -118,11 +135,12 @@ describe('ending', () => {
   ])(
     'records a decline with isBusy %s as %s',
     async (isBusy, state, bodies) => {
-      const {callee, callId} = await createRingingCall();
+      const {callee, callId, readEntry} = await createRingingCall();
 
       const call = await callee.call('declineCall', {callId, isBusy});
 
       expect(call).toMatchObject({state, isBusy});
+      expect((await readEntry()).call.outcome).toBe(state);
       expect((await readNotifications(callee)).map(({body}) => body)).toEqual(
         bodies,
       );
@@ -161,6 +179,18 @@ describe('ending', () => {
     await closeExpiredCalls();
 
     expect((await readEntry()).call.outcome).toBe('ended');
+  });
+
+  test('records a missed call once when the schedule runs twice at once', async () => {
+    const {callee, chatId} = await createRingingCall();
+    clock.advance(RING_TIMEOUT_MS);
+
+    await Promise.all([closeExpiredCalls(), closeExpiredCalls()]);
+
+    expect(await readNotifications(callee)).toHaveLength(1);
+    expect(
+      await backend.readCollection(`chats/${chatId}/messages`),
+    ).toHaveLength(1);
   });
 
   test('replaces an expired call when a member dials', async () => {

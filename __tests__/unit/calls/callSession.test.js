@@ -2,173 +2,22 @@ import {
   CALL_HEARTBEAT_TIMEOUT_MS,
   RING_TIMEOUT_MS,
 } from '../../../functions/shared/calls';
-import {
-  addParticipant,
-  createRingingCall,
-  removeParticipants,
-} from '../../../functions/src/domain/calls/transitions';
-import {selectCallSession} from '../../../src/store/calls/callSlice';
-import {
-  answerCall,
-  startCall,
-  stopCall,
-} from '../../../src/store/calls/callThunks';
+import {startCall, stopCall} from '../../../src/store/calls/callThunks';
 import {selectAudioFocusHolders} from '../../../src/store/common/audioFocusSlice';
 import {foregroundChanged} from '../../../src/store/common/shellSlice';
 import {
-  createFakeCapture,
-  createFakeListener,
-  recordPeers,
-} from '../../support/mediaSessions';
-import {createTestSession} from '../../support/testSession';
+  createCall,
+  createPhone,
+  createPhoneInCall,
+  createRingingPhone,
+  getAnsweredCall,
+  getClosedCall,
+} from '../../support/callSessions';
 
 jest.mock('../../../src/rtc/peer');
 jest.useFakeTimers();
 
 const advanceTime = jest.advanceTimersByTimeAsync;
-
-const createIncomingCall = ({id = 'call', ageMs = 0} = {}) => ({
-  id,
-  ...createRingingCall(
-    {chat: {id: 'chat'}, kind: 'video', callerId: 'maya', calleeIds: ['alex']},
-    Date.now() - ageMs,
-  ),
-});
-
-const getAnsweredCall = call => ({
-  ...addParticipant(call, 'alex', Date.now()),
-  revision: 2,
-});
-
-const getClosedCall = call => ({
-  ...removeParticipants(call, ['maya'], Date.now()),
-  revision: 3,
-});
-
-/** The server answers every call operation as if the user had joined. */
-const createPhone = async ({deviceState, responseDelayMs = 0} = {}) => {
-  const {webrtc, getOpenTracks} = createFakeCapture();
-  const incomingCalls = createFakeListener([]);
-  const callDocument = createFakeListener();
-  const call = createIncomingCall();
-  const callOperation = jest.fn(
-    name =>
-      new Promise(resolve => {
-        if (name.endsWith('Call')) {
-          setTimeout(resolve, responseDelayMs, getAnsweredCall(call));
-        }
-      }),
-  );
-  const {store, device} = await createTestSession({
-    deviceState,
-    services: {webrtc},
-    repositories: {
-      callOperation,
-      calls: {
-        subscribeToIncomingCalls: incomingCalls.subscribe,
-        subscribeToCall: callDocument.subscribe,
-      },
-    },
-  });
-  const bindStep = runStep => async argument => {
-    runStep(argument);
-    await advanceTime(10);
-  };
-  await advanceTime(10);
-  return {
-    call,
-    store,
-    device,
-    callOperation,
-    getOpenTracks,
-    getPeers: recordPeers(),
-    getSession: () => selectCallSession(store.getState()),
-    dispatch: bindStep(store.dispatch),
-    emitIncomingCalls: bindStep(incomingCalls.emit),
-    emitCall: bindStep(callDocument.emit),
-  };
-};
-
-const createRingingPhone = async options => {
-  const phone = await createPhone(options);
-  await phone.emitIncomingCalls([phone.call]);
-  return phone;
-};
-
-const createPhoneInCall = async options => {
-  const phone = await createRingingPhone(options);
-  await phone.dispatch(answerCall());
-  return phone;
-};
-
-describe('ringing', () => {
-  test('opens no device before the user answers', async () => {
-    const phone = await createRingingPhone();
-
-    expect(phone.getSession().phase).toBe('incoming');
-    expect(phone.getOpenTracks()).toEqual([]);
-  });
-
-  test.each([RING_TIMEOUT_MS, CALL_HEARTBEAT_TIMEOUT_MS + 1])(
-    'ignores a call whose last heartbeat was %i ms ago',
-    async ageMs => {
-      const phone = await createPhone();
-
-      await phone.emitIncomingCalls([createIncomingCall({ageMs})]);
-
-      expect(phone.getSession()).toBeNull();
-    },
-  );
-
-  test('does not ring again for a call declined while offline', async () => {
-    const phone = await createRingingPhone();
-    phone.device.setState({isOnline: false});
-    await phone.dispatch(stopCall());
-
-    await phone.emitIncomingCalls([{...phone.call}]);
-
-    expect(phone.getSession()).toBeNull();
-  });
-
-  test.each([getAnsweredCall, getClosedCall])(
-    'stops the ringtone when the document changes: %p',
-    async getNextCall => {
-      const phone = await createRingingPhone();
-
-      await phone.emitCall(getNextCall(phone.call));
-
-      expect(phone.device.getEvents('toneStopped')).toMatchObject([
-        {name: 'ringtone'},
-      ]);
-    },
-  );
-
-  test('displays a notification in the background until the call ends', async () => {
-    const phone = await createPhone();
-    await phone.dispatch(foregroundChanged(false));
-    await phone.emitIncomingCalls([phone.call]);
-
-    await phone.emitCall(getClosedCall(phone.call));
-
-    expect(phone.device.getEvents('notificationDisplayed')).toMatchObject([
-      {id: 'call-call', category: 'calls', body: 'Incoming video call'},
-    ]);
-    expect(phone.device.getEvents('notificationCancelled')).toContainEqual(
-      expect.objectContaining({id: 'call-call'}),
-    );
-  });
-
-  test('reports busy to a second caller', async () => {
-    const phone = await createPhoneInCall();
-
-    await phone.emitIncomingCalls([createIncomingCall({id: 'second'})]);
-
-    expect(phone.callOperation).toHaveBeenCalledWith('declineCall', {
-      callId: 'second',
-      isBusy: true,
-    });
-  });
-});
 
 describe('while dialing', () => {
   const createDialingPhone = async () => {
@@ -208,6 +57,60 @@ describe('while dialing', () => {
   });
 });
 
+describe('while the callee’s phone rings', () => {
+  const createCallerPhone = async () => {
+    const call = createCall({isOutgoing: true});
+    const phone = await createPhone({call, getResponse: () => call});
+    await phone.dispatch(startCall({chatId: 'chat', kind: 'video'}));
+    return phone;
+  };
+
+  const getSentKinds = peer => [
+    ...new Set(
+      peer.setOutgoingTrack.mock.calls.flatMap(
+        ([, track]) => track?.kind ?? [],
+      ),
+    ),
+  ];
+
+  test('offers a connection', async () => {
+    const phone = await createCallerPhone();
+
+    expect(phone.getPeers()).toMatchObject([
+      {remoteUserId: 'maya', isOfferer: true},
+    ]);
+  });
+
+  test('sends and plays nothing, even if the callee connects', async () => {
+    const phone = await createCallerPhone();
+    const [peer] = phone.getPeers();
+
+    peer.onStateChange('connected');
+
+    expect(phone.getOpenTracks()).toHaveLength(2);
+    expect(getSentKinds(peer)).toEqual([]);
+    expect(peer.setVolume).not.toHaveBeenCalledWith(1);
+  });
+
+  test('sends and plays on the same connection after the answer', async () => {
+    const phone = await createCallerPhone();
+    const [peer] = phone.getPeers();
+
+    await phone.emitCall(getAnsweredCall(phone.call));
+
+    expect(getSentKinds(peer)).toEqual(['audio', 'video']);
+    expect(peer.setVolume).toHaveBeenLastCalledWith(1);
+  });
+
+  test('waits until RING_TIMEOUT_MS for the connection', async () => {
+    const phone = await createCallerPhone();
+
+    await advanceTime(RING_TIMEOUT_MS - 1000);
+
+    expect(phone.getSession().phase).toBe('joined');
+  });
+});
+
 describe('during a call', () => {
   const getResources = ({getOpenTracks, getPeers, store}) => [
     ...getOpenTracks(),
@@ -237,7 +140,7 @@ describe('during a call', () => {
   });
 
   test('answers a participant who rejoined between two snapshots', async () => {
-    const phone = await createPhoneInCall();
+    const phone = await createPhoneInCall({call: createCall({isGroup: true})});
 
     await phone.emitCall({
       ...getAnsweredCall(phone.call),
@@ -249,7 +152,7 @@ describe('during a call', () => {
   });
 
   test('does not connect to a member who is still ringing', async () => {
-    const phone = await createPhoneInCall();
+    const phone = await createPhoneInCall({call: createCall({isGroup: true})});
 
     await phone.emitCall({
       ...getAnsweredCall(phone.call),
@@ -285,3 +188,20 @@ describe('during a call', () => {
     expect(phone.getPeers()[0].reconnectPeer).toHaveBeenCalledTimes(1);
   });
 });
+
+test.each([
+  ['leaveCall', createPhoneInCall],
+  ['declineCall', createRingingPhone],
+])(
+  'sends an offline %s once after reconnecting',
+  async (name, createSubject) => {
+    const phone = await createSubject();
+    await phone.setDevice({isOnline: false});
+    await phone.dispatch(stopCall());
+
+    await phone.setDevice({isOnline: true});
+    await phone.setDevice({networkType: 'cellular'});
+
+    expect(phone.getInputs(name)).toMatchObject([{callId: 'call'}]);
+  },
+);

@@ -10,6 +10,7 @@ import CaptureControls from './CaptureControls';
 const CallControls = ({call}) => {
   const actions = useCallActions();
   const microphone = usePermission('microphone');
+  const kindIcon = call.kind === 'video' ? 'video' : 'phone';
 
   if (call.phase === 'incoming') {
     return (
@@ -20,11 +21,19 @@ const CallControls = ({call}) => {
           variant="danger"
           onPress={actions.stopCall}
         />
+        {call.kind === 'video' && (
+          <CallButton
+            icon="video-off-outline"
+            label="No camera"
+            variant="secondary"
+            onPress={() => actions.answerCall('audio')}
+          />
+        )}
         <CallButton
-          icon={call.kind === 'video' ? 'video' : 'phone'}
+          icon={kindIcon}
           label="Answer"
           variant="success"
-          onPress={actions.answerCall}
+          onPress={() => actions.answerCall(call.kind)}
         />
       </View>
     );
@@ -48,7 +57,7 @@ const CallControls = ({call}) => {
           />
         ) : (
           <CallButton
-            icon={call.kind === 'video' ? 'video' : 'phone'}
+            icon={kindIcon}
             label="Call again"
             variant="success"
             onPress={() => actions.startCall(call.target)}

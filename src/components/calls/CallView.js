@@ -38,7 +38,7 @@ const CallView = ({call, onMinimize}) => {
   return (
     <Screen header={header} footer={<CallControls call={call} />}>
       {hasGrid ? (
-        <ParticipantGrid capture={call.capture} remotes={call.remotes} />
+        <ParticipantGrid call={call} />
       ) : (
         <CallSummary call={call} party={party} />
       )}

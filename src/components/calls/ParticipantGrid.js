@@ -5,7 +5,7 @@ import {radii, spacing} from '../../theme/tokens';
 import ParticipantTile from './ParticipantTile';
 
 /** Two participants are a large tile with an inset. More share two rows. */
-const ParticipantGrid = ({capture, remotes}) => {
+const ParticipantGrid = ({call: {capture, remotes, expectsVideo}}) => {
   const styles = useThemedStyles(createStyles);
   const userId = useUserId();
   const hasInset = remotes.length === 1;
@@ -16,6 +16,7 @@ const ParticipantGrid = ({capture, remotes}) => {
       key={source.userId ?? userId}
       userId={source.userId ?? userId}
       source={source}
+      expectsVideo={expectsVideo}
       avatarSize={remotes.length > 1 ? 64 : 112}
       style={styles.tile}
     />
@@ -45,7 +46,7 @@ const ParticipantGrid = ({capture, remotes}) => {
 
 const createStyles = colors =>
   StyleSheet.create({
-    grid: {flex: 1, gap: spacing.sm, marginHorizontal: spacing.sm},
+    grid: {flex: 1, gap: spacing.sm, marginHorizontal: spacing.lg},
     row: {flex: 1, flexDirection: 'row', gap: spacing.sm},
     tile: {flex: 1},
     inset: {

@@ -36,11 +36,14 @@ export const useCall = () => {
     return null;
   }
   const {call, ...fields} = session;
-  const remotes = Object.values(remotesByUserId);
+  const remotes = Object.values(remotesByUserId).filter(
+    ({isOnHold}) => !isOnHold,
+  );
   return {
     ...fields,
     kind: session.target.kind,
     status: getCallStatus(session, {userId, remotes, isOnline}),
+    expectsVideo: call?.kind === 'video',
     callerId: call?.callerId,
     answeredAt: call?.answeredAt,
     isSpeakerOn,
@@ -62,7 +65,7 @@ export const useCallActions = () => {
   return useMemo(
     () => ({
       startCall: target => dispatch(startCall(target)),
-      answerCall: () => dispatch(answerCall()),
+      answerCall: kind => dispatch(answerCall(kind)),
       stopCall: () => dispatch(stopCall()),
       dismissEndedCall: () => dispatch(endedCallDismissed()),
       setSpeaker: isSpeakerOn => dispatch(speakerChanged(isSpeakerOn)),

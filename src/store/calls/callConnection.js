@@ -5,18 +5,17 @@ import {
 import {DomainError} from '../../../functions/shared/errors';
 import {isTransientError} from '../../utils/errors';
 import {observeEffect} from '../common/observeEffect';
-import {observeListener, observeState} from '../common/observers';
+import {observeListener} from '../common/observers';
 import {callOperation} from '../common/requestEndpoints';
-import {errorReported, selectIsForeground} from '../common/shellSlice';
+import {selectIsOnline} from '../common/shellSlice';
 import {getCall} from './callEndpoints';
 import {
   callUpdated,
-  selectOngoingSession,
+  deferredRequestChanged,
+  selectDeferredRequest,
   selectSessionInPhase,
-  videoChanged,
 } from './callSlice';
-import {stopCall} from './callThunks';
-import {reconnectOnNetworkChange} from './mediaSessions';
+import {sendStopRequest, stopCall} from './callThunks';
 
 const selectFollowedCallId = state =>
   selectSessionInPhase(state, 'incoming', 'joined')?.call.id;
@@ -44,7 +43,10 @@ const startHeartbeats = (store, {userId, callMedia}, callId) => {
 
   const handleResponse = call => {
     const remotes = Object.values(callMedia.getState().remotesByUserId);
-    if (remotes.length === 0 || remotes.some(({isConnected}) => isConnected)) {
+    if (
+      remotes.every(({isOnHold}) => isOnHold) ||
+      remotes.some(({isConnected}) => isConnected)
+    ) {
       restartFailureTimer();
     }
     store.dispatch(callUpdated({call, userId}));
@@ -75,53 +77,12 @@ export const sendCallHeartbeats = (store, extra) =>
     startHeartbeats(store, extra, callId),
   );
 
-/** The later participant offers, already while its answerCall is pending. */
-const getPeerOptions = ({id, participantIds}, userId) =>
-  participantIds
-    .map((remoteUserId, index) => ({
-      remoteUserId,
-      scope: 'call',
-      scopeId: id,
-      direction: 'sendrecv',
-      isOfferer: !participantIds.slice(0, index).includes(userId),
-    }))
-    .filter(({remoteUserId}) => remoteUserId !== userId);
-
-const reportVideo = (store, {capture, remotesByUserId}) => {
-  const hasVideo = [capture, ...Object.values(remotesByUserId)].some(
-    ({isCameraOn}) => isCameraOn,
-  );
-  const session = selectOngoingSession(store.getState());
-  if (session && session.hasVideo !== hasVideo) {
-    store.dispatch(videoChanged(hasVideo));
-  }
-};
-
-/** Both systems stop a background app's camera, which would freeze the video. */
-const suspendCameraInBackground = (store, callMedia) =>
-  observeState(store, selectIsForeground, isForeground =>
-    callMedia
-      .updateCapture({isCameraSuspended: !isForeground})
-      .catch(error => store.dispatch(errorReported(error))),
-  );
-
-export const connectCallMedia = (store, {userId, callMedia}) =>
+export const sendDeferredRequests = store =>
   observeEffect(
     store,
-    state => selectOngoingSession(state)?.id,
-    () => {
-      callMedia.prepareConnections();
-      const stopFunctions = [
-        callMedia.subscribe(mediaState => reportVideo(store, mediaState)),
-        reconnectOnNetworkChange(store, callMedia),
-        suspendCameraInBackground(store, callMedia),
-        observeState(
-          store,
-          state => selectOngoingSession(state)?.call,
-          call => call && callMedia.setPeers(getPeerOptions(call, userId)),
-        ),
-        callMedia.closeSession,
-      ];
-      return () => stopFunctions.forEach(stopFunction => stopFunction());
+    state => selectIsOnline(state) && selectDeferredRequest(state),
+    request => {
+      store.dispatch(deferredRequestChanged(null));
+      store.dispatch(sendStopRequest(request));
     },
   );

@@ -28,8 +28,13 @@ const markHandled = (state, callId) => {
 
 const callSlice = createSlice({
   name: 'call',
-  // A handled call never rings again, even if declining it failed.
-  initialState: {session: null, handledCallIds: []},
+  initialState: {
+    session: null,
+    // A handled call never rings again, even if declining it failed.
+    handledCallIds: [],
+    // A hang-up or decline, `{name, input}`, that waits for a network.
+    deferredRequest: null,
+  },
   reducers: {
     callDialed: (state, {payload: {id, target}}) => {
       state.session = createCallSession({id, phase: 'joining', target});
@@ -46,8 +51,9 @@ const callSlice = createSlice({
     callRejectedAsBusy: (state, {payload: callId}) => {
       markHandled(state, callId);
     },
-    callAnswered: ({session}) => {
+    callAnswered: ({session}, {payload: kind}) => {
       session.phase = 'joining';
+      session.target.kind = kind;
     },
     callJoined: (state, {payload: call}) => {
       markHandled(state, call.id);
@@ -79,6 +85,9 @@ const callSlice = createSlice({
         ? {...state.session, phase: 'ended', error}
         : null;
     },
+    deferredRequestChanged: (state, {payload: request}) => {
+      state.deferredRequest = request;
+    },
     endedCallDismissed: state => {
       if (state.session?.phase === 'ended') {
         state.session = null;
@@ -103,6 +112,7 @@ export const {
   callJoined,
   callUpdated,
   callStopped,
+  deferredRequestChanged,
   endedCallDismissed,
   videoChanged,
   speakerChanged,
@@ -110,6 +120,7 @@ export const {
 
 export const selectCallSession = state => state.call.session;
 export const selectHandledCallIds = state => state.call.handledCallIds;
+export const selectDeferredRequest = state => state.call.deferredRequest;
 
 /** Returns the session if it is in one of phases, and otherwise null. */
 export const selectSessionInPhase = (state, ...phases) =>

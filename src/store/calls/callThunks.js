@@ -5,12 +5,13 @@ import {createId} from '../../utils/ids';
 import {ignoreError} from '../../utils/promises';
 import {requirePermission} from '../common/permissionsSlice';
 import {assertOnline, callOperation} from '../common/requestEndpoints';
-import {errorReported} from '../common/shellSlice';
+import {errorReported, selectIsOnline} from '../common/shellSlice';
 import {
   callAnswered,
   callDialed,
   callJoined,
   callStopped,
+  deferredRequestChanged,
   selectOngoingSession,
   selectOpenSession,
   selectSessionInPhase,
@@ -22,27 +23,47 @@ export const getCallMedia =
   (dispatch, getState, {callMedia}) =>
     callMedia;
 
-// The server's timeouts close the call if one of these requests is lost.
-export const sendDecline = (callId, isBusy) => dispatch =>
-  dispatch(callOperation('declineCall', {callId, isBusy})).catch(ignoreError);
+const createLeaveRequest = callId => ({name: 'leaveCall', input: {callId}});
 
-const sendLeave = callId => dispatch =>
-  dispatch(callOperation('leaveCall', {callId})).catch(ignoreError);
+const createDeclineRequest = (callId, isBusy) => ({
+  name: 'declineCall',
+  input: {callId, isBusy},
+});
+
+// The server's timeouts close the call if one of these requests is lost.
+const sendRequest =
+  ({name, input}) =>
+  dispatch =>
+    dispatch(callOperation(name, input)).catch(ignoreError);
+
+export const sendBusy = callId =>
+  sendRequest(createDeclineRequest(callId, true));
+
+const sendLeave = callId => sendRequest(createLeaveRequest(callId));
+
+/** Offline, request is deferred until the phone reconnects. */
+export const sendStopRequest =
+  request =>
+  (dispatch, getState, {runCallRequest}) =>
+    selectIsOnline(getState())
+      ? runCallRequest(() => dispatch(sendRequest(request)))
+      : dispatch(deferredRequestChanged(request));
 
 /** Declines, cancels or leaves the current call. error is why it failed. */
 export const stopCall =
   (error = null) =>
-  async (dispatch, getState, {runCallRequest}) => {
+  async (dispatch, getState) => {
     const session = selectOpenSession(getState());
     if (!session) {
       return;
     }
+    const {phase, call} = session;
+    const isMissed = phase === 'incoming' && error !== null;
     dispatch(callStopped(error && serializeError(error)));
-    if (session.call) {
-      const {id} = session.call;
-      const request =
-        session.phase === 'joined' ? sendLeave(id) : sendDecline(id, false);
-      await runCallRequest(() => dispatch(request));
+    if (phase === 'joined') {
+      await dispatch(sendStopRequest(createLeaveRequest(call.id)));
+    } else if (call && !isMissed) {
+      await dispatch(sendStopRequest(createDeclineRequest(call.id, false)));
     }
   };
 
@@ -82,9 +103,10 @@ const joinCall =
     }
   };
 
-export const answerCall = () => async (dispatch, getState) => {
+/** A kind of `audio` answers a video call with the camera off. */
+export const answerCall = kind => async (dispatch, getState) => {
   if (selectSessionInPhase(getState(), 'incoming')) {
-    dispatch(callAnswered());
+    dispatch(callAnswered(kind));
     await dispatch(joinCall('answerCall'));
   }
 };
@@ -103,7 +125,7 @@ export const startCall =
     } else if (getChatId(session.target) !== getChatId(target)) {
       const message = `Session "${session.id}" has phase "${session.phase}"`;
       dispatch(errorReported(new DomainError('call-in-progress', message)));
-    } else if (session.target.kind === target.kind) {
-      await dispatch(answerCall());
+    } else {
+      await dispatch(answerCall(target.kind));
     }
   };

@@ -1,4 +1,4 @@
-import {canRing} from '../../../functions/shared/calls';
+import {canRing, RING_TIMEOUT_MS} from '../../../functions/shared/calls';
 import {ignoreError} from '../../utils/promises';
 import {getUser} from '../auth/userEndpoints';
 import {observeEffect} from '../common/observeEffect';
@@ -9,10 +9,12 @@ import {getIncomingCalls} from './callEndpoints';
 import {
   callReceived,
   callRejectedAsBusy,
+  callStopped,
   selectHandledCallIds,
   selectSessionInPhase,
 } from './callSlice';
-import {sendDecline} from './callThunks';
+import {sendBusy} from './callThunks';
+import {prefetchIceConfiguration} from './mediaSessions';
 
 const CALL_LINK = 'call';
 
@@ -32,15 +34,36 @@ export const handleIncomingCalls = (store, {repositories}) => {
     );
 
   return observeEffect(store, selectUnhandledCall, call => {
-    if (selectSessionInPhase(store.getState(), 'incoming', 'joined')) {
+    const session = selectSessionInPhase(
+      store.getState(),
+      'incoming',
+      'joined',
+    );
+    // A chat has one open call, so a new one in that chat replaces the session.
+    if (session && session.call.chatId !== call.chatId) {
       store.dispatch(callRejectedAsBusy(call.id));
-      store.dispatch(sendDecline(call.id, true));
+      store.dispatch(sendBusy(call.id));
     } else {
+      store.dispatch(prefetchIceConfiguration());
       store.dispatch(callReceived(call));
       store.dispatch(linkRequested(CALL_LINK));
     }
   });
 };
+
+/** Applies RING_TIMEOUT_MS on the phone too, which may have lost the server. */
+export const expireRinging = (store, {repositories}) =>
+  observeEffect(
+    store,
+    state => selectSessionInPhase(state, 'incoming')?.call.startedAt,
+    startedAt => {
+      const timer = setTimeout(
+        () => store.dispatch(callStopped(null)),
+        startedAt + RING_TIMEOUT_MS - repositories.serverClock.now(),
+      );
+      return () => clearTimeout(timer);
+    },
+  );
 
 const selectNotifiedCall = state => {
   const call = selectSessionInPhase(state, 'incoming')?.call;

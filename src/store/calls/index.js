@@ -3,14 +3,16 @@ import {createMediaSession} from '../../rtc/mediaSession';
 import {createSerialQueue} from '../../utils/promises';
 import {holdAudioFocus, playRingback, playRingtone} from './callAudio';
 import {
-  connectCallMedia,
   followCallDocument,
   sendCallHeartbeats,
+  sendDeferredRequests,
 } from './callConnection';
+import {connectCallMedia} from './callMedia';
 import callSlice from './callSlice';
 import {stopCall} from './callThunks';
 import {
   displayRingingNotifications,
+  expireRinging,
   handleIncomingCalls,
   listenForCalls,
 } from './incomingCalls';
@@ -26,9 +28,11 @@ export default {
   tasks: [
     listenForCalls,
     handleIncomingCalls,
+    expireRinging,
     displayRingingNotifications,
     followCallDocument,
     sendCallHeartbeats,
+    sendDeferredRequests,
     connectCallMedia,
     holdAudioFocus,
     playRingtone,

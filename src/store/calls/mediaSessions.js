@@ -1,6 +1,14 @@
+import {ignoreError} from '../../utils/promises';
+import {observeState} from '../common/observers';
 import {requirePermission} from '../common/permissionsSlice';
 import {errorReported, selectNetworkChangeCount} from '../common/shellSlice';
-import {observeState} from '../common/observers';
+
+/** Fetches the relay credentials before a connection needs them. */
+export const prefetchIceConfiguration =
+  () =>
+  (dispatch, getState, {rtc}) => {
+    rtc.getIceConfiguration().catch(ignoreError);
+  };
 
 /** Resolves with false, after a toast that offers Settings, if it is denied. */
 export const requestCapturePermission = name => dispatch =>

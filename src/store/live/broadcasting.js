@@ -1,5 +1,7 @@
 import {STREAM_HEARTBEAT_INTERVAL_MS} from '../../../functions/shared/live';
 import {ignoreError} from '../../utils/promises';
+import {prefetchIceConfiguration} from '../calls/mediaSessions';
+import {callOrEnqueueOperation} from '../common/callOrEnqueueOperation';
 import {observeListener} from '../common/observers';
 import {callOperation} from '../common/requestEndpoints';
 import {getStream} from './liveEndpoints';
@@ -43,7 +45,7 @@ export const startBroadcasting = (store, options) => {
         getStreamPeerOptions(streamId, viewerId, {isHost: true}),
       ),
     );
-  mediaSession.prepareConnections();
+  store.dispatch(prefetchIceConfiguration());
   const stopFunctions = [
     activateStreamMedia(store, {...options, title: 'You’re live'}),
     observeListener(store, getStream, streamId, connectViewers),
@@ -51,7 +53,10 @@ export const startBroadcasting = (store, options) => {
   ];
   return () => {
     stopFunctions.forEach(stopFunction => stopFunction());
-    // If this fails, the server ends the stream when the heartbeat expires.
-    store.dispatch(callOperation('endStream', {streamId})).catch(ignoreError);
+    store
+      .dispatch(
+        callOrEnqueueOperation({type: 'endStream', payload: {streamId}}),
+      )
+      .catch(ignoreError);
   };
 };

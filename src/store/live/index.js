@@ -1,3 +1,7 @@
+import {declareBackgroundOperation} from '../../outbox/handlers/backgroundOperation';
 import {createLiveStreamRepository} from '../../repositories/liveStreams';
 
-export default {repositories: {liveStreams: createLiveStreamRepository}};
+export default {
+  repositories: {liveStreams: createLiveStreamRepository},
+  jobHandlers: {endStream: declareBackgroundOperation('endStream')},
+};

@@ -3,8 +3,9 @@ import {DomainError} from '../../../shared/errors.js';
 import {retryOnConflict} from '../common/compareAndSet.js';
 import {requireCallees} from '../chats/callEntries.js';
 import {requireChat} from '../chats/chatDocuments.js';
-import {assertPeerReachable, openDirectChat} from '../chats/directChats.js';
+import {openDirectChat} from '../chats/directChats.js';
 import {forEachSnapshot, readDocument} from '../common/documents.js';
+import {assertNotBlocked} from '../common/users.js';
 import {
   getCallLockReference,
   getCallReference,
@@ -93,8 +94,10 @@ export const startCall = async (context, userId, input) => {
 
 export const answerCall = (context, userId, {callId}) =>
   updateCallAsMember(context, userId, callId, async (call, nowMs) => {
-    const chat = await requireChat(context, userId, call.chatId);
-    await assertPeerReachable(context, userId, chat);
+    await Promise.all([
+      requireChat(context, userId, call.chatId),
+      !call.isGroup && assertNotBlocked(context, userId, call.callerId),
+    ]);
     return addParticipant(call, userId, nowMs);
   });
 
