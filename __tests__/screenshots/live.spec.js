@@ -16,7 +16,11 @@ import {
   openStreamForm,
 } from '../support/livePhones.js';
 import {expectRemoteVideos} from '../support/receivedMedia.js';
-import {captureScreen, test} from '../support/screenshots.js';
+import {
+  captureLoadingAndError,
+  captureScreen,
+  test,
+} from '../support/screenshots.js';
 
 const LONG_TITLE =
   'Walking the whole Harbor Fest site before the gates open, with the stage crew';
@@ -27,21 +31,30 @@ const createDemoUser = (backend, name) =>
     plan: 'plus',
   });
 
-test('stream list and details', async ({backend, openPhone}) => {
+const captureText = async (phone, text, name) => {
+  await phone.getText(text).first().waitFor();
+  await captureScreen(phone, `live/${name}`);
+};
+
+const closeSheet = phone =>
+  phone.getButton('Close').click({position: {x: 10, y: 10}});
+
+test('stream list', async ({backend, openPhone}) => {
   const [alex, max, layla] = await Promise.all(
     ['alex', 'max', 'layla'].map(name => createDemoUser(backend, name)),
   );
   await deleteMatches(backend.db.collection('liveStreams'));
   const phone = await openPhone(alex);
-  await openLiveSection(phone);
-  await phone.getButton('Start a stream').waitFor();
-  await captureScreen(phone, 'live/empty');
+  await captureLoadingAndError(phone, 'live/list', {
+    pattern: /Streams/,
+    openScreen: () => openLiveSection(phone),
+  });
+  await captureText(phone, 'Start a stream', 'empty');
 
   const fullStreamId = await startStream(layla, {title: 'جولة في سوق الميناء'});
   await addViewers(backend, fullStreamId, MAX_VIEWER_COUNT);
   await phone.getText('Full').click();
-  await phone.getText('This stream is full').waitFor();
-  await captureScreen(phone, 'live/full');
+  await captureText(phone, 'This stream is full', 'full');
   await phone.getButton('Back').click();
 
   await startStream(max, {
@@ -49,32 +62,63 @@ test('stream list and details', async ({backend, openPhone}) => {
     location: {lat: 47.61, lng: -122.34},
   });
   await scheduleStream(alex, {title: 'Sunset set from the pier'});
-  const {streamId} = await scheduleStream(max, {title: LONG_TITLE});
-  await phone.getText(LONG_TITLE).nth(1).waitFor();
-  await captureScreen(phone, 'live/list');
+  await captureText(phone, 'Sunset set from the pier', 'list');
 
-  await phone.getText('Sunset set from the pier').click();
-  await captureScreen(phone, 'live/scheduled-host');
-  await phone.openLink(`live/${streamId}`);
-  await phone.getButton('Report').waitFor();
-  await captureScreen(phone, 'live/scheduled-viewer');
+  await phone.getText(LONG_TITLE).click();
+  await captureText(phone, '1 watching', 'connecting');
+
+  await phone.getButton('Back').click();
+  await phone.setDevice({isOnline: false});
+  await captureScreen(phone, 'live/list-offline');
+});
+
+test('scheduled streams', async ({backend, openPhone}) => {
+  const [alex, max] = await Promise.all(
+    ['alex', 'max'].map(name => createDemoUser(backend, name)),
+  );
+  const phone = await openPhone(alex);
+  const openStream = async (host, fields) => {
+    const {streamId} = await scheduleStream(host, fields);
+    await phone.openLink(`live/${streamId}`);
+  };
+
+  await captureLoadingAndError(phone, 'live/stream', {
+    pattern: /liveStreams/,
+    openScreen: () => openStream(max, {title: LONG_TITLE}),
+  });
+  await captureText(phone, max.displayName, 'scheduled-viewer');
+
+  await openStream(max, {audience: 'followers'});
+  await captureText(phone, 'You can’t watch this stream', 'outside-audience');
+
+  await openStream(alex, {title: 'Sunset set from the pier'});
+  await captureText(phone, 'Edit stream', 'scheduled-host');
+
+  await phone.getText('Edit stream').click();
+  await captureText(phone, 'Save changes', 'edit');
+
+  await phone.getButton('Back').click();
+  await phone.getText('Cancel stream').click();
+  await captureText(phone, 'Cancel this stream?', 'cancel-dialog');
 });
 
 test('stream form and preview', async ({backend, openPhone}) => {
   const alex = await createDemoUser(backend, 'alex');
-  await createCommunity(alex, {name: 'Event Crew Exchange'});
   const phone = await openPhone(alex, {deniedPermissions: ['microphone']});
-  await openStreamForm(phone, 'Main stage sound check');
-  await captureScreen(phone, 'live/form');
+  await openStreamForm(phone, '');
+  await phone.getButton('Preview camera').click();
+  await captureText(phone, 'Give your stream a title.', 'form-errors');
 
+  await phone.getField('Title').fill('Main stage sound check');
   await phone.getByRole('radio', /^Community/).click();
-  await phone.getByRole('radio', 'Event Crew Exchange').waitFor();
-  await captureScreen(phone, 'live/form-community');
+  await captureText(phone, /^Join a community/, 'form-no-community');
+  await createCommunity(alex, {name: 'Event Crew Exchange'});
+  await captureText(phone, 'Event Crew Exchange', 'form-community');
   await phone.getByRole('radio', 'Event Crew Exchange').click();
 
   await phone.getButton('Preview camera').click();
   await phone.getByRole('switch', 'Nearby').click();
-  await captureScreen(phone, 'live/preview');
+  await captureText(phone, /^Your audience gets/, 'preview');
 
   await phone.getButton('Back').click();
   await phone.getByRole('switch', 'Schedule for later').click();
@@ -105,19 +149,33 @@ test('broadcast and player', async ({backend, openPhone}) => {
   await captureScreen(phone, 'live/player');
   await captureScreen(hostPhone, 'live/broadcast');
 
+  await hostPhone.getByRole('switch', 'Camera').click();
+  await hostPhone.getByRole('switch', 'Mute').click();
   await hostPhone.getButton(/watching$/).click();
   await captureScreen(hostPhone, 'live/viewers');
-  await hostPhone.getButton('Close').click({position: {x: 10, y: 10}});
+  await closeSheet(hostPhone);
+  await phone.getField('Chat message').fill('Encore! '.repeat(30));
+  await captureText(phone, 'The host has paused', 'paused-and-long-message');
+
   await hostPhone.getButton('Settings').click();
   await hostPhone.getByRole('switch', 'Chat').click();
   await phone.getText('Chat is off').waitFor();
   await captureScreen(hostPhone, 'live/settings');
+  await closeSheet(hostPhone);
 
-  await phone.setDevice({isOnline: false});
-  await captureScreen(phone, 'live/reconnecting');
+  await hostPhone.setDevice({isOnline: false});
+  await captureText(hostPhone, 'Reconnecting…', 'broadcast-offline');
+  await captureText(phone, 'Reconnecting…', 'reconnecting');
+  await hostPhone.setDevice({isOnline: true});
 
-  await hostPhone.getButton('Close').click({position: {x: 10, y: 10}});
+  await hostPhone.getButton(/watching$/).click();
+  await hostPhone.getButton('Remove').first().click();
+  await captureText(hostPhone, 'Remove viewer', 'remove-dialog');
+  await hostPhone.confirmDialog('Remove viewer');
+  await captureText(phone, /^The host removed you/, 'removed');
+
   await hostPhone.getButton('End').click();
+  await captureScreen(hostPhone, 'live/end-dialog');
   await hostPhone.confirmDialog('End stream');
   await captureScreen(hostPhone, 'live/ended');
 });

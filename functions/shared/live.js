@@ -10,7 +10,6 @@ import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from './time.js';
 export const MAX_VIEWER_COUNT = 12;
 export const MAX_SCHEDULED_STREAM_COUNT = 20;
 export const MAX_LISTED_STREAM_COUNT = 30;
-export const MAX_STREAM_MESSAGE_LENGTH = 200;
 export const MAX_SCHEDULE_AHEAD_MS = 90 * DAY_MS;
 export const MAX_START_DELAY_MS = 2 * HOUR_MS;
 export const REMINDER_LEAD_MS = 10 * MINUTE_MS;
@@ -95,7 +94,7 @@ export const streamMessageSchema = v.object({
   ...streamIdEntries,
   messageId: idSchema,
   text: createTextSchema({
-    maxLength: MAX_STREAM_MESSAGE_LENGTH,
+    maxLength: 200,
     requiredMessage: 'Write a message.',
   }),
 });

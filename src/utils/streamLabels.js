@@ -23,3 +23,6 @@ export const formatStartTime = (timeMs, nowMs) => {
     format(timeMs, 'EEE, MMM d');
   return `${day}, ${formatClockTime(timeMs)}`;
 };
+
+export const getScheduleLabel = ({startsAt}, nowMs) =>
+  startsAt > nowMs ? formatStartTime(startsAt, nowMs) : 'Waiting to start';

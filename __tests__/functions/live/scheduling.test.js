@@ -202,13 +202,40 @@ describe('reminders', () => {
     },
   );
 
-  test('are retracted by a later cancellation', async () => {
-    const input = await scheduleStream(host);
-    await sendReminders(input);
+  describe.each([
+    ['cancelled', 'cancelStream'],
+    ['postponed', 'updateStream'],
+  ])('of a %s stream', (_, name) => {
+    const changeStream = input =>
+      host.call(name, {...input, scheduledAt: input.scheduledAt + HOUR_MS});
 
-    await host.call('cancelStream', input);
+    test('are retracted after they were sent', async () => {
+      const input = await scheduleStream(host);
+      await sendReminders(input);
 
-    expect(await readReminders()).toEqual([]);
+      await changeStream(input);
+
+      expect(await readReminders()).toEqual([]);
+    });
+
+    test('are retracted while they are being sent', async () => {
+      const input = await scheduleStream(host);
+      const send = async (userId, payload) => {
+        if (userId === follower.userId) {
+          await changeStream(input);
+        }
+        await context.push.send(userId, payload);
+      };
+      clock.setTime(input.scheduledAt - REMINDER_LEAD_MS);
+
+      await controller.schedules.sendStreamReminders.handler({
+        ...context,
+        push: {...context.push, send},
+      });
+
+      expect((await readStream(input)).sentReminderId).not.toBeNull();
+      expect(await readReminders()).toEqual([]);
+    });
   });
 
   test('reach only the followers who are in the community', async () => {

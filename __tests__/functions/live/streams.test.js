@@ -250,8 +250,10 @@ describe('ending', () => {
     clock.advance(30000);
     await sendHeartbeat(streamId);
     clock.advance(delayMs);
+    const {handler} = controller.schedules.closeExpiredStreams;
 
-    await controller.schedules.closeExpiredStreams.handler(context);
+    // A schedule can be delivered twice.
+    await Promise.all([handler(context), handler(context)]);
 
     expect((await readStream(streamId)).state).toBe(expected);
   });

@@ -1,5 +1,8 @@
 import {createStreamRows} from '../../../src/utils/streamList';
-import {formatStartTime} from '../../../src/utils/streamLabels';
+import {
+  formatStartTime,
+  getScheduleLabel,
+} from '../../../src/utils/streamLabels';
 
 const ORIGIN = {lat: 0, lng: 0};
 
@@ -62,4 +65,8 @@ test.each([
   const startMs = new Date(2027, 2, day, 19, 30).getTime();
 
   expect(formatStartTime(startMs, nowMs)).toBe(expected);
+});
+
+test('shows no past time for a stream whose host is late', () => {
+  expect(getScheduleLabel({startsAt: 1000}, 1000)).toBe('Waiting to start');
 });

@@ -17,7 +17,7 @@ const startSession = async (startRole, viewerIds) => {
   const stream = createFakeListener({state: 'live', viewerIds});
   const respond = jest.fn(async () => null);
   const onError = jest.fn();
-  const {store} = await createTestSession({
+  const {store, device} = await createTestSession({
     repositories: {
       callOperation: (name, input) =>
         name.includes('Stream') ? respond(name, input) : new Promise(() => {}),
@@ -36,7 +36,7 @@ const startSession = async (startRole, viewerIds) => {
     stream.emit({state: 'live', viewerIds: []});
     return advanceHeartbeats(0);
   };
-  return {getPeers, respond, onError, stopRole, removeViewers};
+  return {device, getPeers, respond, onError, stopRole, removeViewers};
 };
 
 afterEach(() => jest.clearAllTimers());
@@ -69,6 +69,20 @@ describe('the host', () => {
     await host.removeViewers();
 
     expect(host.getPeers()).toEqual([]);
+  });
+
+  test('ends the stream after reconnecting if it was stopped offline', async () => {
+    const host = await startSession(startBroadcasting, []);
+    host.device.setState({isOnline: false});
+    host.stopRole();
+    await advanceHeartbeats(0);
+
+    host.device.setState({isOnline: true});
+    await advanceHeartbeats(0);
+
+    expect(host.respond.mock.calls).toEqual([
+      ['endStream', {streamId: 'stream'}],
+    ]);
   });
 
   test('reports a viewer who is disconnected at three heartbeats', async () => {

@@ -7,7 +7,8 @@ const getNotice = ({host, isInCall, isOnline}) => {
     return {icon: 'phone-in-talk', title: 'Paused during your call'};
   }
   if (host?.isConnected && isOnline) {
-    return null;
+    const isPaused = host.isCameraOn === false && !host.isMicrophoneOn;
+    return isPaused ? {icon: 'pause', title: 'The host has paused'} : null;
   }
   return host?.hasConnected
     ? {tone: 'warning', icon: 'sync', title: 'Reconnecting…'}

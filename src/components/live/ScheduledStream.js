@@ -7,7 +7,7 @@ import {useServerTime} from '../../hooks/common/useServerTime';
 import {useOpenProfile} from '../../hooks/people/useOpenProfile';
 import {ROUTES} from '../../navigation/routes';
 import {spacing} from '../../theme/tokens';
-import {formatStartTime} from '../../utils/streamLabels';
+import {getScheduleLabel} from '../../utils/streamLabels';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import ConfirmDialog from '../common/ConfirmDialog';
@@ -45,7 +45,7 @@ const ScheduledStream = ({stream, onStart}) => {
             {stream.title}
           </AppText>
           <AppText variant="heading" color="accent" isCentered>
-            {formatStartTime(stream.startsAt, nowMs)}
+            {getScheduleLabel(stream, nowMs)}
           </AppText>
           <AudienceLabel stream={stream} />
         </View>

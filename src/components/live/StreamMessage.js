@@ -28,7 +28,7 @@ const createStyles = colors =>
       flexDirection: 'row',
       alignItems: 'flex-end',
       gap: spacing.sm,
-      paddingHorizontal: spacing.sm,
+      paddingHorizontal: spacing.md,
       paddingBottom: spacing.sm,
     },
     bubble: {

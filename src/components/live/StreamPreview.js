@@ -5,6 +5,7 @@ import {useUserId} from '../../hooks/auth/useUser';
 import {useMediaState} from '../../hooks/calls/useMediaSession';
 import {useOperation} from '../../hooks/common/useAction';
 import {usePermission} from '../../hooks/common/usePermission';
+import {useCommunity} from '../../hooks/communities/useCommunities';
 import {useLocateDevice} from '../../hooks/neighborhood/useCoarseLocation';
 import {spacing} from '../../theme/tokens';
 import {getErrorMessage} from '../../utils/errorMessages';
@@ -42,7 +43,8 @@ const StreamPreview = ({
   });
   usePreventRemove(isStarting, () => {});
 
-  const {title, audience} = stream ?? details;
+  const {title, audience, communityId} = stream ?? details;
+  const {data: community} = useCommunity(communityId);
   const permission = Object.keys(permissions).find(
     name => permissions[name].status === 'denied',
   );
@@ -72,7 +74,10 @@ const StreamPreview = ({
   return (
     <Screen
       header={
-        <ScreenHeader title={title} subtitle={AUDIENCES[audience].label} />
+        <ScreenHeader
+          title={title}
+          subtitle={community?.name ?? AUDIENCES[audience].label}
+        />
       }
       footer={footer}>
       <VideoTile userId={userId} source={capture} style={styles.tile}>
@@ -106,7 +111,7 @@ const StreamPreview = ({
 };
 
 const styles = StyleSheet.create({
-  tile: {flex: 1, marginHorizontal: spacing.sm},
+  tile: {flex: 1, marginHorizontal: spacing.lg},
   overlay: {flex: 1, gap: spacing.sm, padding: spacing.sm},
   badge: {alignSelf: 'center', marginBottom: 'auto'},
 });

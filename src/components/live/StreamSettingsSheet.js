@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useMediaState} from '../../hooks/calls/useMediaSession';
 import {useOperation} from '../../hooks/common/useAction';
 import BottomSheet from '../common/BottomSheet';
@@ -24,16 +25,23 @@ const OPTIONS_BY_QUALITY = {
 
 const StreamSettingsSheet = ({stream, mediaSession, ...props}) => {
   const quality = useMediaState(mediaSession, 'quality');
-  const [setStreamChat] = useOperation('setStreamChat');
+  const [setStreamChat, isSaving] = useOperation('setStreamChat');
+  const [isChatRequested, setIsChatRequested] = useState(null);
+
+  const handleChatChange = isChatEnabled => {
+    if (!isSaving) {
+      setIsChatRequested(isChatEnabled);
+      setStreamChat({streamId: stream.id, isChatEnabled});
+    }
+  };
+
   return (
     <BottomSheet title="Stream settings" {...props}>
       <SwitchListItem
         icon="message-outline"
         title="Chat"
-        value={stream.isChatEnabled}
-        onChange={isChatEnabled =>
-          setStreamChat({streamId: stream.id, isChatEnabled})
-        }
+        value={isSaving ? isChatRequested : stream.isChatEnabled}
+        onChange={handleChatChange}
       />
       {Object.entries(OPTIONS_BY_QUALITY).map(([value, option]) => (
         <RadioListItem

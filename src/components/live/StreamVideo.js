@@ -34,7 +34,7 @@ const StreamVideo = ({stream, source, notice}) => {
 };
 
 const styles = StyleSheet.create({
-  tile: {flex: 1, marginHorizontal: spacing.sm},
+  tile: {flex: 1, marginHorizontal: spacing.lg},
   status: {flex: 1, paddingHorizontal: spacing.md},
   badges: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
 });

@@ -20,9 +20,12 @@ const createDraft = text => ({messageId: createId(), text});
 export const useStreamComposer = streamId => {
   const [draft, setDraft] = useState(() => createDraft(''));
   const [sendMessage, isSending] = useOperation('sendStreamMessage', {
-    onSuccess: (_, {messageId}) =>
+    // Keeps only what the user has typed since the press on Send.
+    onSuccess: (_, {text: sentText}) =>
       setDraft(current =>
-        current.messageId === messageId ? createDraft('') : current,
+        current.text.startsWith(sentText)
+          ? createDraft(current.text.slice(sentText.length))
+          : current,
       ),
   });
   const message = {streamId, ...draft};

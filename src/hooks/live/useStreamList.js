@@ -1,7 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useMemo} from 'react';
-import {useSelector} from 'react-redux';
+import {useEffect, useMemo, useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
 import {getNearbyAreaCells} from '../../../functions/shared/liveAreas';
+import {prefetchIceConfiguration} from '../../store/calls/mediaSessions';
 import {selectIsForeground} from '../../store/common/shellSlice';
 import {
   getFollowedStreamIds,
@@ -17,7 +18,20 @@ import {useCoarseLocation} from '../neighborhood/useCoarseLocation';
 
 export const FOLLOWED_POLL_INTERVAL_MS = 20000;
 
-/** Unlike currentData, data keeps the previous rows while the next ones load. */
+/**
+ * Listens only while the list is focused, since each viewer who comes or goes is
+ * a read. The previous streams stay until the next ones have loaded.
+ */
+const useStreamSource = (endpoint, argument, {skip = false} = {}) => {
+  const isFocused = useIsFocused();
+  const listener = useListener(endpoint, argument, {skip: skip || !isFocused});
+  const [data, setData] = useState(listener.data);
+  if (listener.data && listener.data !== data) {
+    setData(listener.data);
+  }
+  return {...listener, data, isLoading: !data && !listener.error};
+};
+
 const useFollowedStreams = () => {
   const isForeground = useSelector(selectIsForeground);
   const request = getFollowedStreamIds.useQuery(undefined, {
@@ -26,35 +40,40 @@ const useFollowedStreams = () => {
     refetchOnMountOrArgChange: true,
     refetchOnReconnect: true,
   });
-  const {data: entry} = getStreams.useQuery(request.data, {
+  const source = useStreamSource(getStreams, request.data, {
     skip: !request.data,
   });
-  const error = request.error ?? entry?.error;
   return {
-    data: entry?.value,
-    isLoading: !entry?.value && !error,
-    error,
+    data: source.data,
+    isLoading: source.isLoading && !request.error,
+    error: request.error ?? source.error,
     retry: request.refetch,
   };
 };
 
 /** Returns a DataList source whose data is the result of createStreamRows. */
 export const useStreamList = () => {
+  const dispatch = useDispatch();
   const isHidden = useIsHidden();
   const {coordinates} = useCoarseLocation();
   const areaCells = useMemo(
     () => coordinates && getNearbyAreaCells(coordinates),
     [coordinates],
   );
-  const ownStreams = useListener(getOwnStreams);
+  const ownStreams = useStreamSource(getOwnStreams);
   const followedStreams = useFollowedStreams();
+  const nearbyStreams = useStreamSource(getNearbyStreams, areaCells, {
+    skip: !areaCells,
+  });
   const sources = [
     ownStreams,
     followedStreams,
-    useListener(getNearbyStreams, areaCells, {skip: !areaCells}),
-    useListener(getPublicStreams, 'live'),
-    useListener(getPublicStreams, 'scheduled'),
+    ...(areaCells ? [nearbyStreams] : []),
+    useStreamSource(getPublicStreams, 'live'),
+    useStreamSource(getPublicStreams, 'scheduled'),
   ];
+  useEffect(() => dispatch(prefetchIceConfiguration()), [dispatch]);
+
   const streams = sources
     .flatMap(({data}) => data ?? [])
     .filter(

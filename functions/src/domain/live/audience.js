@@ -1,5 +1,6 @@
 import {splitIntoChunks} from '../../../shared/arrays.js';
 import {MAX_JOINED_COMMUNITY_COUNT} from '../../../shared/communities.js';
+import {MAX_DISJUNCTION_COUNT} from '../../../shared/documents.js';
 import {DomainError} from '../../../shared/errors.js';
 import {MAX_LISTED_STREAM_COUNT} from '../../../shared/live.js';
 import {getFollowId, MAX_FOLLOWING_COUNT} from '../../../shared/people.js';
@@ -8,9 +9,6 @@ import {isBlockedBetween} from '../common/users.js';
 import {requireCommunityMember} from '../communities/access.js';
 import {getMemberReference} from '../communities/references.js';
 import {assertCanPublish} from '../moderation/publishing.js';
-
-// Firestore's limit for the values of one `in` filter.
-const MAX_FILTER_VALUE_COUNT = 30;
 
 const getHostKey = hostId => `host:${hostId}`;
 const getCommunityKey = communityId => `community:${communityId}`;
@@ -68,6 +66,7 @@ const readListingKeys = async ({db}, userId) => {
       db
         .collection('follows')
         .where('followerId', '==', userId)
+        .select('followeeId')
         .limit(MAX_FOLLOWING_COUNT),
     ),
     readQuery(
@@ -89,7 +88,7 @@ const readListingKeys = async ({db}, userId) => {
 export const listFollowedStreams = async (context, userId) => {
   const listingKeys = await readListingKeys(context, userId);
   const streamGroups = await Promise.all(
-    splitIntoChunks(listingKeys, MAX_FILTER_VALUE_COUNT).map(keys =>
+    splitIntoChunks(listingKeys, MAX_DISJUNCTION_COUNT).map(keys =>
       readQuery(
         context.db
           .collection('liveStreams')

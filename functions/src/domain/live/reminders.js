@@ -1,3 +1,4 @@
+import {embedName} from '../../../shared/bidi.js';
 import {getStreamLink} from '../../../shared/live.js';
 import {MINUTE_MS} from '../../../shared/time.js';
 import {retryOnConflict} from '../common/compareAndSet.js';
@@ -29,7 +30,7 @@ const notifyFollowers = async (context, stream) => {
     id: getReminderId(stream),
     category: 'live',
     senderId: host.id,
-    title: `${host.displayName} goes live in ${Math.ceil(remainingMs / MINUTE_MS)} min`,
+    title: `${embedName(host.displayName)} goes live in ${Math.ceil(remainingMs / MINUTE_MS)} min`,
     body: stream.title,
     link: getStreamLink(stream.id),
     timeToLiveMs: remainingMs,
@@ -41,15 +42,27 @@ const notifyFollowers = async (context, stream) => {
   });
 };
 
-/** Keeps a reminder that an edit postponed while this one was being sent. */
+/** Keeps a sent reminder from reaching a phone that comes online later. */
+export const retractReminder = async (context, {hostId, sentReminderId}) => {
+  if (sentReminderId) {
+    await forEachFollower(context, hostId, followerId =>
+      context.push.retract(followerId, sentReminderId),
+    );
+  }
+};
+
+/** Honors an edit or a cancellation that came while the reminder was being sent. */
 const markReminded = (context, streamId, sentReminderId) =>
   retryOnConflict(async () => {
-    const {remindAt, precondition} = await requireStream(context, streamId);
-    const isPostponed = remindAt > context.clock.now();
+    const stream = await requireStream(context, streamId);
+    const isPostponed = stream.remindAt > context.clock.now();
     await getStreamReference(context, streamId).update(
       {sentReminderId, ...(!isPostponed && {remindAt: null})},
-      precondition,
+      stream.precondition,
     );
+    if (isPostponed || stream.state === 'cancelled') {
+      await retractReminder(context, {...stream, sentReminderId});
+    }
   });
 
 /** A run that is interrupted or repeated sends no duplicate, by the push id. */
@@ -64,12 +77,3 @@ export const sendStreamReminders = context =>
       await markReminded(context, stream.id, getReminderId(stream));
     },
   );
-
-/** Keeps a sent reminder from reaching a phone that comes online later. */
-export const retractReminder = async (context, {hostId, sentReminderId}) => {
-  if (sentReminderId) {
-    await forEachFollower(context, hostId, followerId =>
-      context.push.retract(followerId, sentReminderId),
-    );
-  }
-};

@@ -101,6 +101,9 @@ export const updateStream = (context, userId, input) =>
       },
       stream.precondition,
     );
+    if (input.scheduledAt - nowMs > REMINDER_LEAD_MS) {
+      await retractReminder(context, stream);
+    }
   });
 
 export const cancelStream = (context, userId, {streamId}) =>
