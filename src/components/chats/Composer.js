@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {MAX_MESSAGE_LENGTH} from '../../../functions/shared/chats';
 import {useComposer} from '../../hooks/chats/useComposer';
 import {useVoiceNote} from '../../hooks/chats/useVoiceNote';
 import {useThemedStyles} from '../../hooks/common/useThemedStyles';
@@ -52,7 +53,7 @@ const Composer = ({range, replyToId, onCancelReply, onSent}) => {
       )}
       {composer.excessLength > 0 && (
         <Footnote color="dangerText">
-          {`Too long by ${formatCount(composer.excessLength, 'character')}. The limit is 4,000.`}
+          {`Too long by ${formatCount(composer.excessLength, 'character')}. The limit is ${MAX_MESSAGE_LENGTH}.`}
         </Footnote>
       )}
       <View style={styles.row}>

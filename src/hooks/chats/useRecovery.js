@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {
   recoveryCodeSaved,
@@ -9,11 +9,13 @@ import {
   selectIsPromptDismissed,
 } from '../../store/chats/identitySlice';
 import {
+  loadIdentity,
   readRecoveryCode,
   resetIdentity,
   restoreIdentity,
 } from '../../store/chats/identityThunks';
 import {getPublishedIdentity} from '../../store/chats/keyEndpoints';
+import {serializeError} from '../../utils/errors';
 import {useAction} from '../common/useAction';
 import {useListener} from '../common/useListener';
 
@@ -35,19 +37,28 @@ export const useRecoveryPrompt = () => {
 export const useRecoveryCode = () => {
   const dispatch = useDispatch();
   const identityKey = useSelector(selectIdentityKey);
-  const {error, retry} = useListener(getPublishedIdentity);
-  const [recoveryCode, setRecoveryCode] = useState(null);
+  const listener = useListener(getPublishedIdentity);
+  const [{recoveryCode = null, error}, setResult] = useState({});
+
+  const loadCode = useCallback(async () => {
+    try {
+      const hasIdentity = Boolean(await dispatch(loadIdentity()));
+      setResult(
+        hasIdentity ? {recoveryCode: await dispatch(readRecoveryCode())} : {},
+      );
+    } catch (keychainError) {
+      setResult({error: serializeError({message: keychainError.message})});
+    }
+  }, [dispatch]);
 
   useEffect(() => {
-    if (identityKey) {
-      dispatch(readRecoveryCode()).then(setRecoveryCode);
-    }
-  }, [dispatch, identityKey]);
+    loadCode();
+  }, [identityKey, loadCode]);
 
   return {
     recoveryCode,
-    error,
-    retry,
+    error: error ?? listener.error,
+    retry: error ? loadCode : listener.retry,
     confirmSaved: () => dispatch(recoveryCodeSaved()),
   };
 };

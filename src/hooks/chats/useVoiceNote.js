@@ -1,20 +1,27 @@
 import {useState} from 'react';
 import {useServices} from '../../context/ServicesContext';
 import {sendAttachment} from '../../store/chats/attachmentThunks';
+import {isTransientError} from '../../utils/errors';
 import {ignoreError} from '../../utils/promises';
 import {useAction} from '../common/useAction';
 import {useVoiceRecorder} from '../common/useVoiceRecorder';
 
 /**
- * Records a voice note for destination. A recording that the user did not end
- * waits as unsentFile until it is sent or discarded.
+ * Records a voice note for destination. A recording that the user did not end,
+ * or that could not be queued, waits as unsentFile until it is sent or discarded.
  */
 export const useVoiceNote = (destination, onSent) => {
   const {files} = useServices();
   const [unsentFile, setUnsentFile] = useState(null);
 
   const [sendFile] = useAction(
-    file => sendAttachment({...destination, kind: 'voice', file}),
+    file => dispatch =>
+      dispatch(sendAttachment({...destination, kind: 'voice', file})).catch(
+        error => {
+          setUnsentFile(isTransientError(error) ? file : null);
+          throw error;
+        },
+      ),
     {
       onSuccess: () => {
         setUnsentFile(null);
