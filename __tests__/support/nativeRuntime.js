@@ -14,9 +14,13 @@ const REACT_NATIVE_MODULES = {
     getAllKeys: callback => callback(null, []),
   },
   RNCClipboard: {},
+  RNCDatePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
   RNCNetInfo: {
     getCurrentState: async () => ({type: 'wifi', isConnected: true}),
   },
+  RNCTimePicker: {},
   RNDocumentPicker: {},
   RNGoogleSignin: {signIn: async () => ({idToken: 'google-token'})},
   RNKeychainManager: {},
@@ -29,6 +33,9 @@ const REACT_NATIVE_MODULES = {
   WebRTCModule: {},
 };
 
+/** The native half of fetch. It receives the url, options and body bytes. */
+export const startRequest = jest.fn();
+
 const EXPO_MODULES = {
   EarshotAudioSession: {},
   ExpoAppleAuthentication: {
@@ -40,6 +47,20 @@ const EXPO_MODULES = {
   },
   ExpoAsset: {},
   ExpoAudio: {AudioPlayer: class {}, AudioRecorder: class {}},
+  ExpoFetchModule: {
+    NativeRequest: class {
+      start = startRequest;
+    },
+    NativeResponse: class {
+      addListener() {}
+      get status() {
+        return 400;
+      }
+      async text() {
+        return JSON.stringify({error: {message: 'USER_DISABLED'}});
+      }
+    },
+  },
   ExpoImageManipulator: {},
   ExpoLocalization: {},
   ExpoLocation: {},
@@ -51,6 +72,7 @@ const EXPO_MODULES = {
 
 /** Replaces the native half of every library, so that its JavaScript half runs. */
 export const installNativeRuntime = () => {
+  startRequest.mockClear();
   for (const [name, members] of Object.entries(REACT_NATIVE_MODULES)) {
     registerNativeStub(name, members);
   }
