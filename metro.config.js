@@ -1,8 +1,14 @@
 const {getDefaultConfig} = require('expo/metro-config');
 
-// Metro loads @hookform/resolvers as CommonJS, which would add a second copy of
-// these packages to the ES modules that the app imports.
-const ES_MODULE_NAMES = ['react-hook-form', 'valibot'];
+// Metro loads @hookform/resolvers and @firebase/app as CommonJS, which would add
+// a second copy of these packages to the ES modules that the app imports.
+const ES_MODULE_NAMES = [
+  '@firebase/component',
+  '@firebase/logger',
+  '@firebase/util',
+  'react-hook-form',
+  'valibot',
+];
 // Paper imports this entry, which adds a font that both native projects include.
 const ICONS_NAME = '@react-native-vector-icons/material-design-icons';
 
