@@ -4,6 +4,8 @@ const MISSING_GLOBALS = [
   'Blob',
   'BroadcastChannel',
   'Buffer',
+  'CompressionStream',
+  'DecompressionStream',
   'File',
   'FileReader',
   'FinalizationRegistry',
@@ -11,11 +13,17 @@ const MISSING_GLOBALS = [
   'MediaStream',
   'MessageChannel',
   'RTCPeerConnection',
+  'ReadableStream',
   'SharedArrayBuffer',
+  'TransformStream',
   'WebAssembly',
   'Worker',
+  'WritableStream',
   'crypto',
   'document',
+  // These two exist, but their properties would evade this list.
+  'global',
+  'globalThis',
   'indexedDB',
   'localStorage',
   'location',
@@ -27,6 +35,8 @@ const MISSING_GLOBALS = [
 const MISSING_METHODS = [
   'formatRange',
   'formatToParts',
+  'getOrInsert',
+  'getOrInsertComputed',
   'setFromBase64',
   'throwIfAborted',
   'toBase64',
@@ -36,6 +46,7 @@ const MISSING_METHODS = [
 
 const MISSING_PROPERTIES_BY_OBJECT = {
   Array: ['fromAsync'],
+  Error: ['isError'],
   Intl: [
     'DisplayNames',
     'DurationFormat',
@@ -47,7 +58,9 @@ const MISSING_PROPERTIES_BY_OBJECT = {
     'supportedValuesOf',
   ],
   Map: ['groupBy'],
+  Math: ['sumPrecise'],
   Object: ['groupBy'],
+  Promise: ['try'],
   RegExp: ['escape'],
   Uint8Array: ['fromBase64', 'fromHex'],
   signal: ['reason'],
