@@ -70,10 +70,13 @@ const deviceTimeSchema = v.pipe(
   v.maxValue(1e13),
 );
 
+// Half of the Earth's circumference.
+const MAX_ACCURACY_M = 20000000;
+
 export const positionSchema = v.object({
   ...coordinatesSchema.entries,
   accuracyM: v.fallback(
-    v.nullable(v.pipe(v.number(), v.minValue(0), v.finite())),
+    v.nullable(v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_ACCURACY_M))),
     null,
   ),
   measuredAt: deviceTimeSchema,

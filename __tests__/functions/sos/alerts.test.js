@@ -124,6 +124,14 @@ test.each([
   ]);
 });
 
+test('drops an impossible accuracy', async () => {
+  const position = {...POSITION, accuracyM: 1e300};
+
+  const eventId = await sender.startSos({position});
+
+  expect(await readEvent(eventId)).toMatchObject({accuracyM: null});
+});
+
 test('tells each contact once that the SOS ended, and erases the position', async () => {
   const phone = await sender.addPhone();
   const user = await sender.addUser();

@@ -22,6 +22,7 @@ test.each([
   [{timeZone: 'Asia/Kolkata'}, 'at 10:09 PM GMT+5:30.'],
   [{location: null}, 'PDT. Current location unavailable.'],
   [{displayName: '<b>Al</b>\r\n\u2028Kim'}, '<b>Al</b> Kim sent an SOS'],
+  [{displayName: 'ليلى'}, '\u200eليلى\u200e sent an SOS'],
 ])('formats %j as "%s"', (fields, expected) => {
   expect(formatSosMessage({...ALERT, ...fields})).toContain(expected);
 });

@@ -3,6 +3,7 @@ import ConfirmDialog from '../../components/common/ConfirmDialog';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import UserSearchList from '../../components/common/UserSearchList';
+import {useUser} from '../../hooks/auth/useUser';
 import {useRecentPeerIds} from '../../hooks/chats/useRecentPeerIds';
 import {useOperation} from '../../hooks/common/useAction';
 import {useInvitationToast} from '../../hooks/sos/useSosContacts';
@@ -11,6 +12,8 @@ const SosAddUserScreen = ({navigation}) => {
   const showOutcome = useInvitationToast();
   const recentPeerIds = useRecentPeerIds();
   const [selectedUser, setSelectedUser] = useState(null);
+  // A suggestion holds only an id.
+  const {displayName, handle} = {...useUser(selectedUser?.id), ...selectedUser};
   const [addContact, isSaving] = useOperation('addSosUserContact', {
     onSuccess: result => {
       showOutcome(result);
@@ -27,8 +30,8 @@ const SosAddUserScreen = ({navigation}) => {
       {selectedUser && (
         <ConfirmDialog
           isVisible
-          title={`Invite ${selectedUser.displayName}?`}
-          message={`Once @${selectedUser.handle} accepts, they’ll get your SOS alerts and see where you are during one.`}
+          title={`Invite ${displayName}?`}
+          message={`Once @${handle} accepts, they’ll get your SOS alerts and see where you are during one.`}
           confirmLabel="Send invitation"
           isDestructive={false}
           isPending={isSaving}
