@@ -7,7 +7,6 @@ const ES_MODULE_PACKAGES = [
   '@dr.pogodin',
   '@noble',
   '@scure',
-  '@panva',
   'hpke',
   '@reduxjs',
   'immer',

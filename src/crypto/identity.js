@@ -1,11 +1,22 @@
 import {hkdf} from '@noble/hashes/hkdf.js';
 import {sha256} from '@noble/hashes/sha2.js';
-import {decodeVersioned, encodeContext, encodeVersioned} from './encoding.js';
+import {
+  createCiphertextError,
+  decodeVersioned,
+  encodeContext,
+  encodeVersioned,
+} from './encoding.js';
 import {hpkeSuite} from './hpkeSuite.js';
 import {decodeRecoveryCode} from './recoveryCode.js';
-import {importSigningKey, verifySignature} from './signatures.js';
+import {
+  importSigningKey,
+  importVerificationKey,
+  verifySignature,
+} from './signatures.js';
 
 export const KEY_BYTES = 32;
+
+const verificationKeysByIdentityKey = new Map();
 
 /**
  * Returns the private keys of recoveryCode, and identityKey, the string that
@@ -40,9 +51,16 @@ export const importEncryptionKey = identityKey =>
   );
 
 /** Rejects unless the holder of identityKey made signature over bytes. */
-export const assertSignature = (subtle, {identityKey, bytes, signature}) =>
-  verifySignature(subtle, {
-    publicKeyBytes: decodeVersioned(identityKey).slice(KEY_BYTES),
-    bytes,
-    signature,
-  });
+export const assertSignature = async (subtle, {identityKey, ...signed}) => {
+  if (!verificationKeysByIdentityKey.has(identityKey)) {
+    const publicKeyBytes = decodeVersioned(identityKey).slice(KEY_BYTES);
+    verificationKeysByIdentityKey.set(
+      identityKey,
+      await importVerificationKey(subtle, publicKeyBytes),
+    );
+  }
+  const key = verificationKeysByIdentityKey.get(identityKey);
+  if (!(await verifySignature(subtle, key, signed))) {
+    throw createCiphertextError('signature does not match identityKey');
+  }
+};

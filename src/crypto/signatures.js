@@ -2,7 +2,6 @@
 // one verification takes longer than two frames.
 import {concatBytes, hexToBytes} from '@noble/hashes/utils.js';
 import {base64, base64urlnopad} from '@scure/base';
-import {createCiphertextError} from './encoding.js';
 
 const ALGORITHM = {name: 'Ed25519'};
 // The DER bytes that precede the seed in a PKCS #8 key (RFC 8410).
@@ -26,15 +25,9 @@ export const signBytes = async (subtle, signingKey, bytes) =>
     new Uint8Array(await subtle.sign(ALGORITHM, signingKey, bytes)),
   );
 
-/** Rejects unless signature, in base64, matches bytes and publicKeyBytes. */
-export const verifySignature = async (
-  subtle,
-  {publicKeyBytes, bytes, signature},
-) => {
-  const key = await subtle.importKey('raw', publicKeyBytes, ALGORITHM, false, [
-    'verify',
-  ]);
-  if (!(await subtle.verify(ALGORITHM, key, base64.decode(signature), bytes))) {
-    throw createCiphertextError('signature does not match publicKeyBytes');
-  }
-};
+export const importVerificationKey = (subtle, publicKeyBytes) =>
+  subtle.importKey('raw', publicKeyBytes, ALGORITHM, false, ['verify']);
+
+/** Resolves with true if signature, in base64, matches key and bytes. */
+export const verifySignature = (subtle, key, {bytes, signature}) =>
+  subtle.verify(ALGORITHM, key, base64.decode(signature), bytes);

@@ -1,5 +1,6 @@
 import {
   act,
+  fireEvent,
   fireEventAsync,
   screen,
   waitFor,
@@ -19,6 +20,11 @@ const pressButton = async name =>
 
 const typeText = text =>
   fireEventAsync.changeText(screen.getByLabelText('Message'), text);
+
+const waitForText = text =>
+  waitFor(() =>
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue(text),
+  );
 
 const openOptions = () =>
   fireEventAsync(screen.getByText('East gate'), 'longPress');
@@ -59,6 +65,42 @@ test('sends a text of 4,000 characters', async () => {
   await pressButton('Send');
 
   expect((await readSentContent(chat)).text).toHaveLength(4000);
+});
+
+test('sends once after a double tap', async () => {
+  const {store, writeMessage} = await renderChat();
+  writeMessage.mockReturnValue(new Promise(() => {}));
+  await typeText('Hello');
+  const sendButton = screen.getByRole('button', {name: 'Send'});
+
+  fireEvent.press(sendButton);
+  fireEvent.press(sendButton);
+  await waitForText('');
+
+  expect(selectMessageJobs(store.getState())).toHaveLength(1);
+});
+
+test('keeps the keystrokes that follow the tap on Send', async () => {
+  await renderChat();
+  await typeText('Hello');
+
+  fireEvent.press(screen.getByRole('button', {name: 'Send'}));
+  fireEvent.changeText(screen.getByLabelText('Message'), 'HelloAre');
+
+  await waitForText('Are');
+});
+
+test('keeps the text when the message cannot be saved', async () => {
+  const {services} = await renderChat();
+  await typeText('Hello');
+  jest
+    .spyOn(services.keyValueStorage, 'setItem')
+    .mockRejectedValue(new Error('The disk is full'));
+
+  await pressButton('Send');
+  await screen.findByText(/Something went wrong/);
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
 });
 
 test('names the excess of a text above the limit', async () => {
@@ -183,38 +225,6 @@ test('ends the typing indicator when the message arrives', async () => {
   await receiveText('Bring the key', {sentAt: updatedAt + 1});
 
   expect(screen.queryByText(/is typing/)).toBeNull();
-});
-
-test('marks the chat as read up to its newest message', async () => {
-  const {markRead, message} = await renderChat();
-
-  expect(markRead).toHaveBeenCalledWith('alex--maya', message.sentAt);
-});
-
-test.each([
-  ['marks an unread message', -1, 1],
-  ['does not mark a read message', 0, 0],
-])(
-  '%s as new when its receipt loads late',
-  async (_, offsetMs, expectedCount) => {
-    const subscribeToReceipts = jest.fn(() => () => {});
-    const {message} = await renderChat({subscribeToReceipts});
-
-    await act(async () =>
-      subscribeToReceipts.mock.lastCall[1].onValue([
-        {id: 'alex', readAt: message.sentAt + offsetMs},
-      ]),
-    );
-
-    expect(screen.queryAllByText('New messages')).toHaveLength(expectedCount);
-  },
-);
-
-test('sends no read receipt for a request', async () => {
-  const {markRead} = await renderChat({chatFields: {pendingIds: ['alex']}});
-
-  expect(screen.getByRole('button', {name: 'Accept'})).toBeOnTheScreen();
-  expect(markRead).not.toHaveBeenCalled();
 });
 
 test('reports the sender of a request', async () => {

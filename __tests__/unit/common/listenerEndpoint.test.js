@@ -38,6 +38,17 @@ test('closes the listener after its last subscriber leaves', async () => {
   expect(unsubscribe).toHaveBeenCalledTimes(1);
 });
 
+test('ignores an error that arrives after the listener has closed', async () => {
+  const {subscription, observers} = await startListening();
+  subscription.unsubscribe();
+  await jest.advanceTimersByTimeAsync(60000);
+
+  observers[0].onError({code: 'unavailable'});
+  await jest.advanceTimersByTimeAsync(60000);
+
+  expect(observers).toHaveLength(1);
+});
+
 test.each([
   ['keeps the value after', 'unavailable', {id: 'maya'}],
   ['drops the value after', 'not-allowed', undefined],

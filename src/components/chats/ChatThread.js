@@ -14,10 +14,7 @@ const ChatThread = ({chat}) => {
 
   const handleSent = () => {
     setReplyToId(undefined);
-    // Scrolling forces a layout, which would delay the network write.
-    requestAnimationFrame(() =>
-      listRef.current?.scrollToOffset({offset: 0, animated: false}),
-    );
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
   };
 
   return (

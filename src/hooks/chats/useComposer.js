@@ -7,36 +7,24 @@ import {
   sendPickedDocument,
   sendPickedMedia,
 } from '../../store/chats/attachmentThunks';
-import {enqueueMessage} from '../../store/chats/messageJobs';
 import {useAction} from '../common/useAction';
 import {useDraft} from './useDraft';
+import {useSendText} from './useSendText';
 import {useTypingReporter} from './useTyping';
 
 /** destination is `{chatId, replyToId}`. onSent runs when a message is queued. */
 export const useComposer = (destination, onSent) => {
-  const {chatId, replyToId} = destination;
+  const {chatId} = destination;
   const [text, setText] = useDraft(chatId);
   const {setTyping, resetTyping} = useTypingReporter(chatId);
   const {success: canSend, output} = v.safeParse(messageTextSchema, text);
 
-  const [enqueueText] = useAction(
-    content => async dispatch => {
-      // Clearing first keeps the next keystrokes out of this message.
-      setText('');
-      try {
-        await dispatch(enqueueMessage({chatId, content}));
-      } catch (error) {
-        setText(laterText => content.text + laterText);
-        throw error;
-      }
-    },
-    {
-      onSuccess: () => {
-        resetTyping();
-        onSent();
-      },
-    },
-  );
+  const sendText = useSendText(destination, () => {
+    // Keystrokes that followed the press belong to the next message.
+    setText(currentText => currentText.replace(text, ''));
+    resetTyping();
+    onSent();
+  });
 
   const pickerCallbacks = {onSuccess: sentCount => sentCount > 0 && onSent()};
   const [sendMedia, isPickingMedia] = useAction(
@@ -57,7 +45,7 @@ export const useComposer = (destination, onSent) => {
       setText(nextText);
       setTyping(nextText !== '');
     },
-    sendText: () => enqueueText({kind: 'text', text: output, replyToId}),
+    sendText: () => sendText(output),
     sendMedia,
     sendDocument,
   };

@@ -1,10 +1,11 @@
 import {useEffect, useState} from 'react';
-import {useDispatch} from 'react-redux';
+import {useStore} from 'react-redux';
 import {
-  decryptWithKey,
   getDecryptionResult,
+  observeDecryption,
 } from '../../store/chats/decryption';
-import {useChatKey} from './useChatKey';
+
+const LOADING_RESULT = {noticeCode: 'loading'};
 
 const getKnownResult = message => {
   if (message?.type === 'encrypted') {
@@ -17,16 +18,22 @@ const getKnownResult = message => {
 
 /** Returns `{content}`, or `{noticeCode}` with the reason why there is none. */
 export const useMessageContent = (chatId, message) => {
-  const dispatch = useDispatch();
-  const [, setDecryptedResult] = useState();
-  const result = getKnownResult(message);
-  const {chatKey, errorCode} = useChatKey(chatId, result ? null : message);
+  const store = useStore();
+  const [observed, setObserved] = useState({});
+  const knownResult = getKnownResult(message);
+  const isKnown = Boolean(knownResult);
 
   useEffect(() => {
-    if (chatKey) {
-      dispatch(decryptWithKey(message, chatKey)).then(setDecryptedResult);
+    if (isKnown) {
+      return undefined;
     }
-  }, [chatKey, dispatch, message]);
+    return observeDecryption(store, {chatId, message}, result =>
+      setObserved({message, result}),
+    );
+  }, [chatId, isKnown, message, store]);
 
-  return result ?? {noticeCode: errorCode ?? 'loading'};
+  return (
+    knownResult ??
+    (observed.message === message ? observed.result : LOADING_RESULT)
+  );
 };

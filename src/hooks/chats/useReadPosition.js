@@ -13,6 +13,9 @@ import {
 } from '../../utils/chatThread';
 import {useUserId} from '../auth/useUser';
 
+// A message is drawn before its receipt is written, and a burst needs only one.
+const READ_DELAY_MS = 50;
+
 /**
  * Marks messages as read while the user can see them, except in a request.
  * Returns `{readAt, openedAt}` as of the opening of the chat, or null until the
@@ -50,9 +53,11 @@ export const useReadPosition = (chat, messages, receipts) => {
     }
   });
   useEffect(() => {
-    if (canMarkRead) {
-      markRead();
+    if (!canMarkRead) {
+      return undefined;
     }
+    const timer = setTimeout(() => markRead(), READ_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [canMarkRead, newestTimeMs]);
 
   return position;

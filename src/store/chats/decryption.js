@@ -1,5 +1,9 @@
 import {decryptMessage} from '../../crypto/messageCipher';
 import {createSerialQueue} from '../../utils/promises';
+import {observeEffect} from '../common/observeEffect';
+import {observeListener} from '../common/observers';
+import {selectIdentityKey} from './identitySlice';
+import {getChatKey} from './keyEndpoints';
 
 // Plaintext lives only as long as its message is in memory.
 const resultsByMessage = new WeakMap();
@@ -16,9 +20,30 @@ const storeResult = async ({services}, message, chatKey) => {
   return result;
 };
 
-export const decryptWithKey =
-  (message, chatKey) => (dispatch, getState, extra) =>
-    storeResult(extra, message, chatKey);
+const decryptWithKey = (message, chatKey) => (dispatch, getState, extra) =>
+  storeResult(extra, message, chatKey);
+
+/**
+ * Loads the key of message, again for each new identity of this phone, and
+ * reports the result. Returns the function that stops it.
+ */
+export const observeDecryption = (store, {chatId, message}, onResult) => {
+  const handleKey = async ({chatKey, errorCode}) =>
+    onResult(
+      chatKey
+        ? await store.dispatch(decryptWithKey(message, chatKey))
+        : {noticeCode: errorCode},
+    );
+  const {keyVersion} = message;
+  return observeEffect(store, selectIdentityKey, identityKey =>
+    observeListener(
+      store,
+      getChatKey,
+      {chatId, keyVersion, identityKey},
+      handleKey,
+    ),
+  );
+};
 
 /** Skips a message whose key is not in memory. Its row loads that key. */
 export const decryptWithLoadedKey = (extra, chatId, message) => {

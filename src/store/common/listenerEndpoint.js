@@ -13,6 +13,7 @@ const startListener = ({subscribe, cacheKey, lifecycle}) => {
   let unsubscribe = null;
   let unpinEntry = null;
   let timer = null;
+  let cacheTimer = null;
   let failureCount = 0;
   let hasFailed = false;
   let isStopped = false;
@@ -30,7 +31,9 @@ const startListener = ({subscribe, cacheKey, lifecycle}) => {
     setFailed(false);
     updateCachedData(() => ({value, error: null}));
     if (cacheKey) {
-      extra.cache.writeEntry(cacheKey, value);
+      // The value renders before it is serialized, and a burst is stored once.
+      clearTimeout(cacheTimer);
+      cacheTimer = setTimeout(() => extra.cache.writeEntry(cacheKey, value), 0);
     }
   };
 
@@ -45,6 +48,7 @@ const startListener = ({subscribe, cacheKey, lifecycle}) => {
       }
     });
     if (isDenied && cacheKey) {
+      clearTimeout(cacheTimer);
       extra.cache.removeEntry(cacheKey);
     }
   };
