@@ -13,7 +13,7 @@ import {captureLoadingAndError, expect, test} from '../support/screenshots.js';
 
 const captureAfterText = createAreaCapture('channels');
 
-/** Makes speaker hold the floor. Returns the function that stops the heartbeat. */
+/** Makes speaker hold the floor. Returns the function that releases it. */
 const holdFloor = async ({context}, speaker, channelId) => {
   const sendAction = input =>
     updateFloor(context, speaker.userId, {channelId, ...input});
@@ -22,7 +22,10 @@ const holdFloor = async ({context}, speaker, channelId) => {
     () => sendAction({action: 'heartbeat', transmissionId}),
     700,
   );
-  return () => clearInterval(timer);
+  return () => {
+    clearInterval(timer);
+    return sendAction({action: 'release', transmissionId});
+  };
 };
 
 test('channel list and search', async ({backend, openPhone}) => {
@@ -39,9 +42,9 @@ test('channel list and search', async ({backend, openPhone}) => {
   await expect(getChannelTile(phone, 'Family')).toHaveAccessibleName(
     /2 unplayed/,
   );
-  const stopHeartbeat = await holdFloor(backend, users.maya, channelIds[0]);
+  const releaseFloor = await holdFloor(backend, users.maya, channelIds[0]);
   await captureAfterText(phone, 'Maya is talking', 'list');
-  stopHeartbeat();
+  await releaseFloor();
 
   await phone.getField('Search public channels').fill('harbr trail');
   await captureAfterText(phone, 'Trail Runners', 'search');
@@ -121,6 +124,12 @@ test('channel list without a server', async ({backend, openPhone}) => {
     pattern: /searchKeys/,
     openScreen: () => phone.getField('Search public channels').fill('crew'),
   });
+});
+
+test('empty invitations and forms', async ({backend, openPhone}) => {
+  const phone = await openPhone(await backend.createUser());
+  await phone.getText('Create or join a channel.').waitFor();
+
   await captureLoadingAndError(phone, 'channels/invitations', {
     pattern: /channelInvitations/,
     openScreen: async () => {

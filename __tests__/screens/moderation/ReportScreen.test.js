@@ -32,7 +32,7 @@ test('offers to leave a joined channel, by default', async () => {
 
 test('sends the note with a reason that was changed afterwards', async () => {
   const reportContent = await fillReport();
-  await pressControl('Change the reason');
+  await pressControl(/Change/);
   await pressControl('Hate speech', 'radio');
 
   await pressControl('Send report');

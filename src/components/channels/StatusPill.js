@@ -11,7 +11,7 @@ const getAppearance = ({isOnline, isConnected}, isRadioOn) => {
   }
   return isRadioOn
     ? {text: 'Connected', dot: 'receiving', fill: 'primaryContainer'}
-    : {text: 'Radio off', dot: 'secondaryText', fill: 'surfaceVariant'};
+    : {text: 'Radio off', dot: 'secondaryText', fill: 'control'};
 };
 
 const StatusPill = ({isRadioOn}) => {

@@ -36,6 +36,7 @@ const CommunityMenu = ({community, isDeleting, onDelete}) => {
     !isOwner && {
       icon: 'flag-outline',
       title: 'Report community',
+      isDestructive: true,
       onPress: () =>
         navigation.navigate(ROUTES.REPORT, {
           targetType: 'community',
@@ -72,7 +73,7 @@ const CommunityMenu = ({community, isDeleting, onDelete}) => {
       />
       <ConfirmDialog
         isVisible={openModal === 'leave'}
-        title={`Leave ${name}?`}
+        title={`Leave “${name}”?`}
         message={
           isOwner
             ? 'The member who has been here longest becomes the owner. Your posts stay.'
@@ -85,7 +86,7 @@ const CommunityMenu = ({community, isDeleting, onDelete}) => {
       />
       <ConfirmDialog
         isVisible={openModal === 'delete'}
-        title={`Delete ${name}?`}
+        title={`Delete “${name}”?`}
         message="All its posts are deleted for everyone. This can’t be undone."
         confirmLabel="Delete"
         isPending={isDeleting}

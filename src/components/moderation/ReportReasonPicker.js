@@ -1,6 +1,6 @@
 import {REPORT_REASONS} from '../../../functions/shared/moderation';
 import {REASON_LABELS} from '../../utils/moderationLabels';
-import Button from '../common/Button';
+import AppText from '../common/AppText';
 import ListItem from '../common/ListItem';
 import RadioListItem from '../common/RadioListItem';
 
@@ -9,15 +9,12 @@ const ReportReasonPicker = ({reason, onChange}) =>
   reason ? (
     <ListItem
       title={REASON_LABELS[reason]}
-      action={
-        <Button
-          label="Change"
-          aria-label="Change the reason"
-          variant="text"
-          isCompact
-          onPress={() => onChange(null)}
-        />
+      trailing={
+        <AppText variant="label" color="accent">
+          Change
+        </AppText>
       }
+      onPress={() => onChange(null)}
     />
   ) : (
     REPORT_REASONS.map(option => (

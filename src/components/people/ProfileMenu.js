@@ -35,6 +35,7 @@ const ProfileMenu = ({user, isBlocked}) => {
           isOtherUser && {
             icon: 'flag-outline',
             title: 'Report account',
+            isDestructive: true,
             onPress: () =>
               navigation.navigate(ROUTES.REPORT, {
                 targetType: 'user',

@@ -19,12 +19,19 @@ const ProfileSummary = ({user: {id: userId, displayName, handle}}) => {
   return (
     <View style={styles.summary}>
       <View style={styles.row}>
-        <UserAvatar userId={userId} size={80} />
+        <UserAvatar userId={userId} size={64} />
         <View style={styles.names}>
           <AppText variant="heading">{displayName}</AppText>
-          <AppText color="secondaryText">@{handle}</AppText>
+          <AppText color="secondaryText" numberOfLines={1}>
+            @{handle}
+          </AppText>
           {isFollower && (
-            <Badge text="Follows you" fill="primaryContainer" color="accent" />
+            <Badge
+              text="Follows you"
+              fill="primaryContainer"
+              color="accent"
+              style={styles.badge}
+            />
           )}
         </View>
       </View>
@@ -56,7 +63,8 @@ const ProfileSummary = ({user: {id: userId, displayName, handle}}) => {
 const styles = StyleSheet.create({
   summary: {gap: spacing.md, paddingBottom: spacing.sm},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  names: {flex: 1, alignItems: 'flex-start', gap: 2, paddingLeft: spacing.xs},
+  names: {flex: 1, gap: 2, paddingLeft: spacing.xs},
+  badge: {alignSelf: 'flex-start'},
   button: {flex: 1},
 });
 

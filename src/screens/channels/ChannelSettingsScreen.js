@@ -54,14 +54,14 @@ const ChannelSettingsScreen = ({navigation, route}) => {
       <ChannelPeopleSection channel={channel} role={role} />
       <Section>
         <ListItem
-          icon="exit-to-app"
+          icon="logout"
           title="Leave channel"
           isDestructive
           onPress={handleLeave}
         />
         {role === 'owner' ? (
           <ListItem
-            icon="trash-can-outline"
+            icon="delete-outline"
             title="Delete channel"
             isDestructive
             onPress={handleDelete}

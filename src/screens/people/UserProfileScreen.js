@@ -10,7 +10,7 @@ import {useBlockedUserIds} from '../../hooks/auth/useBlockedUserIds';
 import {useUserListener} from '../../hooks/auth/useUser';
 import {spacing} from '../../theme/tokens';
 
-const UserProfileScreen = ({route}) => {
+const UserProfileScreen = ({navigation, route}) => {
   const {userId} = route.params;
   const {data: user, error, retry} = useUserListener(userId);
   const isBlocked = useBlockedUserIds().has(userId);
@@ -28,6 +28,8 @@ const UserProfileScreen = ({route}) => {
               ? 'This account is suspended.'
               : 'This account no longer exists.'
           }
+          actionLabel="Go back"
+          onAction={navigation.goBack}
         />
       );
     }
@@ -59,6 +61,8 @@ const UserProfileScreen = ({route}) => {
   );
 };
 
-const styles = StyleSheet.create({button: {marginTop: spacing.sm}});
+const styles = StyleSheet.create({
+  button: {marginTop: spacing.sm, paddingHorizontal: spacing.xl},
+});
 
 export default UserProfileScreen;
