@@ -44,21 +44,27 @@ export const createMessageCorrector = () => {
 
 /** A WebChannel frame is its length, a line feed and `[[id, [message]], …]`. */
 export const createFrameTransformer = correctMessage => {
+  const decoder = new TextDecoder();
+  const encoder = new TextEncoder();
   let buffer = '';
   return {
-    transform: (chunk, controller) => {
-      buffer += chunk;
+    transform: (bytes, controller) => {
+      buffer += decoder.decode(bytes, {stream: true});
+      let output = '';
       while (buffer.includes('\n')) {
         const startIndex = buffer.indexOf('\n') + 1;
         const endIndex = startIndex + Number(buffer.slice(0, startIndex));
         if (buffer.length < endIndex) {
-          return;
+          break;
         }
         const entries = JSON.parse(buffer.slice(startIndex, endIndex));
         buffer = buffer.slice(endIndex);
         entries.forEach(([, messages]) => messages.forEach(correctMessage));
         const json = JSON.stringify(entries);
-        controller.enqueue(`${json.length}\n${json}`);
+        output += `${json.length}\n${json}`;
+      }
+      if (output) {
+        controller.enqueue(encoder.encode(output));
       }
     },
   };
@@ -72,10 +78,9 @@ export const correctListenStreams = () => {
     if (!response.ok || !LISTEN_STREAM_PATTERN.test(resource.url)) {
       return response;
     }
-    const body = response.body
-      .pipeThrough(new TextDecoderStream())
-      .pipeThrough(new TransformStream(createFrameTransformer(correctMessage)))
-      .pipeThrough(new TextEncoderStream());
+    const body = response.body.pipeThrough(
+      new TransformStream(createFrameTransformer(correctMessage)),
+    );
     return new Response(body, response);
   };
 };

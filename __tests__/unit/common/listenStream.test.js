@@ -25,9 +25,9 @@ const transformChunks = chunks => {
   const {transform} = createFrameTransformer(createMessageCorrector());
   const frames = [];
   for (const chunk of chunks) {
-    transform(chunk, {enqueue: frame => frames.push(frame)});
+    transform(Buffer.from(chunk), {enqueue: frame => frames.push(frame)});
   }
-  return frames.join('');
+  return Buffer.concat(frames).toString();
 };
 
 test('dates a late creation after the snapshot that lacked it', () => {

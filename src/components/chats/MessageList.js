@@ -66,7 +66,7 @@ const MessageList = ({chat, range, listRef, onSelect}) => {
         data={messages}
         renderItem={renderMessage}
         initialNumToRender={14}
-        windowSize={7}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         onEndReached={thread.error ? undefined : thread.loadMore}
