@@ -90,7 +90,8 @@ const CallControls = ({call}) => {
 };
 
 const styles = StyleSheet.create({
-  buttons: {flexDirection: 'row', paddingVertical: spacing.xl},
+  // The padding keeps a double tap on the middle button from reaching Hang up.
+  buttons: {flexDirection: 'row', paddingBottom: spacing.xl + spacing.lg},
   hangUpButton: {alignSelf: 'center'},
 });
 

@@ -39,7 +39,7 @@ const CallSummary = ({call, party}) => {
         role="heading"
         variant={isCompact ? 'heading' : 'title'}
         isCentered
-        numberOfLines={3}
+        numberOfLines={isCompact ? 2 : 3}
         style={styles.title}>
         {party.title}
       </AppText>

@@ -36,7 +36,10 @@ const CallView = ({call, onMinimize}) => {
   );
 
   return (
-    <Screen header={header} footer={<CallControls call={call} />}>
+    <Screen
+      header={header}
+      footer={<CallControls call={call} />}
+      hasOfflineBanner={call.phase !== 'ended'}>
       {hasGrid ? (
         <ParticipantGrid call={call} />
       ) : (

@@ -31,7 +31,7 @@ const ParticipantGrid = ({call: {capture, remotes, expectsVideo}}) => {
         <ParticipantTile
           userId={userId}
           source={capture}
-          avatarSize={44}
+          avatarSize={36}
           isOverlay
           style={styles.inset}
         />

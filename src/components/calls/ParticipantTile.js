@@ -36,11 +36,9 @@ const styles = StyleSheet.create({
   labels: {
     flex: 1,
     alignItems: 'flex-start',
-    justifyContent: 'flex-end',
-    gap: spacing.xs,
     padding: spacing.sm,
   },
-  name: {maxWidth: '100%'},
+  name: {maxWidth: '100%', marginTop: 'auto'},
 });
 
 export default memo(ParticipantTile);
