@@ -23,6 +23,7 @@ test('a changed safety code', async ({backend, openPhone}) => {
   const phone = await openChatPhone(openPhone, alex, chatId);
   await pressButtons(phone, /^Chat details/, 'Safety code');
   await phone.getByRole('switch', 'Mark as verified').click();
+  await captureScreen(phone, 'chats/safety-code-verified');
   await pressButtons(phone, 'Back', 'Back');
 
   await maya.call('publishIdentity', {

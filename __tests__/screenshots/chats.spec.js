@@ -90,6 +90,18 @@ test('sending states', async ({backend, openPhone}) => {
   await captureWithText(phone, /^0:0[2-9]$/, 'recording');
 });
 
+test('denied microphone', async ({backend, openPhone}) => {
+  const {alex, chatId} = await createAcceptedChat(backend);
+  const phone = await openPhone(alex, {
+    syncedLogins: [alex.handle],
+    deniedPermissions: ['microphone'],
+  });
+  await phone.openLink(`chats/${chatId}`);
+  await captureWithText(phone, /end-to-end encrypted/, 'thread-empty');
+  await pressButtons(phone, 'Record a voice note');
+  await captureWithText(phone, /microphone access/, 'microphone-denied');
+});
+
 test('unread messages', async ({backend, openPhone}) => {
   const {alex, maya, chatId} = await createAcceptedChat(backend);
   await alex.sendText(chatId, 'Send me the cues when you have them');

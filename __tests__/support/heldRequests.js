@@ -41,6 +41,9 @@ const removeTargets = (body, pattern, heldTargetIds) => {
       : {};
     if (addTarget && pattern.test(value)) {
       heldTargetIds.add(addTarget.targetId);
+    } else if (addTarget) {
+      // The SDK reuses target ids after a restart.
+      heldTargetIds.delete(addTarget.targetId);
     }
     if (heldTargetIds.has(addTarget?.targetId ?? removeTarget)) {
       fields.set(name, JSON.stringify({database}));

@@ -9,13 +9,15 @@ import {seedLive} from './live.js';
 import {seedModeration} from './moderation.js';
 import {seedNeighborhood} from './neighborhood.js';
 import {seedPeople} from './people.js';
+import {seedAvatars} from './profile.js';
 import {seedSos} from './sos.js';
 
 const AREA_SEEDERS = [
   seedChannels,
   seedSos,
-  seedChats,
+  seedAvatars,
   seedPeople,
+  seedChats,
   seedFeed,
   seedCommunities,
   seedModeration,
