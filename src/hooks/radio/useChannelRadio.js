@@ -2,7 +2,6 @@ import {shallowEqual, useSelector} from 'react-redux';
 import {selectUserId} from '../../store/common/shellSlice';
 import {selectUnreadClips} from '../../store/radio/clipSelectors';
 import {
-  selectActiveChannel,
   selectChannelState,
   selectIsMuted,
   selectSpeakerId,
@@ -19,7 +18,6 @@ export const useChannelRadio = channelId =>
       onlineCount: selectChannelState(state, channelId).onlineCount,
       unreadCount: selectUnreadClips(state, channelId).length,
       isMuted: selectIsMuted(state, channelId),
-      isActive: selectActiveChannel(state)?.id === channelId,
       isRadioOn: selectRadioSettings(state).isRadioOn,
     };
   }, shallowEqual);

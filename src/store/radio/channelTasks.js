@@ -1,13 +1,11 @@
+import {createSelector} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
-import {
-  getJoinedChannels,
-  selectJoinedChannels,
-} from '../channels/channelEndpoints';
+import {getJoinedChannels} from '../channels/channelEndpoints';
 import {observeListener, observeState} from '../common/observers';
 import {activityChanged} from './activitySlice';
 import {queueArrivingClips} from './clipTasks';
+import {selectRadioChannels} from './engineSelectors';
 import {getChannelState, getClipsCacheKey} from './radioEndpoints';
-import {selectChannelState} from './radioSelectors';
 import {channelLeft} from './radioSettingsSlice';
 
 export const REVEAL_DELAY_MS = 150;
@@ -18,7 +16,7 @@ export const followJoinedChannels = (store, extra) => {
 
   const startFollowing = channelId =>
     stopFunctionsByChannelId.set(channelId, [
-      observeListener(store, getChannelState, channelId),
+      store.dispatch(getChannelState.initiate(channelId)).unsubscribe,
       queueArrivingClips(store, extra, channelId),
     ]);
 
@@ -53,10 +51,9 @@ export const followJoinedChannels = (store, extra) => {
   };
 };
 
-const selectTransmissionIds = state =>
-  selectJoinedChannels(state).flatMap(
-    ({id}) => selectChannelState(state, id).floor?.transmissionId ?? [],
-  );
+const selectTransmissionIds = createSelector([selectRadioChannels], channels =>
+  channels.flatMap(({floor}) => floor?.transmissionId ?? []),
+);
 
 /**
  * Shows a new floor holder after a short delay, unless their audio comes first.

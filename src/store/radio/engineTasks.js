@@ -1,56 +1,16 @@
 import {shallowEqual} from 'react-redux';
 import {ignoreError} from '../../utils/promises';
-import {selectJoinedChannels} from '../channels/channelEndpoints';
 import {observeState} from '../common/observers';
 import {refreshPermissions} from '../common/permissionsSlice';
-import {
-  errorReported,
-  selectIsOnline,
-  selectNetworkChangeCount,
-} from '../common/shellSlice';
-import {selectBlockedUserIds} from '../moderation/blockSelectors';
+import {errorReported} from '../common/shellSlice';
 import {activityChanged, selectActivity} from './activitySlice';
+import {selectEngineInputs} from './engineSelectors';
 import {transmissionsHeard} from './heardSlice';
 import {
   selectActiveChannel,
   selectCameraSettings,
-  selectChannelAudio,
-  selectChannelState,
-  selectIsAudible,
-  selectIsPaused,
   selectTalkObstacle,
 } from './radioSelectors';
-import {selectRadioSettings} from './radioSettingsSlice';
-
-const selectEngineInputs = state => {
-  const activeChannel = selectActiveChannel(state);
-  return {
-    channels: [...selectJoinedChannels(state)]
-      .sort((a, b) => (b === activeChannel) - (a === activeChannel))
-      .map(({id, type, videoEnabled}) => ({
-        id,
-        type,
-        videoEnabled,
-        isAudible: selectIsAudible(state, id),
-        volume: selectChannelAudio(state, id).volume,
-        ...selectChannelState(state, id),
-      })),
-    blockedUserIds: selectBlockedUserIds(state),
-    isOnline: selectIsOnline(state),
-    networkChangeCount: selectNetworkChangeCount(state),
-    isPaused: selectIsPaused(state),
-    playbackRate: selectRadioSettings(state).playbackRate,
-  };
-};
-
-const areInputsEqual = (a, b) =>
-  shallowEqual(
-    {...a, channels: a.channels.length},
-    {...b, channels: b.channels.length},
-  ) &&
-  a.channels.every((channel, index) =>
-    shallowEqual(channel, b.channels[index]),
-  );
 
 /**
  * Copies the engine's activity to the store in a later task, so that rendering
@@ -103,7 +63,7 @@ export const runEngine = (store, {radio}) => {
     store,
     selectEngineInputs,
     radio.setInputs,
-    areInputsEqual,
+    shallowEqual,
   );
   return () => {
     stopObserving();

@@ -1,22 +1,22 @@
+import {createSelector} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
-import {selectJoinedChannels} from '../channels/channelEndpoints';
 import {observeState} from '../common/observers';
 import {selectIsForeground, selectIsOnline} from '../common/shellSlice';
-import {selectIsAudible, selectIsChannelStateLoading} from './radioSelectors';
+import {selectRadioChannels} from './engineSelectors';
 
 /**
  * Returns null while offline, and until the floors are known: a phone cannot
  * play live audio before that.
  */
-const selectPresenceChannelIds = state => {
-  const channelIds = selectJoinedChannels(state)
-    .map(({id}) => id)
-    .filter(id => selectIsAudible(state, id));
-  const isLoading = channelIds.some(id =>
-    selectIsChannelStateLoading(state, id),
-  );
-  return selectIsOnline(state) && !isLoading ? channelIds : null;
-};
+const selectPresenceChannelIds = createSelector(
+  [selectRadioChannels, selectIsOnline],
+  (channels, isOnline) => {
+    const audibleChannels = channels.filter(({isAudible}) => isAudible);
+    return isOnline && !audibleChannels.some(({isLoading}) => isLoading)
+      ? audibleChannels.map(({id}) => id)
+      : null;
+  },
+);
 
 /** A user is online in the channels that they can hear. */
 export const reportPresence = (store, {presence}) => {
