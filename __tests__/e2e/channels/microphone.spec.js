@@ -70,6 +70,9 @@ test('frees a floor that is granted after the release', async ({
 
   await phone.getButton('Hold to talk').click();
 
+  await expect
+    .poll(() => backend.readCollection(`channels/${channelId}/grants`))
+    .toHaveLength(1);
   await expectFloorFree(backend, channelId);
   await expectMicrophoneClosed(phone);
   expect(await getEventCount(phone, 'tonePlayed')).toBe(0);

@@ -88,7 +88,7 @@ test('removes only the members whose heartbeat has timed out', async () => {
   const {channelId, owner, member} = await createOnlineChannel();
   backend.clock.advance(PRESENCE_TIMEOUT_MS);
 
-  await deleteStalePresence(backend.context);
+  await Promise.all([1, 2].map(() => deleteStalePresence(backend.context)));
 
   await expectOnline(channelId, [owner]);
   expect(await backend.readDocument(`presence/${member.userId}`)).toBeNull();
@@ -103,7 +103,7 @@ test('deletes only stale signals', async () => {
   }
   backend.clock.advance(SIGNAL_RETENTION_MS);
 
-  await deleteStaleSignals(backend.context);
+  await Promise.all([1, 2].map(() => deleteStaleSignals(backend.context)));
 
   expect(await backend.readCollection('users/sam/signals')).toMatchObject([
     {id: 'recent'},

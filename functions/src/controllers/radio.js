@@ -14,6 +14,10 @@ import {updateFloor} from '../domain/radio/floor.js';
 import {deleteStalePresence, updatePresence} from '../domain/radio/presence.js';
 import {createCallable} from './createCallable.js';
 
+export const floorOperations = {
+  updateFloor: {schema: updateFloorSchema, handler: updateFloor},
+};
+
 export default {
   operations: {
     createClip: {schema: createClipSchema, handler: createClip},
@@ -42,9 +46,7 @@ export default {
   createFunctions: getContext => ({
     updateFloor: createCallable({
       getContext,
-      operations: {
-        updateFloor: {schema: updateFloorSchema, handler: updateFloor},
-      },
+      operations: floorOperations,
       options: {minInstances: 1},
       parseRequest: input => ({name: 'updateFloor', input}),
     }),

@@ -1,28 +1,74 @@
 import {randomBytes} from 'node:crypto';
+import {FieldValue} from 'firebase-admin/firestore';
 import {convertTimestamps} from '../../../shared/documents.js';
 import {DomainError} from '../../../shared/errors.js';
-import {commitIfUnchanged} from './compareAndSet.js';
+import {tryCommitBatch} from '../common/batches.js';
+import {retryOnConflict} from '../common/compareAndSet.js';
 import {applyFloorAction, IDLE_FLOOR} from './floorState.js';
 
-const MAX_ATTEMPT_COUNT = 8;
+const getFloorReference = (db, channelId) =>
+  db.doc(`channels/${channelId}/state/floor`);
 
-const convertToDate = timeMs => (timeMs === null ? null : new Date(timeMs));
-
-/** A granted request also records the grant, which createClip requires. */
-const writeFloor = ({db}, snapshot, floor, {action, channelId}) => {
+/**
+ * Returns a batch that stores floor, unless the document differs from snapshot.
+ * An idle floor has no document. A granted request also records the grant, which
+ * createClip requires.
+ */
+const createFloorBatch = (db, {action, channelId}, floor, snapshot) => {
+  const reference = getFloorReference(db, channelId);
+  const precondition = {lastUpdateTime: snapshot.updateTime};
   const batch = db.batch();
-  const startedAt = convertToDate(floor.startedAt);
+  if (floor === IDLE_FLOOR) {
+    return batch.delete(reference, precondition);
+  }
+  const startedAt = new Date(floor.startedAt);
+  const heartbeatAt = new Date(floor.heartbeatAt);
+  const fields = {...floor, startedAt, heartbeatAt};
   if (action === 'request') {
     batch.set(db.doc(`channels/${channelId}/grants/${floor.transmissionId}`), {
       speakerId: floor.holderId,
       startedAt,
     });
   }
-  return commitIfUnchanged(batch, snapshot, {
-    ...floor,
-    startedAt,
-    heartbeatAt: convertToDate(floor.heartbeatAt),
+  return snapshot.exists
+    ? batch.update(reference, fields, precondition)
+    : batch.create(reference, fields);
+};
+
+/**
+ * Grants an idle floor to an online member in one commit, without a read.
+ * Returns the floor, or null if either precondition fails.
+ */
+const tryGrantIdleFloor = async ({db, clock}, request) => {
+  const {channelId, userId} = request;
+  const floor = applyFloorAction(IDLE_FLOOR, {...request, nowMs: clock.now()});
+  const batch = createFloorBatch(db, request, floor, {exists: false});
+  // Changes nothing, but fails without this document, which only a member has.
+  batch.update(db.doc(`channels/${channelId}/listeners/${userId}`), {
+    absentField: FieldValue.delete(),
   });
+  return (await tryCommitBatch(batch)) ? floor : null;
+};
+
+/** Returns the floor after request. Throws if the floor changes meanwhile. */
+const applyToStoredFloor = async ({db, clock}, request) => {
+  const {action, channelId, userId} = request;
+  const [snapshot, memberSnapshot] = await db.getAll(
+    getFloorReference(db, channelId),
+    db.doc(`channels/${channelId}/members/${userId}`),
+  );
+  if (!memberSnapshot.exists && action !== 'revoke') {
+    throw new DomainError(
+      'not-allowed',
+      `userId "${userId}" is not a member of channelId "${channelId}"`,
+    );
+  }
+  const storedFloor = convertTimestamps(snapshot.data()) ?? IDLE_FLOOR;
+  const floor = applyFloorAction(storedFloor, {...request, nowMs: clock.now()});
+  if (floor !== storedFloor) {
+    await createFloorBatch(db, request, floor, snapshot).commit();
+  }
+  return floor;
 };
 
 /**
@@ -31,40 +77,12 @@ const writeFloor = ({db}, snapshot, floor, {action, channelId}) => {
  * `revoke` is for a removed member, and the callable's schema excludes it.
  */
 export const updateFloor = async (context, userId, input) => {
-  const {db, clock} = context;
-  const {action, channelId} = input;
-  const {transmissionId = randomBytes(12).toString('hex')} = input;
-
-  for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
-    const [snapshot, memberSnapshot] = await db.getAll(
-      db.doc(`channels/${channelId}/state/floor`),
-      db.doc(`channels/${channelId}/members/${userId}`),
-    );
-    if (!memberSnapshot.exists && action !== 'revoke') {
-      throw new DomainError(
-        'not-allowed',
-        `userId "${userId}" is not a member of channelId "${channelId}"`,
-      );
-    }
-    const storedFloor = convertTimestamps(snapshot.data()) ?? IDLE_FLOOR;
-    const floor = applyFloorAction(storedFloor, {
-      action,
-      userId,
-      transmissionId,
-      nowMs: clock.now(),
-    });
-    if (
-      floor === storedFloor ||
-      (await writeFloor(context, snapshot, floor, input))
-    ) {
-      return floor.holderId === userId &&
-        floor.transmissionId === transmissionId
-        ? {isGranted: true, transmissionId}
-        : {isGranted: false, holderId: floor.holderId};
-    }
-  }
-  throw new DomainError(
-    'unavailable',
-    `The floor of channelId "${channelId}" changed during ${MAX_ATTEMPT_COUNT} attempts`,
-  );
+  const {action, transmissionId = randomBytes(12).toString('hex')} = input;
+  const request = {...input, userId, transmissionId};
+  const floor =
+    (action === 'request' && (await tryGrantIdleFloor(context, request))) ||
+    (await retryOnConflict(() => applyToStoredFloor(context, request)));
+  return floor.holderId === userId && floor.transmissionId === transmissionId
+    ? {isGranted: true, transmissionId}
+    : {isGranted: false, holderId: floor.holderId};
 };
