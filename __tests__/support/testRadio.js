@@ -23,6 +23,7 @@ const createFakePeer = options => {
     messages: [],
     outgoing: {},
     packetCount: 100,
+    inboundStats: {},
     isClosed: false,
     reconnectPeer: jest.fn(() => options.onStateChange('connecting')),
     closePeer: () => Object.assign(peer, {isClosed: true}),
@@ -39,6 +40,10 @@ const createFakePeer = options => {
             type: 'inbound-rtp',
             kind: 'audio',
             packetsReceived: peer.packetCount,
+            concealmentEvents: 0,
+            fecPacketsReceived: 0,
+            fecPacketsDiscarded: 0,
+            ...peer.inboundStats,
           },
         ],
         [
@@ -95,7 +100,7 @@ export const createTestRadio = () => {
       ),
     });
 
-  const announce = (userId, fields) =>
+  const deliverAnnouncement = (userId, fields) =>
     peers[userId].options.onMessage({
       channelId: 'crew',
       transmissionId: `${userId}-1`,
@@ -119,17 +124,19 @@ export const createTestRadio = () => {
     sendClip,
     updateInputs,
     updateChannel,
-    announce,
+    deliverAnnouncement,
     startSpeech: (userId, channelId = 'crew') => {
       updateChannel(channelId, {floor: createFloor(userId)});
-      announce(userId, {type: 'start', channelId});
+      deliverAnnouncement(userId, {type: 'start', channelId});
     },
     endSpeech: async (userId, fields) => {
-      announce(userId, {type: 'end', ...fields});
+      deliverAnnouncement(userId, {type: 'end', ...fields});
       await advanceTime();
     },
     getFloorActions: () => updateFloor.mock.calls.map(([{action}]) => action),
     getTones: () => media.services.player.playTone.mock.calls.flat(),
+    getTransmissionStatuses: () =>
+      getPayloads('activity').flatMap(item => item.transmission?.status ?? []),
     getHeardIds: () => getPayloads('heard').map(item => item.transmissionId),
     getErrorCodes: () => getPayloads('error').map(({code}) => code),
   };

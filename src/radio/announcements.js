@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {idSchema} from '../../functions/shared/schemas';
+import {DEFAULT_PACKET_TIME_MS} from './audioProfile';
 
 const transmissionEntries = {channelId: idSchema, transmissionId: idSchema};
 
@@ -21,5 +22,6 @@ export const announcementSchema = v.variant('type', [
     ...transmissionEntries,
     // Audio packets sent since the connection opened, or null if cut short.
     packetCount: v.nullable(v.number()),
+    packetTimeMs: v.optional(v.number(), DEFAULT_PACKET_TIME_MS),
   }),
 ]);

@@ -1,12 +1,13 @@
 import {getEncodings} from '../rtc/uploadBudget';
 import {ignoreError} from '../utils/promises';
-import {getAudioEncoding} from './audioProfile';
+import {getSpeechBitrate} from './audioProfile';
 import {readAudioStats} from './audioStats';
 
 /**
- * Sends the microphone to the live members of one channel. It sends silence
- * until startBroadcast: Android starts capturing only once a sender is active,
- * and this way that delay overlaps the floor request.
+ * Sends the microphone to the live members of one channel, from startBroadcast
+ * on. Until then the senders are inactive, because speech would wait behind any
+ * earlier packets in the jitter buffer. With webrtc.capturesOnlyWhileSending they
+ * send silence instead, so that the microphone starts during the floor request.
  */
 export const createBroadcast = ({webrtc, pool, channelId}) => {
   let links = [];
@@ -15,23 +16,25 @@ export const createBroadcast = ({webrtc, pool, channelId}) => {
   let transmissionId = null;
   let isClosed = false;
 
-  const announce = (link, fields) =>
+  const sendAnnouncement = (link, fields) =>
     transmissionId &&
     link.peer.sendMessage({...fields, channelId, transmissionId});
 
+  const sendAudio = ({peer}) =>
+    peer.setOutgoingTrack('audio', audioTrack, {
+      active: Boolean(transmissionId || webrtc.capturesOnlyWhileSending),
+      maxBitrate: getSpeechBitrate(links.length),
+    });
+
   const sendVideo = link => {
-    announce(link, {type: 'video', hasVideo: videoTrack !== null});
+    sendAnnouncement(link, {type: 'video', hasVideo: videoTrack !== null});
     const {video: encoding} = getEncodings(links.length, 'standard');
     return link.peer.setOutgoingTrack('video', videoTrack, encoding);
   };
 
   const attachLink = link => {
-    announce(link, {type: 'start', isLate: true});
-    const encoding = getAudioEncoding(links.length);
-    return Promise.all([
-      link.peer.setOutgoingTrack('audio', audioTrack, encoding),
-      videoTrack && sendVideo(link),
-    ]);
+    sendAnnouncement(link, {type: 'start', isLate: true});
+    return Promise.all([sendAudio(link), videoTrack && sendVideo(link)]);
   };
 
   const stopSending = ({peer}) =>
@@ -41,13 +44,17 @@ export const createBroadcast = ({webrtc, pool, channelId}) => {
     ]);
 
   const detachLink = link => {
-    announce(link, {type: 'end', packetCount: null});
+    sendAnnouncement(link, {type: 'end', packetCount: null});
     return stopSending(link);
   };
 
   const announceEnd = async link => {
     const stats = await readAudioStats(link.peer, 'outbound-rtp');
-    announce(link, {type: 'end', packetCount: stats?.packetsSent ?? null});
+    sendAnnouncement(link, {
+      type: 'end',
+      packetCount: stats?.packetsSent ?? null,
+      packetTimeMs: link.packetTimeMs,
+    });
   };
 
   const updateLinks = () => {
@@ -68,10 +75,14 @@ export const createBroadcast = ({webrtc, pool, channelId}) => {
   return {
     prepared,
 
+    /** Resolves once every sender is active. */
     startBroadcast: grantedTransmissionId => {
       transmissionId = grantedTransmissionId;
       audioTrack.enabled = true;
-      links.forEach(link => announce(link, {type: 'start', isLate: false}));
+      links.forEach(link =>
+        sendAnnouncement(link, {type: 'start', isLate: false}),
+      );
+      return Promise.all(links.map(sendAudio));
     },
 
     setVideoTrack: async track => {

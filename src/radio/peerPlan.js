@@ -1,6 +1,6 @@
 import {MAX_LIVE_MEMBER_COUNT} from '../../functions/shared/radio';
 
-export const MAX_PEER_COUNT = MAX_LIVE_MEMBER_COUNT - 1;
+const MAX_PEER_COUNT = MAX_LIVE_MEMBER_COUNT - 1;
 
 /**
  * Returns the connections that userId should hold, one per remote user. It

@@ -2,25 +2,22 @@ import * as v from 'valibot';
 import {MINUTE_MS} from '../../functions/shared/time';
 import {createEmitter} from '../utils/emitter';
 import {announcementSchema} from './announcements';
-import {
-  compactAudioPackets,
-  getPacketTimeMs,
-  isCompactProfile,
-} from './audioProfile';
+import {applyPacketFormat, getPacketTimeMs} from './audioProfile';
 import {createDeliveryCheck} from './audioStats';
 
 // A peer stops retrying, but a radio outlasts whatever blocked its connection.
 export const FAILED_PEER_RETRY_MS = 5 * MINUTE_MS;
 
-const needsNewPeer = ({plan, isCompact}, nextPlan) =>
+const needsNewPeer = ({plan, packetTimeMs}, nextPlan) =>
   plan.isStranger !== nextPlan.isStranger ||
   plan.hasVideo !== nextPlan.hasVideo ||
-  isCompact !== isCompactProfile(nextPlan.listenerCount, isCompact);
+  packetTimeMs !== getPacketTimeMs(nextPlan.listenerCount, packetTimeMs);
 
 /**
  * Holds one peer per entry of planPeers. An open connection is exposed as a
- * link, `{userId, peer, checkDelivery, getVideoTrack}`. A reconnection creates a
- * new link, so holding the same link means that audio was not interrupted.
+ * link, `{userId, peer, packetTimeMs, checkDelivery, getVideoTrack}`. A
+ * reconnection creates a new link, so holding the same link means that audio was
+ * not interrupted.
  */
 export const createPeerPool = ({userId, openPeer}) => {
   const linkChanges = createEmitter();
@@ -30,16 +27,14 @@ export const createPeerPool = ({userId, openPeer}) => {
   const createLink = entry => ({
     userId: entry.plan.remoteUserId,
     peer: entry.peer,
-    checkDelivery: createDeliveryCheck(
-      entry.peer,
-      getPacketTimeMs(entry.isCompact),
-    ),
+    packetTimeMs: entry.packetTimeMs,
+    checkDelivery: createDeliveryCheck(entry.peer),
     getVideoTrack: () => entry.videoTrack,
   });
 
   const createEntry = plan => {
-    const isCompact = isCompactProfile(plan.listenerCount);
-    const entry = {plan, isCompact, link: null, videoTrack: null};
+    const packetTimeMs = getPacketTimeMs(plan.listenerCount);
+    const entry = {plan, packetTimeMs, link: null, videoTrack: null};
     entry.peer = openPeer({
       remoteUserId: plan.remoteUserId,
       isOfferer: userId < plan.remoteUserId,
@@ -48,7 +43,7 @@ export const createPeerPool = ({userId, openPeer}) => {
         audio: 'sendrecv',
         ...(plan.hasVideo && {video: 'sendrecv'}),
       },
-      transformRemoteSdp: isCompact ? compactAudioPackets : undefined,
+      transformRemoteSdp: sdp => applyPacketFormat(sdp, packetTimeMs),
       getScope: () => ({scope: 'channel', scopeId: entry.plan.channelIds[0]}),
       onStateChange: state => {
         clearTimeout(entry.retryTimer);

@@ -115,7 +115,7 @@ export const createReceiver = ({
   const handleEnd = async announcement => {
     const {link, channelId, transmissionId, packetCount} = announcement;
     // The check also runs for unplayed speech, since its counts are cumulative.
-    const delivery = packetCount !== null && link.checkDelivery(packetCount);
+    const delivery = packetCount !== null && link.checkDelivery(announcement);
     if (isLinked(announcement)) {
       endedIdsByChannelId.set(channelId, transmissionId);
     }

@@ -6,7 +6,10 @@ import {createClipRecording} from './clipRecording';
 
 // People release the button during their last syllable.
 export const TAIL_MS = 300;
-export const WARNING_LEAD_MS = 5000;
+const WARNING_LEAD_MS = 5000;
+// A quicker grant skips the status `requesting`, which would only flicker, and
+// whose rendering would delay the grant.
+export const REQUESTING_DELAY_MS = 100;
 
 /**
  * Runs one transmission at a time. onChange receives null, or `{channelId,
@@ -84,20 +87,32 @@ export const createTransmitter = ({
         : undefined,
     );
 
-  const handleGrant = transmissionId => {
-    const {channelId, broadcast, recording, timers} = current;
-    current.transmissionId = transmissionId;
-    broadcast.startBroadcast(transmissionId);
-    recording.startRecording();
+  const signalOnAir = () => {
     player.playTone('granted');
     haptics.triggerFeedback('heavy');
+    updateCamera();
+    onChange({
+      channelId: current.channelId,
+      status: 'live',
+      startedAt: Date.now(),
+    });
+  };
+
+  const handleGrant = async (transmission, transmissionId) => {
+    const {broadcast, recording, timers} = transmission;
+    transmission.transmissionId = transmissionId;
+    const started = broadcast.startBroadcast(transmissionId);
+    recording.startRecording();
+    clearTimeout(timers.requesting);
     timers.limit = setTimeout(() => endTransmission(), MAX_TRANSMISSION_MS);
     timers.warning = setTimeout(
       () => player.playTone('warning'),
       MAX_TRANSMISSION_MS - WARNING_LEAD_MS,
     );
-    updateCamera();
-    onChange({channelId, status: 'live', startedAt: Date.now()});
+    await started;
+    if (transmission === current) {
+      signalOnAir();
+    }
   };
 
   /** A press during the tail continues the same transmission. */
@@ -120,14 +135,18 @@ export const createTransmitter = ({
       timers: {},
     };
     current = transmission;
-    onChange({channelId, status: 'requesting', startedAt: null});
+    haptics.triggerFeedback('light');
+    transmission.timers.requesting = setTimeout(
+      () => onChange({channelId, status: 'requesting', startedAt: null}),
+      REQUESTING_DELAY_MS,
+    );
     Promise.all([
       lease.granted,
       broadcast.prepared,
       recording.prepared,
       endAnnounced,
     ]).then(
-      ([id]) => transmission === current && handleGrant(id),
+      ([id]) => transmission === current && handleGrant(transmission, id),
       error => transmission === current && endTransmission(error),
     );
   };

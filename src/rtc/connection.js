@@ -36,7 +36,7 @@ export const createConnection = ({
   let publishTimer = null;
   let isClosed = false;
 
-  const notify = (callbackName, value) =>
+  const invokeCallback = (callbackName, value) =>
     !isClosed && callbacks[callbackName](value);
 
   // A request that is pending when the connection closes never settles.
@@ -50,14 +50,18 @@ export const createConnection = ({
     runInOrder(
       async () =>
         !isClosed && applyTimeout(resolveOnClose(step()), STEP_TIMEOUT_MS),
-    ).catch(error => notify('onFailure', error));
+    ).catch(error => invokeCallback('onFailure', error));
 
   const schedulePublish = () => {
     clearTimeout(publishTimer);
     publishTimer = setTimeout(() => {
       if (localDescription && dataChannel.readyState !== 'open') {
         const {type, sdp} = localDescription;
-        notify('onDescription', {type, sdp, candidates: localCandidates});
+        invokeCallback('onDescription', {
+          type,
+          sdp,
+          candidates: localCandidates,
+        });
       }
     }, CANDIDATE_BATCH_DELAY_MS);
   };
@@ -98,17 +102,24 @@ export const createConnection = ({
       schedulePublish();
     }
   });
-  connection.addEventListener('track', ({track}) => notify('onTrack', track));
+  connection.addEventListener('track', ({track}) =>
+    invokeCallback('onTrack', track),
+  );
   connection.addEventListener('connectionstatechange', () => {
     const {connectionState} = connection;
     if (['disconnected', 'failed'].includes(connectionState)) {
-      notify('onFailure', new Error(`connectionState is ${connectionState}`));
+      invokeCallback(
+        'onFailure',
+        new Error(`connectionState is ${connectionState}`),
+      );
     }
   });
-  dataChannel.addEventListener('open', () => notify('onOpen'));
-  dataChannel.addEventListener('message', ({data}) => notify('onText', data));
+  dataChannel.addEventListener('open', () => invokeCallback('onOpen'));
+  dataChannel.addEventListener('message', ({data}) =>
+    invokeCallback('onText', data),
+  );
   dataChannel.addEventListener('close', () =>
-    notify('onFailure', new Error('The data channel closed')),
+    invokeCallback('onFailure', new Error('The data channel closed')),
   );
 
   return {

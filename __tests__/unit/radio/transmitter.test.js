@@ -1,6 +1,6 @@
 import {DomainError} from '../../../functions/shared/errors';
 import {CONFIRMATION_TIMEOUT_MS} from '../../../src/radio/floorLease';
-import {TAIL_MS} from '../../../src/radio/transmitter';
+import {REQUESTING_DELAY_MS, TAIL_MS} from '../../../src/radio/transmitter';
 import {createDeferred, RECORDED_FILE} from '../../support/radioFakes';
 import {advanceTime, createTestRadio} from '../../support/testRadio';
 
@@ -28,9 +28,10 @@ const delayGrant = () => {
 };
 
 const getRecipientIds = () =>
-  Object.keys(radio.peers).filter(
-    id => radio.peers[id].outgoing.audio?.track.enabled,
-  );
+  Object.keys(radio.peers).filter(id => {
+    const {audio} = radio.peers[id].outgoing;
+    return audio?.track.enabled && audio.encoding.active;
+  });
 
 beforeEach(() => {
   radio = createTestRadio();
@@ -45,6 +46,78 @@ test('opens the microphone during the request, but sends no speech', async () =>
   expect(radio.media.isCapturing()).toBe(true);
   expect(getRecipientIds()).toEqual([]);
   expect(radio.peers.maya.messages).toEqual([]);
+});
+
+test.each([false, true])(
+  'before the grant, sends silence only if capturesOnlyWhileSending: %s',
+  async capturesOnlyWhileSending => {
+    Object.assign(radio.media.services.webrtc, {capturesOnlyWhileSending});
+    delayGrant();
+
+    await pressButton();
+
+    expect(radio.peers.maya.outgoing.audio).toMatchObject({
+      track: {enabled: false},
+      encoding: {active: capturesOnlyWhileSending},
+    });
+  },
+);
+
+test('answers a press with a haptic at once', () => {
+  radio.transmitter.startTransmission('crew');
+
+  expect(radio.media.services.haptics.triggerFeedback.mock.calls).toEqual([
+    ['light'],
+  ]);
+});
+
+test.each([
+  [REQUESTING_DELAY_MS - 1, ['live']],
+  [REQUESTING_DELAY_MS, ['requesting', 'live']],
+])('with a grant after %i ms, reports %j', async (delayMs, expected) => {
+  const deliverGrant = delayGrant();
+  await pressButton('crew', delayMs);
+
+  await deliverGrant();
+  await advanceTime(REQUESTING_DELAY_MS);
+
+  expect(radio.getTransmissionStatuses()).toEqual(expected);
+});
+
+describe('while a sender is being activated', () => {
+  let activation;
+
+  const finishActivation = async () => {
+    activation.resolve();
+    await advanceTime();
+  };
+
+  beforeEach(async () => {
+    activation = createDeferred();
+    const deliverGrant = delayGrant();
+    await pressButton();
+    jest
+      .spyOn(radio.peers.maya, 'setOutgoingTrack')
+      .mockReturnValueOnce(activation.promise);
+    await deliverGrant();
+  });
+
+  test('delays the permit tone', async () => {
+    expect(radio.getTones()).toEqual([]);
+
+    await finishActivation();
+
+    expect(radio.getTones()).toEqual(['granted']);
+  });
+
+  test('does not go on air after a cancellation', async () => {
+    radio.transmitter.cancelTransmission();
+
+    await finishActivation();
+
+    expect(radio.getTransmissionStatuses()).toEqual(['requesting']);
+    expect(radio.media.isCapturing()).toBe(false);
+  });
 });
 
 test('sends speech only to the members of its channel', async () => {
