@@ -4,6 +4,7 @@ import {setUpRulesSuite} from '../support/rulesClient.js';
 const {getClient} = setUpRulesSuite('radio.rules', {
   'channels/crew/members/owner': {role: 'owner'},
   'channels/crew/members/member': {role: 'member'},
+  'channels/crew/locks/floor': {holderId: 'owner'},
   'channels/crew/state/floor': {holderId: 'owner'},
   'channels/crew/state/presence': {onlineCount: 1},
   'channels/crew/listeners/owner': {},
@@ -46,6 +47,7 @@ test('denies listing more than 50 clips', async () => {
 });
 
 describe.each([
+  'locks/floor',
   'state/floor',
   'state/presence',
   'listeners/owner',
@@ -67,6 +69,7 @@ describe.each([
 
 describe.each([
   'presence/owner',
+  'channels/crew/locks/floor',
   'channels/crew/listeners/owner',
   'channels/crew/grants/first',
 ])('the document %s', path => {

@@ -108,10 +108,13 @@ export const expectMicrophoneClosed = phone =>
 export const expectLiveAudioEnded = phone =>
   expectEqualEventCounts(phone, 'liveAudioStarted', 'liveAudioEnded');
 
-export const expectFloorFree = (backend, channelId) =>
-  expect
-    .poll(() => backend.readDocument(`channels/${channelId}/state/floor`))
-    .toBeNull();
+export const expectFloorFree = async (backend, channelId) => {
+  for (const path of ['locks/floor', 'state/floor']) {
+    await expect
+      .poll(() => backend.readDocument(`channels/${channelId}/${path}`))
+      .toBeNull();
+  }
+};
 
 /** Resolves with the channel's clips, oldest first, once there are count. */
 export const waitForClips = async (backend, channelId, count) => {

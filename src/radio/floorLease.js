@@ -8,7 +8,10 @@ import {createSerialQueue, ignoreError} from '../utils/promises';
 // A heartbeat can be applied although its response is slow.
 export const CONFIRMATION_TIMEOUT_MS = 2 * FLOOR_HEARTBEAT_TIMEOUT_MS;
 
-/** Renews a lease until the returned function is called. */
+/**
+ * Renews a lease until the returned function is called. The first heartbeat is
+ * sent at once, because it publishes the floor to the other members.
+ */
 const startHeartbeats = (sendHeartbeat, onLost) => {
   let confirmationTimer = setTimeout(onLost, CONFIRMATION_TIMEOUT_MS);
   let isStopped = false;
@@ -22,10 +25,9 @@ const startHeartbeats = (sendHeartbeat, onLost) => {
       );
     }
   };
-  const heartbeatTimer = setInterval(
-    () => sendHeartbeat().then(handleResponse, ignoreError),
-    FLOOR_HEARTBEAT_INTERVAL_MS,
-  );
+  const renewLease = () => sendHeartbeat().then(handleResponse, ignoreError);
+  const heartbeatTimer = setInterval(renewLease, FLOOR_HEARTBEAT_INTERVAL_MS);
+  renewLease();
 
   return () => {
     isStopped = true;

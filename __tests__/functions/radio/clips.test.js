@@ -104,7 +104,7 @@ test('deletes a clip and its audio after 30 days', async () => {
   const retainedClip = await sendClip(owner, channelId);
   backend.clock.advance(CLIP_RETENTION_MS);
 
-  await deleteExpiredClips(context);
+  await Promise.all([1, 2].map(() => deleteExpiredClips(context)));
 
   expect(await readClips(channelId)).toMatchObject([
     {id: retainedClip.transmissionId},

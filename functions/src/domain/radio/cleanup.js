@@ -52,7 +52,7 @@ export const removeMemberRadioData = async (context, channelId, userId) => {
 /** Deletes the voice data of a channel whose members are already deleted. */
 export const deleteChannelRadioData = async (context, channelId) => {
   const channel = context.db.doc(`channels/${channelId}`);
-  for (const name of ['listeners', 'state', 'grants', 'cursors']) {
+  for (const name of ['listeners', 'locks', 'state', 'grants', 'cursors']) {
     await deleteMatches(channel.collection(name));
   }
   await deleteClips(context, channel.collection('voiceClips'));

@@ -1,14 +1,8 @@
-import {tryCommitBatch} from '../common/batches.js';
-
 /**
- * Commits batch together with a write of fields to the document of snapshot.
- * Returns false, and writes nothing, if that document changed after snapshot.
+ * Adds to batch a write of fields to the document of snapshot. The batch fails if
+ * that document changed after snapshot.
  */
-export const commitIfUnchanged = (batch, snapshot, fields) =>
-  tryCommitBatch(
-    snapshot.exists
-      ? batch.update(snapshot.ref, fields, {
-          lastUpdateTime: snapshot.updateTime,
-        })
-      : batch.create(snapshot.ref, fields),
-  );
+export const appendCompareAndSet = (batch, snapshot, fields) =>
+  snapshot.exists
+    ? batch.update(snapshot.ref, fields, {lastUpdateTime: snapshot.updateTime})
+    : batch.create(snapshot.ref, fields);

@@ -4,58 +4,74 @@ import {convertTimestamps} from '../../../shared/documents.js';
 import {DomainError} from '../../../shared/errors.js';
 import {tryCommitBatch} from '../common/batches.js';
 import {retryOnConflict} from '../common/compareAndSet.js';
+import {appendCompareAndSet} from './compareAndSet.js';
 import {applyFloorAction, IDLE_FLOOR} from './floorState.js';
 
-const getFloorReference = (db, channelId) =>
-  db.doc(`channels/${channelId}/state/floor`);
-
 /**
- * Returns a batch that stores floor, unless the document differs from snapshot.
- * An idle floor has no document. A granted request also records the grant, which
- * createClip requires.
+ * lock decides who holds the floor, and has no listeners for a grant to wait for.
+ * Members listen to its copy, published. An idle floor has neither document.
  */
-const createFloorBatch = (db, {action, channelId}, floor, snapshot) => {
-  const reference = getFloorReference(db, channelId);
-  const precondition = {lastUpdateTime: snapshot.updateTime};
-  const batch = db.batch();
-  if (floor === IDLE_FLOOR) {
-    return batch.delete(reference, precondition);
-  }
-  const startedAt = new Date(floor.startedAt);
-  const heartbeatAt = new Date(floor.heartbeatAt);
-  const fields = {...floor, startedAt, heartbeatAt};
-  if (action === 'request') {
-    batch.set(db.doc(`channels/${channelId}/grants/${floor.transmissionId}`), {
-      speakerId: floor.holderId,
-      startedAt,
-    });
-  }
-  return snapshot.exists
-    ? batch.update(reference, fields, precondition)
-    : batch.create(reference, fields);
-};
+const getReferences = (db, {channelId, userId, transmissionId}) => ({
+  lock: db.doc(`channels/${channelId}/locks/floor`),
+  published: db.doc(`channels/${channelId}/state/floor`),
+  grant: db.doc(`channels/${channelId}/grants/${transmissionId}`),
+  member: db.doc(`channels/${channelId}/members/${userId}`),
+  listener: db.doc(`channels/${channelId}/listeners/${userId}`),
+});
+
+const getFloorFields = floor => ({
+  ...floor,
+  startedAt: new Date(floor.startedAt),
+  heartbeatAt: new Date(floor.heartbeatAt),
+});
+
+/** createClip requires this record of a granted request. */
+const getGrantFields = floor => ({
+  speakerId: floor.holderId,
+  startedAt: new Date(floor.startedAt),
+});
 
 /**
- * Grants an idle floor to an online member in one commit, without a read.
- * Returns the floor, or null if either precondition fails.
+ * Grants an idle floor to an online member in one commit, without a read. Their
+ * first heartbeat publishes it. Returns the floor, or null if it was not granted.
  */
 const tryGrantIdleFloor = async ({db, clock}, request) => {
-  const {channelId, userId} = request;
+  const {lock, grant, listener} = getReferences(db, request);
   const floor = applyFloorAction(IDLE_FLOOR, {...request, nowMs: clock.now()});
-  const batch = createFloorBatch(db, request, floor, {exists: false});
-  // Changes nothing, but fails without this document, which only a member has.
-  batch.update(db.doc(`channels/${channelId}/listeners/${userId}`), {
-    absentField: FieldValue.delete(),
-  });
+  const batch = db
+    .batch()
+    .create(lock, getFloorFields(floor))
+    .set(grant, getGrantFields(floor))
+    // Changes nothing, but fails without this document, which only a member has.
+    .update(listener, {absentField: FieldValue.delete()});
   return (await tryCommitBatch(batch)) ? floor : null;
 };
 
-/** Returns the floor after request. Throws if the floor changes meanwhile. */
+/** Stores and publishes floor. Throws if the lock changed after lockSnapshot. */
+const writeFloor = (db, request, floor, lockSnapshot) => {
+  const {lock, published, grant} = getReferences(db, request);
+  const {exists, updateTime: lastUpdateTime} = lockSnapshot;
+  const batch = db.batch();
+  if (floor === IDLE_FLOOR) {
+    batch.delete(lock, exists ? {lastUpdateTime} : {exists}).delete(published);
+  } else {
+    const fields = getFloorFields(floor);
+    appendCompareAndSet(batch, lockSnapshot, fields).set(published, fields);
+  }
+  if (request.action === 'request') {
+    batch.set(grant, getGrantFields(floor));
+  }
+  return batch.commit();
+};
+
+/** Returns the floor after request. Throws if the lock changes meanwhile. */
 const applyToStoredFloor = async ({db, clock}, request) => {
   const {action, channelId, userId} = request;
-  const [snapshot, memberSnapshot] = await db.getAll(
-    getFloorReference(db, channelId),
-    db.doc(`channels/${channelId}/members/${userId}`),
+  const {lock, published, member} = getReferences(db, request);
+  const [lockSnapshot, publishedSnapshot, memberSnapshot] = await db.getAll(
+    lock,
+    published,
+    member,
   );
   if (!memberSnapshot.exists && action !== 'revoke') {
     throw new DomainError(
@@ -63,10 +79,13 @@ const applyToStoredFloor = async ({db, clock}, request) => {
       `userId "${userId}" is not a member of channelId "${channelId}"`,
     );
   }
-  const storedFloor = convertTimestamps(snapshot.data()) ?? IDLE_FLOOR;
+  // An earlier version stored only the published floor.
+  const storedFloor =
+    convertTimestamps(lockSnapshot.data() ?? publishedSnapshot.data()) ??
+    IDLE_FLOOR;
   const floor = applyFloorAction(storedFloor, {...request, nowMs: clock.now()});
   if (floor !== storedFloor) {
-    await createFloorBatch(db, request, floor, snapshot).commit();
+    await writeFloor(db, request, floor, lockSnapshot);
   }
   return floor;
 };

@@ -2,8 +2,9 @@ import {
   MAX_LIVE_MEMBER_COUNT,
   PRESENCE_TIMEOUT_MS,
 } from '../../../shared/radio.js';
+import {tryCommitBatch} from '../common/batches.js';
 import {forEachSnapshot, readDocument} from '../common/documents.js';
-import {commitIfUnchanged} from './compareAndSet.js';
+import {appendCompareAndSet} from './compareAndSet.js';
 
 const writeSummary = async ({db}, channelId) => {
   const snapshot = await db.doc(`channels/${channelId}/state/presence`).get();
@@ -16,7 +17,7 @@ const writeSummary = async ({db}, channelId) => {
   if (!snapshot.exists && docs.length === 0) {
     return true;
   }
-  return commitIfUnchanged(db.batch(), snapshot, {
+  const batch = appendCompareAndSet(db.batch(), snapshot, {
     liveMemberIds: docs.map(({id}) => id),
     onlineCount:
       docs.length < MAX_LIVE_MEMBER_COUNT
@@ -25,6 +26,7 @@ const writeSummary = async ({db}, channelId) => {
     // A write of equal fields would not invalidate a concurrent, older count.
     revision: (snapshot.get('revision') ?? 0) + 1,
   });
+  return tryCommitBatch(batch);
 };
 
 /**
