@@ -1,10 +1,14 @@
+import {jest} from '@jest/globals';
 import {PRESENCE_TIMEOUT_MS} from '../../../functions/shared/radio.js';
 import {
   deleteStaleSignals,
   deleteUserRadioData,
   SIGNAL_RETENTION_MS,
 } from '../../../functions/src/domain/radio/cleanup.js';
-import {deleteStalePresence} from '../../../functions/src/domain/radio/presence.js';
+import {
+  deleteStalePresence,
+  updatePresence,
+} from '../../../functions/src/domain/radio/presence.js';
 import {createIsolatedBackend} from '../../support/backend.js';
 import {
   createChannel,
@@ -55,6 +59,27 @@ test('ignores a channel that the user is not a member of', async () => {
   await setChannels(await backend.createUser(), [channelId]);
 
   await expectOnline(channelId, [member, owner]);
+});
+
+test('ignores a member who is removed while they come online', async () => {
+  const {channelId, owner, member} = await createChannelWithMember(backend);
+  const batch = backend.db.batch();
+  jest.spyOn(backend.db, 'batch').mockReturnValueOnce(batch);
+  jest.spyOn(batch, 'commit').mockImplementationOnce(async () => {
+    await owner.call('removeChannelMember', {
+      channelId,
+      memberId: member.userId,
+    });
+    return batch.commit();
+  });
+
+  await updatePresence(backend.context, member.userId, {
+    channelIds: [channelId],
+  });
+
+  expect(
+    await backend.readCollection(`channels/${channelId}/listeners`),
+  ).toEqual([]);
 });
 
 test('counts 27 simultaneous arrivals, of whom 25 are live', async () => {

@@ -1,10 +1,9 @@
 import {randomBytes} from 'node:crypto';
-import {FieldValue} from 'firebase-admin/firestore';
 import {convertTimestamps} from '../../../shared/documents.js';
 import {DomainError} from '../../../shared/errors.js';
 import {tryCommitBatch} from '../common/batches.js';
 import {retryOnConflict} from '../common/compareAndSet.js';
-import {appendCompareAndSet} from './compareAndSet.js';
+import {appendCompareAndSet, appendPrecondition} from './compareAndSet.js';
 import {applyFloorAction, IDLE_FLOOR} from './floorState.js';
 
 /**
@@ -41,19 +40,18 @@ const tryGrantIdleFloor = async ({db, clock}, request) => {
   const batch = db
     .batch()
     .create(lock, getFloorFields(floor))
-    .set(grant, getGrantFields(floor))
-    // Changes nothing, but fails without this document, which only a member has.
-    .update(listener, {absentField: FieldValue.delete()});
+    .set(grant, getGrantFields(floor));
+  // A removal deletes this document in the same commit as the member's.
+  appendPrecondition(batch, listener, {exists: true});
   return (await tryCommitBatch(batch)) ? floor : null;
 };
 
 /** Stores and publishes floor. Throws if the lock changed after lockSnapshot. */
 const writeFloor = (db, request, floor, lockSnapshot) => {
-  const {lock, published, grant} = getReferences(db, request);
-  const {exists, updateTime: lastUpdateTime} = lockSnapshot;
+  const {published, grant} = getReferences(db, request);
   const batch = db.batch();
   if (floor === IDLE_FLOOR) {
-    batch.delete(lock, exists ? {lastUpdateTime} : {exists}).delete(published);
+    appendCompareAndSet(batch, lockSnapshot, null).delete(published);
   } else {
     const fields = getFloorFields(floor);
     appendCompareAndSet(batch, lockSnapshot, fields).set(published, fields);

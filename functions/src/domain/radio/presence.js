@@ -2,9 +2,14 @@ import {
   MAX_LIVE_MEMBER_COUNT,
   PRESENCE_TIMEOUT_MS,
 } from '../../../shared/radio.js';
+import {getChannelListReference} from '../channels/references.js';
 import {tryCommitBatch} from '../common/batches.js';
-import {forEachSnapshot, readDocument} from '../common/documents.js';
-import {appendCompareAndSet} from './compareAndSet.js';
+import {
+  readWithPrecondition,
+  retryOnConflict,
+} from '../common/compareAndSet.js';
+import {forEachSnapshot} from '../common/documents.js';
+import {appendCompareAndSet, appendPrecondition} from './compareAndSet.js';
 
 const writeSummary = async ({db}, channelId) => {
   const snapshot = await db.doc(`channels/${channelId}/state/presence`).get();
@@ -36,64 +41,73 @@ const writeSummary = async ({db}, channelId) => {
 export const refreshSummary = async (context, channelId) =>
   (await writeSummary(context, channelId)) || writeSummary(context, channelId);
 
-/** Returns the ids of the channels whose listeners it changed. */
-const writeListeners = async (
-  {db, clock},
-  transaction,
-  {userId, channelIds, previousChannelIds},
-) => {
-  const entries = await Promise.all(
-    [...new Set([...channelIds, ...previousChannelIds])].map(async id => {
-      const [member, listener] = await transaction.getAll(
-        db.doc(`channels/${id}/members/${userId}`),
-        db.doc(`channels/${id}/listeners/${userId}`),
-      );
-      return {id, listener, isOnline: member.exists && channelIds.includes(id)};
-    }),
+/** Returns `{id, reference, isOnline}` for each channel that userId enters or leaves. */
+const findChanges = async (db, userId, onlineIds, previousIds) => {
+  const ids = [...new Set([...onlineIds, ...previousIds])];
+  const references = ids.map(id =>
+    db.doc(`channels/${id}/listeners/${userId}`),
   );
-  const changedEntries = entries.filter(
-    ({listener, isOnline}) => listener.exists !== isOnline,
-  );
-  for (const {listener, isOnline} of changedEntries) {
-    if (isOnline) {
-      transaction.set(listener.ref, {onlineAt: new Date(clock.now())});
-    } else {
-      transaction.delete(listener.ref);
-    }
-  }
-  return changedEntries.map(({id}) => id);
+  const listeners = ids.length > 0 ? await db.getAll(...references) : [];
+  return ids
+    .map((id, index) => ({
+      id,
+      reference: references[index],
+      isOnline: onlineIds.includes(id),
+    }))
+    .filter(({isOnline}, index) => listeners[index].exists !== isOnline);
 };
 
-/**
- * Makes userId online in exactly those of channelIds that they are a member of.
- * With staleBeforeMs, it does nothing if a later heartbeat has arrived.
- */
-export const updatePresence = async (
+/** Returns the result of findChanges. Throws after a concurrent change. */
+const writePresence = async (
   context,
   userId,
   {channelIds, staleBeforeMs = Infinity},
 ) => {
   const {db, clock} = context;
-  const reference = db.doc(`presence/${userId}`);
-  const changedChannelIds = await db.runTransaction(async transaction => {
-    const presence = await readDocument(reference, transaction);
-    if (presence?.heartbeatAt >= staleBeforeMs) {
-      return [];
-    }
-    const changedIds = await writeListeners(context, transaction, {
-      userId,
-      channelIds,
-      previousChannelIds: presence?.channelIds ?? [],
-    });
-    if (channelIds.length > 0) {
-      const heartbeatAt = new Date(clock.now());
-      transaction.set(reference, {channelIds, heartbeatAt});
+  const listReference = getChannelListReference(context, userId);
+  const [presence, list] = await Promise.all([
+    db.doc(`presence/${userId}`).get(),
+    readWithPrecondition(listReference),
+  ]);
+  if (presence.get('heartbeatAt')?.toMillis() >= staleBeforeMs) {
+    return [];
+  }
+  const onlineIds = channelIds.filter(id =>
+    list?.entries.some(({channelId}) => channelId === id),
+  );
+  const changes = await findChanges(
+    db,
+    userId,
+    onlineIds,
+    presence.get('channelIds') ?? [],
+  );
+  const now = new Date(clock.now());
+  const fields = channelIds.length > 0 ? {channelIds, heartbeatAt: now} : null;
+  const batch = appendCompareAndSet(db.batch(), presence, fields);
+  for (const {reference, isOnline} of changes) {
+    if (isOnline) {
+      batch.set(reference, {onlineAt: now});
     } else {
-      transaction.delete(reference);
+      batch.delete(reference);
     }
-    return changedIds;
-  });
-  await Promise.all(changedChannelIds.map(id => refreshSummary(context, id)));
+  }
+  // A user who is removed meanwhile must not regain a listener document.
+  if (changes.some(({isOnline}) => isOnline)) {
+    appendPrecondition(batch, listReference, list.precondition);
+  }
+  await batch.commit();
+  return changes;
+};
+
+/**
+ * Makes userId online in exactly those of input.channelIds that they are a member
+ * of. With input.staleBeforeMs, it does nothing if a later heartbeat has arrived.
+ */
+export const updatePresence = async (context, userId, input) => {
+  const changes = await retryOnConflict(() =>
+    writePresence(context, userId, input),
+  );
+  await Promise.all(changes.map(({id}) => refreshSummary(context, id)));
 };
 
 export const deleteStalePresence = context => {
