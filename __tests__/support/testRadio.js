@@ -1,5 +1,6 @@
 import {createRadio} from '../../src/radio/createRadio';
-import {createFakeMedia, createFloor} from './radioFakes';
+import {TAIL_MS} from '../../src/radio/transmitter';
+import {createDeferred, createFakeMedia, createFloor} from './radioFakes';
 
 export const advanceTime = (durationMs = 0) =>
   jest.advanceTimersByTimeAsync(durationMs);
@@ -133,6 +134,28 @@ export const createTestRadio = () => {
       deliverAnnouncement(userId, {type: 'end', ...fields});
       await advanceTime();
     },
+    pressButton: async (channelId = 'crew', durationMs = 500) => {
+      radio.transmitter.startTransmission(channelId);
+      await advanceTime(durationMs);
+    },
+    releaseButton: async (durationMs = TAIL_MS) => {
+      radio.transmitter.releaseTransmission();
+      await advanceTime(durationMs);
+    },
+    /** Returns the function that delivers the next grant. */
+    delayGrant: () => {
+      const grant = createDeferred();
+      updateFloor.mockReturnValueOnce(grant.promise);
+      return async () => {
+        grant.resolve({isGranted: true, transmissionId: 'late'});
+        await advanceTime();
+      };
+    },
+    getRecipientIds: () =>
+      Object.keys(peers).filter(id => {
+        const {audio} = peers[id].outgoing;
+        return audio?.track.enabled && audio.encoding.active;
+      }),
     getFloorActions: () => updateFloor.mock.calls.map(([{action}]) => action),
     getTones: () => media.services.player.playTone.mock.calls.flat(),
     getTransmissionStatuses: () =>
