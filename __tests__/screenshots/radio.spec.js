@@ -2,6 +2,7 @@ import {seedClips} from '../../dev/seed/clips.js';
 import {DEMO_USERS} from '../../dev/seed/demoUsers.js';
 import {DAY_MS} from '../../functions/shared/time.js';
 import {createChannel} from '../support/channels.js';
+import {restartWithoutCache} from '../support/heldRequests.js';
 import {
   openChannel,
   startTalking,
@@ -9,7 +10,11 @@ import {
   stopTalking,
   waitForLiveListeners,
 } from '../support/radio.js';
-import {captureScreen, test} from '../support/screenshots.js';
+import {
+  captureLoadingAndError,
+  captureScreen,
+  test,
+} from '../support/screenshots.js';
 
 const LONG_NAME = 'North Parking and Shuttle Coordination 2';
 
@@ -62,6 +67,9 @@ test('a busy channel', async ({backend, openPhone}) => {
   await alex.getButton('Back').click();
   await captureScreen(alex, 'radio/idle');
 
+  await alex.getButton('Replay').click();
+  await captureScreen(alex, 'radio/playing');
+
   await startTalking(alex);
   await captureScreen(alex, 'radio/on-air');
   await stopTalking(alex);
@@ -93,9 +101,19 @@ test('an empty channel and each obstacle', async ({backend, openPhone}) => {
   await phone.getText('No clips yet').waitFor();
   await captureScreen(phone, 'radio/empty');
 
+  await phone.getByRole('switch', 'Mute').click();
+  await captureScreen(phone, 'radio/muted');
+  await phone.getByRole('switch', 'Mute').click();
+
   await startTalking(phone);
   await stopTalking(phone);
   await phone.getButton('Your clip, Not sent yet').waitFor();
+  await phone.getButton('See all').click();
+  await phone.getButton('Your clip, Not sent yet').click();
+  await captureScreen(phone, 'radio/unsent-clip');
+
+  await phone.confirmDialog('Try now');
+  await phone.getButton('Back').click();
   await phone.setDevice({isOnline: false});
   await captureScreen(phone, 'radio/offline');
 
@@ -118,4 +136,33 @@ test('an empty channel and each obstacle', async ({backend, openPhone}) => {
 
   await phone.getButton('Volume').click();
   await captureScreen(phone, 'radio/sound');
+});
+
+test('a slow server', async ({backend, openPhone}) => {
+  const [owner] = await createUsers(backend, ['layla']);
+  const {channelId} = await createChannel(owner, {name: 'فريق البوابة'});
+  const phone = await openPhone(owner, {settings: {talkMode: 'tap'}});
+  await captureLoadingAndError(phone, 'radio/recent', {
+    pattern: /voiceClips/,
+    openScreen: () => openChannel(phone, channelId),
+  });
+
+  await phone.page.route('**/earshot-updateFloor', () => {});
+  await phone.getButton('Tap to talk').click();
+  await phone.getButton('Wait…').waitFor();
+  await captureScreen(phone, 'radio/requesting');
+
+  await captureLoadingAndError(phone, 'radio/channel', {
+    pattern: /channel/i,
+    openScreen: async () => {
+      await restartWithoutCache(phone);
+      await phone.getByRole('heading', 'Channels').waitFor();
+      await phone.openLink(`channels/${channelId}`);
+      await phone.getByRole('heading', 'Channel').waitFor();
+    },
+  });
+
+  await phone.openLink('channels/other');
+  await phone.getText('You’re not in this channel').waitFor();
+  await captureScreen(phone, 'radio/not-a-member');
 });

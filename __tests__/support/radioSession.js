@@ -2,7 +2,11 @@ import {createEmitter} from '../../src/utils/emitter';
 import {createFakeMedia} from './radioFakes';
 import {emitValue, TEST_USER} from './testSession';
 
-const DISPLAY_NAMES = {alex: 'Alex Kim', maya: 'Maya Okafor'};
+const DISPLAY_NAMES = {
+  alex: 'Alex Kim',
+  maya: 'Maya Okafor',
+  theo: 'Theo Brandt',
+};
 
 export const IDLE_STATE = {
   floor: null,

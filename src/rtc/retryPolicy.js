@@ -1,7 +1,7 @@
 import {getBackoffDelayMs} from '../utils/backoff';
 
 export const NEGOTIATION_TIMEOUT_MS = 10000;
-export const MAX_FAILURE_COUNT = 10;
+const MAX_FAILURE_COUNT = 10;
 
 /** Returns the delay before the next attempt, or null after the last one. */
 export const getReconnectDelayMs = failureCount =>

@@ -6,7 +6,7 @@ const FIXED_OVERHEAD_BPS = 36000;
 // The remainder covers video packet headers, key frames and retransmissions.
 const VIDEO_PAYLOAD_FRACTION = 0.85;
 
-export const VIDEO_BPS_BY_QUALITY = {
+const VIDEO_BPS_BY_QUALITY = {
   high: 1200000,
   standard: 600000,
   low: 200000,

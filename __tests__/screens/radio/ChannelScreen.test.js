@@ -1,8 +1,12 @@
 import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {DomainError} from '../../../functions/shared/errors';
+import ClipRow from '../../../src/components/radio/ClipRow';
+import RosterMember from '../../../src/components/radio/RosterMember';
 import ChannelScreen from '../../../src/screens/radio/ChannelScreen';
 import {createClip, createFloor} from '../../support/radioFakes';
 import {createRadioFixture, IDLE_STATE} from '../../support/radioSession';
 import {renderScreen} from '../../support/renderScreen';
+import {trackRowRenders} from '../../support/rowRenders';
 
 jest.useFakeTimers({doNotFake: ['queueMicrotask']});
 
@@ -83,6 +87,45 @@ test('shows a speaker who is not live, and says that a clip follows', async () =
   expect(screen.getByLabelText('Maya, talking')).toBeOnTheScreen();
   expect(screen.getByText(/You’ll hear it as a clip next/)).toBeOnTheScreen();
   expect(getButton('Busy')).toBeOnTheScreen();
+});
+
+test('renders only the speaker’s tile for a speaking ring, and none for a heartbeat', async () => {
+  const tiles = trackRowRenders(RosterMember, ({userId}) => userId);
+  const clipRows = trackRowRenders(ClipRow, ({clip}) => clip.id);
+  const state = {onlineCount: 30, liveMemberIds: ['maya', 'theo']};
+  const {emitState} = await renderChannel({
+    state,
+    clips: [createClip('first', {createdAt: 1})],
+  });
+  const renderFloor = async () => {
+    [tiles, clipRows].forEach(rows => rows.clearRenders());
+    await act(async () => emitState({...state, floor: createFloor('maya')}));
+    await advanceTime();
+    return [...tiles.getRenderedIds(), ...clipRows.getRenderedIds()];
+  };
+
+  const renderedIds = [await renderFloor(), await renderFloor()];
+
+  expect(screen.getByLabelText('Maya, talking')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Theo, online')).toBeOnTheScreen();
+  expect(renderedIds).toEqual([['maya'], []]);
+});
+
+test('loads the clips again after an error', async () => {
+  const {options, repositories} = createRadioFixture();
+  jest
+    .spyOn(repositories.clips, 'subscribeToClips')
+    .mockImplementationOnce((_, {onError}) => {
+      onError(new DomainError('unavailable', 'The listener failed'));
+      return jest.fn();
+    });
+  await renderScreen(ChannelScreen, {...options, params: {channelId: 'crew'}});
+  await advanceTime(10);
+  expect(screen.getByText('Clips didn’t load')).toBeOnTheScreen();
+
+  await fireEventAsync.press(getButton('Try again'));
+
+  expect(screen.getByText('No clips yet')).toBeOnTheScreen();
 });
 
 test('keeps clips unread when catching up is stopped', async () => {

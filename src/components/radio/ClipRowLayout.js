@@ -22,10 +22,15 @@ const ClipRowLayout = ({
   progress,
   ...props
 }) => {
-  const {fill, content} = BUTTON_COLORS[variant];
+  const colors = useColors();
+  const {fill, content, border = fill} = BUTTON_COLORS[variant];
   return (
     <SpringPressable pressedScale={0.99} style={styles.row} {...props}>
-      <View style={[styles.circle, {backgroundColor: useColors()[fill]}]}>
+      <View
+        style={[
+          styles.circle,
+          {backgroundColor: colors[fill], borderColor: colors[border]},
+        ]}>
         <Icon name={icon} color={content} />
       </View>
       <View style={styles.text}>
@@ -70,6 +75,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,
+    borderWidth: 1,
   },
   text: {flex: 2, minWidth: 80},
   waveform: {flex: 3},

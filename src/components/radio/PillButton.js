@@ -8,10 +8,15 @@ import SpringPressable from '../common/SpringPressable';
 
 /** A small pill inside a full-size touch target. variant is Button's. */
 const PillButton = ({icon, label, variant, ...props}) => {
-  const {fill, content} = BUTTON_COLORS[variant];
+  const colors = useColors();
+  const {fill, content, border = fill} = BUTTON_COLORS[variant];
   return (
     <SpringPressable aria-label={label} style={styles.target} {...props}>
-      <View style={[styles.pill, {backgroundColor: useColors()[fill]}]}>
+      <View
+        style={[
+          styles.pill,
+          {backgroundColor: colors[fill], borderColor: colors[border]},
+        ]}>
         {icon && <Icon name={icon} size={18} color={content} />}
         <AppText variant="label" color={content} maxFontSizeMultiplier={1.1}>
           {label}
@@ -33,8 +38,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
     paddingHorizontal: 10,
-    paddingVertical: spacing.xs + 2,
+    paddingVertical: spacing.xs + 1,
     borderRadius: radii.full,
+    borderWidth: 1,
   },
 });
 

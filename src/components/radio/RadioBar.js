@@ -77,9 +77,10 @@ const createStyles = colors =>
       paddingRight: 5,
       borderRadius: radii.full,
       borderWidth: 1,
-      borderColor: colors.outline,
+      borderColor: colors.controlOutline,
       backgroundColor: colors.surface,
-      boxShadow: `0 2px 8px ${colors.shadow}`,
+      // Fades the content that scrolls under the bar.
+      boxShadow: `0 6px 8px 16px ${colors.background}`,
     },
     status: {
       flex: 1,

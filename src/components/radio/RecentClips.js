@@ -8,6 +8,7 @@ import {getErrorMessage} from '../../utils/errorMessages';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Footnote from '../common/Footnote';
+import Icon from '../common/Icon';
 import Skeleton from '../common/Skeleton';
 import CatchUpControls from './CatchUpControls';
 import ClipListItem from './ClipListItem';
@@ -18,13 +19,17 @@ import PillButton from './PillButton';
 const RecentClips = ({channelId, rowCount}) => {
   const navigation = useNavigation();
   const nowMs = useServerTime();
-  const {data: items = [], isLoading, error} = useClips(channelId);
+  const {data: items = [], isLoading, error, retry} = useClips(channelId);
+  const hasFailed = items.length === 0 && error !== null;
 
   const getTitle = () => {
     if (rowCount === 0 && items.some(({job}) => job?.error)) {
       return 'Clip not sent yet';
     }
-    return items.length > 0 || isLoading || error ? 'Recent' : 'No clips yet';
+    if (hasFailed) {
+      return 'Clips didn’t load';
+    }
+    return items.length > 0 || isLoading ? 'Recent' : 'No clips yet';
   };
 
   const renderRows = () => {
@@ -37,6 +42,11 @@ const RecentClips = ({channelId, rowCount}) => {
       <Skeleton rowCount={rowCount} style={styles.skeleton} />
     ) : (
       <View style={styles.message}>
+        <Icon
+          name={hasFailed ? 'alert-circle-outline' : 'waveform'}
+          size={32}
+          color="accent"
+        />
         <Footnote>
           {error
             ? getErrorMessage(error)
@@ -50,12 +60,17 @@ const RecentClips = ({channelId, rowCount}) => {
     <Card isPadded={false} style={styles.card}>
       <View style={styles.header}>
         <CatchUpControls channelId={channelId}>
-          <AppText variant="bodyStrong">{getTitle()}</AppText>
+          <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+            {getTitle()}
+          </AppText>
         </CatchUpControls>
+        {hasFailed && (
+          <PillButton variant="text" label="Try again" onPress={retry} />
+        )}
         {items.length > 0 && (
           <PillButton
             variant="text"
-            label={`See all ${items.length}`}
+            label={items.length > 1 ? `See all ${items.length}` : 'See all'}
             onPress={() =>
               navigation.navigate(ROUTES.CLIP_HISTORY, {channelId})
             }
@@ -81,9 +96,16 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: 6,
   },
+  title: {flexShrink: 1},
   rows: {marginTop: -spacing.xs, marginBottom: spacing.sm},
   skeleton: {gap: 0},
-  message: {flex: 1, justifyContent: 'center', paddingHorizontal: spacing.lg},
+  message: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
 });
 
 export default RecentClips;

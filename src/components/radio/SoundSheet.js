@@ -1,5 +1,7 @@
+import {StyleSheet, View} from 'react-native';
 import {useChannelAudio} from '../../hooks/radio/useChannelAudio';
 import {useRadioControls} from '../../hooks/radio/useRadioControls';
+import {spacing} from '../../theme/tokens';
 import BottomSheet from '../common/BottomSheet';
 import IconButton from '../common/IconButton';
 import ListItem from '../common/ListItem';
@@ -30,10 +32,10 @@ const SoundSheet = ({channelId, ...props}) => {
         title="Channel volume"
         subtitle={`${Math.round(volume * 100)}%`}
         action={
-          <>
+          <View style={styles.steps}>
             {renderStepButton('minus', 'Quieter', step - 1)}
             {renderStepButton('plus', 'Louder', step + 1)}
-          </>
+          </View>
         }
       />
       {availableRoutes.map(name => (
@@ -48,5 +50,9 @@ const SoundSheet = ({channelId, ...props}) => {
     </BottomSheet>
   );
 };
+
+const styles = StyleSheet.create({
+  steps: {flexDirection: 'row', gap: spacing.sm},
+});
 
 export default SoundSheet;

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {clampValue} from '../../../functions/shared/numbers';
 import {useChannelCamera} from '../../hooks/radio/useChannelCamera';
 import {spacing} from '../../theme/tokens';
 import IconButton from '../common/IconButton';
@@ -19,7 +20,7 @@ const TalkArea = ({channelId}) => {
       <View style={styles.button}>
         <TalkButton
           channelId={channelId}
-          size={Math.max(MIN_BUTTON_SIZE, Math.min(height, MAX_BUTTON_SIZE))}
+          size={clampValue(height, MIN_BUTTON_SIZE, MAX_BUTTON_SIZE)}
         />
       </View>
       {isCameraOn && (
