@@ -13,9 +13,7 @@ const PERSISTENT_DIRECTORY = `${fs.DocumentDirectoryPath}/files`;
 // iOS chooses the decoder of a local file by its extension.
 const FILE_NAMES_BY_CONTENT_TYPE = {
   'audio/mp4': 'audio.m4a',
-  'audio/wav': 'audio.wav',
   'image/jpeg': 'photo.jpg',
-  'image/png': 'photo.png',
   'video/mp4': 'video.mp4',
   'video/quicktime': 'video.mov',
 };

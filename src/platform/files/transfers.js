@@ -2,7 +2,7 @@ import * as fs from '@dr.pogodin/react-native-fs';
 import {File} from 'expo-file-system';
 import {DomainError} from '../../../functions/shared/errors';
 import {REQUEST_TIMEOUT_MS} from '../../utils/promises';
-import {createFile, importFile, removeFile} from './localFiles';
+import {createFile, removeFile} from './localFiles';
 import {convertUriToPath} from './paths';
 
 const PROGRESS_INTERVAL_MS = 100;
@@ -16,11 +16,6 @@ const assertSuccessStatus = status => {
 // totalBytes is -1 if the length is unknown.
 const reportProgress = (onProgress, byteCount, totalBytes) =>
   totalBytes > 0 && onProgress?.(byteCount / totalBytes);
-
-const getContentType = (headers = {}) =>
-  Object.entries(headers).find(
-    ([name]) => name.toLowerCase() === 'content-type',
-  )?.[1];
 
 export const uploadFile = async ({uri, url, headers, onProgress, signal}) => {
   try {
@@ -65,15 +60,13 @@ const runDownload = (uri, {url, onProgress, signal}) => {
 };
 
 export const downloadFile = async request => {
-  const partialUri = await createFile('download');
+  const uri = await createFile('download');
   try {
-    const {statusCode, headers} = await runDownload(partialUri, request);
+    const {statusCode} = await runDownload(uri, request);
     assertSuccessStatus(statusCode);
-    const contentType = getContentType(headers);
-    return (await importFile(partialUri, {contentType})).uri;
+    return uri;
   } catch (error) {
+    await removeFile(uri);
     throw new DomainError('transfer-failed', error.message);
-  } finally {
-    await removeFile(partialUri);
   }
 };
