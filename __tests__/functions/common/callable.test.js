@@ -6,11 +6,25 @@ import {
 
 const backend = createBackend();
 
-test('refuses a request without an ID token', async () => {
-  const {error} = await callOverHttp('api', {name: 'getServerTime', input: {}});
+test.each(['api', 'updateFloor'])(
+  '%s refuses a request without an ID token',
+  async functionName => {
+    const {error} = await callOverHttp(functionName, {});
 
-  expect(error.status).toBe('UNAUTHENTICATED');
-});
+    expect(error.status).toBe('UNAUTHENTICATED');
+  },
+);
+
+test.each(['api', 'updateFloor'])(
+  '%s refuses null as its data',
+  async functionName => {
+    const idToken = await fetchIdToken(await backend.createUser());
+
+    const {error} = await callOverHttp(functionName, null, idToken);
+
+    expect(error.details.code).toBe('invalid-input');
+  },
+);
 
 test('runs an operation as the user of the ID token', async () => {
   const user = await backend.createUser();

@@ -1,11 +1,15 @@
 import * as v from 'valibot';
 import {BURST_LIMIT} from '../../../functions/src/controllers/executeOperation.js';
-import {operations} from '../../../functions/src/controllers/index.js';
 import {
   consumeRateLimit,
   createBurstLimiter,
 } from '../../../functions/src/domain/common/rateLimits.js';
 import {createIsolatedBackend} from '../../support/backend.js';
+import {
+  ALL_OPERATIONS,
+  callAnyOperation,
+  listSchemas,
+} from '../../support/allOperations.js';
 
 const {context, clock, createUser} = createIsolatedBackend();
 
@@ -16,10 +20,7 @@ const INVALID_VALUES = {
   'an oversized number': 1e300,
 };
 
-const getFieldSchemas = schema =>
-  schema.entries
-    ? Object.entries(schema.entries)
-    : schema.options.flatMap(getFieldSchemas);
+const SIZE_LIMIT_TYPES = ['max_length', 'max_entries'];
 
 // A field with a fallback replaces the value, so that an SOS is never refused.
 const isAccepted = (schema, value) => {
@@ -33,22 +34,52 @@ beforeAll(async () => {
   user = await createUser();
 });
 
-describe.each(Object.keys(operations))('%s', name => {
+describe.each(Object.keys(ALL_OPERATIONS))('%s', name => {
+  const schemas = listSchemas(ALL_OPERATIONS[name].schema);
+  const fields = schemas.flatMap(({path, schema}) =>
+    Object.entries(schema.entries ?? {}).map(([key, entry]) => ({
+      path: `${path}.${key}`,
+      schema: entry,
+    })),
+  );
+
   test('refuses input that is not an object', async () => {
-    await expect(user.call(name, 'text')).rejects.toMatchObject({
+    await expect(
+      callAnyOperation(context, user, name, 'text'),
+    ).rejects.toMatchObject({
       code: 'invalid-input',
     });
   });
 
-  test('has no field that accepts an oversized or mistyped value', () => {
-    const acceptedCases = getFieldSchemas(operations[name].schema).flatMap(
-      ([field, schema]) =>
-        Object.entries(INVALID_VALUES)
-          .filter(([, value]) => isAccepted(schema, value))
-          .map(([description]) => `${field} accepts ${description}`),
+  test('has no field, at any depth, that accepts an oversized or mistyped value', () => {
+    const acceptedCases = fields.flatMap(({path, schema}) =>
+      Object.entries(INVALID_VALUES)
+        .filter(([, value]) => isAccepted(schema, value))
+        .map(([description]) => `${path} accepts ${description}`),
     );
 
     expect(acceptedCases).toEqual([]);
+  });
+
+  test('has no id that accepts a document path', () => {
+    const paths = fields
+      .filter(({path}) => /Ids?$/.test(path))
+      .filter(({schema}) => v.is(schema, 'a/b/c') || v.is(schema, ['a/b/c']))
+      .map(({path}) => path);
+
+    expect(paths).toEqual([]);
+  });
+
+  test('has no array or record without a size limit', () => {
+    const paths = schemas
+      .filter(({schema}) => ['array', 'record'].includes(schema.type))
+      .filter(
+        ({schema}) =>
+          !schema.pipe?.some(({type}) => SIZE_LIMIT_TYPES.includes(type)),
+      )
+      .map(({path}) => path);
+
+    expect(paths).toEqual([]);
   });
 });
 

@@ -15,3 +15,11 @@ test.each(Object.keys(earshot))(
     expect(secretEnvironmentVariables).toContainEqual({key: 'SOS_HASH_KEY'});
   },
 );
+
+test('has only the callables whose operations ALL_OPERATIONS lists', () => {
+  const callableNames = Object.keys(earshot).filter(
+    name => earshot[name].__endpoint.callableTrigger,
+  );
+
+  expect(callableNames).toEqual(['api', 'updateFloor']);
+});
