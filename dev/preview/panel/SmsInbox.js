@@ -28,7 +28,7 @@ const SmsInbox = () => {
   return (
     <section>
       <h2>SMS inbox</h2>
-      {messages.length === 0 && 'Texts to SOS contacts appear here.'}
+      {messages.length === 0 && <p>Texts to SOS contacts appear here.</p>}
       {messages.toReversed().map(({phoneNumber, text, receivedAt}) => (
         <p key={`${phoneNumber}-${receivedAt}`}>
           <b>{phoneNumber}</b> {tokenize(text).map(renderToken)}

@@ -24,12 +24,15 @@ iframe {
 }
 
 aside {
-  flex: 0 0 300px;
+  flex: 0 0 370px;
   max-height: calc(100vh - 40px);
   overflow-y: auto;
 }
 
 section {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 4px 20px;
   margin-bottom: 12px;
   padding: 12px 16px;
   border-radius: 16px;
@@ -37,21 +40,27 @@ section {
   overflow-wrap: anywhere;
 }
 
+h2,
+p {
+  grid-column: 1 / -1;
+  margin: 4px 0;
+}
+
 h2 {
-  margin: 0 0 8px;
   font-size: 16px;
 }
 
 label {
   display: flex;
+  flex-wrap: wrap;
   justify-content: space-between;
-  padding: 3px 0;
 }
 
 input[type='text'],
 select {
   box-sizing: border-box;
-  width: 130px;
+  width: 100%;
+  height: 24px;
 }
 
 a {
