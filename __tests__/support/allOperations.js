@@ -1,13 +1,9 @@
-import {updateFloorSchema} from '../../functions/shared/radio.js';
 import {executeOperation} from '../../functions/src/controllers/executeOperation.js';
 import {operations} from '../../functions/src/controllers/index.js';
-import {updateFloor} from '../../functions/src/domain/radio/floor.js';
+import {floorOperations} from '../../functions/src/controllers/radio.js';
 
 /** The operations of every callable, by name. */
-export const ALL_OPERATIONS = {
-  ...operations,
-  updateFloor: {schema: updateFloorSchema, handler: updateFloor},
-};
+export const ALL_OPERATIONS = {...operations, ...floorOperations};
 
 export const callAnyOperation = (context, {userId}, name, input) =>
   executeOperation(context, ALL_OPERATIONS, {userId, name, input});
