@@ -1,7 +1,6 @@
 import {
   collection,
   doc,
-  documentId,
   getCountFromServer,
   limit,
   orderBy,
@@ -19,18 +18,6 @@ const MAX_LATE_ENTRY_COUNT = 500;
 export const createTimelineRepository = ({db, userId}) => {
   const getEntries = () => collection(db, 'users', userId, 'timeline');
   const getAuthors = () => collection(db, 'users', userId, 'timelineAuthors');
-
-  /** Keeps the order of postIds and omits deleted posts. */
-  const fetchPostsById = async postIds => {
-    const posts = await fetchQuery(
-      query(
-        collection(db, 'posts'),
-        where(documentId(), 'in', postIds),
-        limit(postIds.length),
-      ),
-    );
-    return posts.sort((a, b) => postIds.indexOf(a.id) - postIds.indexOf(b.id));
-  };
 
   const fetchCount = async (...queryParts) => {
     const snapshot = await awaitRequest(
@@ -67,12 +54,13 @@ export const createTimelineRepository = ({db, userId}) => {
   };
 
   return {
+    /** Omits a post that was deleted after its entry was read. */
     fetchTimelinePage: async cursor => {
       const page = await fetchPage(getEntries(), {cursor});
-      const postIds = page.items.map(({id}) => id);
-      return postIds.length > 0
-        ? {...page, items: await fetchPostsById(postIds)}
-        : page;
+      const posts = await Promise.all(
+        page.items.map(({id}) => fetchDocument(doc(db, 'posts', id))),
+      );
+      return {...page, items: posts.filter(Boolean)};
     },
 
     /** Emits the timeline entry with the highest timeField, or null. */

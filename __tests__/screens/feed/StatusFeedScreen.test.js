@@ -29,6 +29,7 @@ const renderFeed = async ({latePostIds = [], callOperation} = {}) => {
   const {store} = await renderScreen(StatusFeedScreen, {
     repositories: {timeline, callOperation},
   });
+  await screen.findByText(POST.text);
   await screen.findByText(SUMMARY_TEXT);
 
   const deliverPost = (timeField, times) => {

@@ -8,7 +8,15 @@ import {refetchPostLists} from '../../../src/store/feed/postEndpoints';
 import {getTimeline} from '../../../src/store/feed/timelineEndpoints';
 import {createTestSession} from '../../support/testSession';
 
-jest.mock('firebase/firestore', () => require('../../support/memoryQueries'));
+jest.mock('firebase/firestore', () => ({
+  ...require('../../support/memoryQueries'),
+  doc: (db, name, id) => db[name].find(item => item.id === id),
+  getDocFromServer: async item => ({
+    id: item?.id,
+    exists: () => Boolean(item),
+    data: () => item,
+  }),
+}));
 
 // Few distinct times, so that posts with equal times span page boundaries.
 const timesArbitrary = fc.array(fc.nat(8), {maxLength: 70, size: 'max'});
