@@ -134,7 +134,7 @@ test('empty invitations and forms', async ({backend, openPhone}) => {
     pattern: /channelInvitations/,
     openScreen: async () => {
       await restartWithoutCache(phone);
-      await phone.getText('Create or join a channel.').waitFor();
+      await phone.getField('Search public channels').waitFor();
       await phone.openLink('invitations');
     },
   });
