@@ -2,9 +2,12 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme/tokens';
 import {getErrorMessage} from '../../utils/errorMessages';
 import Banner from '../common/Banner';
+import EmptyState from '../common/EmptyState';
 import Footnote from '../common/Footnote';
 import Skeleton from '../common/Skeleton';
 import Spinner from '../common/Spinner';
+
+const ENCRYPTION_NOTE = 'Messages are end-to-end encrypted';
 
 const BUBBLE_STYLES = [
   {width: '70%'},
@@ -15,7 +18,9 @@ const BUBBLE_STYLES = [
 ];
 
 /** What precedes the oldest loaded message of a useThread result. */
-const ThreadStart = ({thread: {isLoading, error, retry, hasMore}}) => {
+const ThreadStart = ({
+  thread: {messages, isLoading, error, retry, hasMore},
+}) => {
   const renderContent = () => {
     if (isLoading) {
       return <Skeleton cardHeight={42} cardStyles={BUBBLE_STYLES} />;
@@ -31,10 +36,19 @@ const ThreadStart = ({thread: {isLoading, error, retry, hasMore}}) => {
         />
       );
     }
+    if (!hasMore && messages.length === 0) {
+      return (
+        <EmptyState
+          icon="message-text-lock-outline"
+          title="Say hello"
+          message={ENCRYPTION_NOTE}
+        />
+      );
+    }
     return hasMore ? (
       <Spinner label="Loading earlier messages" />
     ) : (
-      <Footnote icon="lock">Messages are end-to-end encrypted</Footnote>
+      <Footnote icon="lock">{ENCRYPTION_NOTE}</Footnote>
     );
   };
   return <View style={styles.container}>{renderContent()}</View>;

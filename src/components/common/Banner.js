@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   text: {flex: 1, paddingVertical: spacing.md, paddingLeft: spacing.md},
-  action: {minWidth: MIN_TOUCH_SIZE, paddingHorizontal: spacing.xs},
+  action: {minWidth: MIN_TOUCH_SIZE, paddingLeft: spacing.sm, paddingRight: 0},
   lastItem: {paddingRight: spacing.lg},
 });
 

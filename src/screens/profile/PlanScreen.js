@@ -94,9 +94,7 @@ const PlanScreen = () => {
           </AppText>
         </View>
         <PlanComparison />
-        <Footnote>
-          If Plus ends, you keep your channels, files and scheduled streams.
-        </Footnote>
+        <Footnote>If Plus ends, nothing of yours is deleted.</Footnote>
       </ScrollContent>
     </Screen>
   );
