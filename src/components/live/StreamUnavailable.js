@@ -1,3 +1,5 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../theme/tokens';
 import ErrorState from '../common/ErrorState';
 import Skeleton from '../common/Skeleton';
 import StreamNotice from './StreamNotice';
@@ -19,7 +21,7 @@ const StreamUnavailable = ({listener: {isLoading, error, retry}}) => {
         {error ? (
           <ErrorState error={error} onRetry={retry} />
         ) : (
-          <Skeleton rowCount={3} />
+          <Skeleton rowCount={1} cardHeight={360} style={styles.skeleton} />
         )}
       </StreamNotice>
     );
@@ -31,5 +33,7 @@ const StreamUnavailable = ({listener: {isLoading, error, retry}}) => {
     />
   );
 };
+
+const styles = StyleSheet.create({skeleton: {marginHorizontal: spacing.lg}});
 
 export default StreamUnavailable;

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useUserId} from '../../hooks/auth/useUser';
+import {useIsShortWindow} from '../../hooks/common/useIsShortWindow';
 import {spacing} from '../../theme/tokens';
 import VideoTile from '../calls/VideoTile';
 import Badge from '../common/Badge';
@@ -14,6 +15,7 @@ const StreamVideo = ({stream, source, notice}) => {
     <VideoTile
       userId={stream.hostId}
       source={source}
+      avatarSize={useIsShortWindow() ? 64 : 96}
       expectsVideo
       style={styles.tile}>
       <View style={styles.status}>
