@@ -1,5 +1,6 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 import SosAddPhoneScreen from '../../../src/screens/sos/SosAddPhoneScreen';
+import SosAddUserScreen from '../../../src/screens/sos/SosAddUserScreen';
 import SosCountryScreen from '../../../src/screens/sos/SosCountryScreen';
 import SosPhoneContactsScreen from '../../../src/screens/sos/SosPhoneContactsScreen';
 import SosSetupScreen from '../../../src/screens/sos/SosSetupScreen';
@@ -60,6 +61,27 @@ test('lists every person whose alerts the user gets on request', async () => {
   await fireEventAsync.press(await screen.findByText('Show all 6'));
 
   expect(screen.getAllByText('Stop')).toHaveLength(6);
+});
+
+test('offers to invite a person from a recent chat', async () => {
+  const chat = {
+    id: 'chat',
+    kind: 'direct',
+    memberIds: ['alex', 'maya'],
+    members: {alex: {joinedAt: 0}},
+    pendingIds: [],
+    lastMessage: {senderId: 'alex'},
+  };
+  await renderScreen(SosAddUserScreen, {
+    repositories: {
+      chats: {subscribeToChats: emitValue([chat])},
+      users: {subscribeToUser: emitValue(id => ({id, displayName: 'Maya'}))},
+    },
+  });
+
+  await fireEventAsync.press(await screen.findByText('Maya'));
+
+  expect(screen.getByText('Invite Maya?')).toBeOnTheScreen();
 });
 
 test('shows the country of a pasted international number', async () => {

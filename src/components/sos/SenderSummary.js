@@ -15,7 +15,11 @@ const SenderSummary = ({event: {ownerId, startedAt}, name}) => {
         <UserAvatar userId={ownerId} size={48} />
       </View>
       <View style={styles.text}>
-        <AppText role="heading" variant="heading" color="onFill">
+        <AppText
+          role="heading"
+          variant="heading"
+          color="onFill"
+          numberOfLines={2}>
           SOS from {name}
         </AppText>
         <AppText variant="metadata" color="onFill">
