@@ -2,7 +2,7 @@ import {executeOperation} from '../../functions/src/controllers/executeOperation
 import {operations} from '../../functions/src/controllers/index.js';
 
 /** Creates the Auth user that the test login `login` signs in to. */
-export const createAuthUser = ({auth}, login) =>
+const createAuthUser = ({auth}, login) =>
   auth.importUsers([
     {
       uid: `uid-${login}`,

@@ -43,7 +43,7 @@ export const closeTrack = (device, track) => {
 /** Calls onFrame with the RMS amplitude of each 10 ms of track. Returns its stop function. */
 export const observeAmplitude = (track, onFrame) => {
   const clone = track.clone();
-  const write = frame => {
+  const measureFrame = frame => {
     const samples = new Float32Array(frame.numberOfFrames);
     frame.copyTo(samples, {planeIndex: 0, format: 'f32-planar'});
     frame.close();
@@ -53,6 +53,6 @@ export const observeAmplitude = (track, onFrame) => {
   new window.MediaStreamTrackProcessor({
     track: clone,
     maxBufferSize: 200,
-  }).readable.pipeTo(new WritableStream({write}));
+  }).readable.pipeTo(new WritableStream({write: measureFrame}));
   return () => clone.stop();
 };
