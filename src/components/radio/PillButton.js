@@ -18,7 +18,12 @@ const PillButton = ({icon, label, variant, ...props}) => {
           {backgroundColor: colors[fill], borderColor: colors[border]},
         ]}>
         {icon && <Icon name={icon} size={18} color={content} />}
-        <AppText variant="label" color={content} maxFontSizeMultiplier={1.1}>
+        <AppText
+          variant="label"
+          color={content}
+          numberOfLines={1}
+          style={styles.label}
+          maxFontSizeMultiplier={1.1}>
           {label}
         </AppText>
       </View>
@@ -28,6 +33,7 @@ const PillButton = ({icon, label, variant, ...props}) => {
 
 const styles = StyleSheet.create({
   target: {
+    flexShrink: 1,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
@@ -42,6 +48,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     borderWidth: 1,
   },
+  label: {flexShrink: 1},
 });
 
 export default PillButton;

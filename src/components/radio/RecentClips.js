@@ -42,11 +42,13 @@ const RecentClips = ({channelId, rowCount}) => {
       <Skeleton rowCount={rowCount} style={styles.skeleton} />
     ) : (
       <View style={styles.message}>
-        <Icon
-          name={hasFailed ? 'alert-circle-outline' : 'waveform'}
-          size={32}
-          color="accent"
-        />
+        {rowCount > 1 && (
+          <Icon
+            name={hasFailed ? 'alert-circle-outline' : 'waveform'}
+            size={32}
+            color="accent"
+          />
+        )}
         <Footnote>
           {error
             ? getErrorMessage(error)
@@ -98,7 +100,7 @@ const styles = StyleSheet.create({
   },
   title: {flexShrink: 1},
   rows: {marginTop: -spacing.xs, marginBottom: spacing.sm},
-  skeleton: {gap: 0},
+  skeleton: {gap: 0, marginTop: -spacing.xs},
   message: {
     flex: 1,
     alignItems: 'center',
