@@ -1,4 +1,4 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {getTestRecoveryCode} from '../../../dev/fakes/recoveryCodes';
 import {getRecoveryCodeSecretName} from '../../../src/crypto/recoveryCode';
 import RecoveryCodeScreen from '../../../src/screens/chats/RecoveryCodeScreen';
@@ -41,10 +41,10 @@ test('shows the recovery code on a retry after a keychain error', async () => {
   const getSecret = async name =>
     name === getRecoveryCodeSecretName('alex') ? readCode() : null;
   await renderScreen(RecoveryCodeScreen, {services: {keychain: {getSecret}}});
-  await screen.findByText('Try again');
+  const retryButton = await screen.findByText('Try again');
   readCode.mockResolvedValue(getTestRecoveryCode('alex'));
 
-  await pressButton('Try again');
+  await act(() => fireEventAsync.press(retryButton));
 
   expect(await screen.findByText('Copy code')).toBeOnTheScreen();
 });
