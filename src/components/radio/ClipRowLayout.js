@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     borderWidth: 1,
   },
-  text: {flex: 2, minWidth: 80},
+  text: {flex: 2, minWidth: 92},
   waveform: {flex: 3},
   duration: {fontVariant: ['tabular-nums']},
 });
