@@ -15,6 +15,12 @@ const ES_MODULE_PACKAGES = [
   '@?firebase',
 ];
 
+// The transforms of a release build, which also leave less to compile and load.
+const RELEASE_BABEL_OPTIONS = {
+  caller: {engine: 'hermes'},
+  plugins: ['react-native-paper/babel'],
+};
+
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/__tests__'],
@@ -23,7 +29,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupJest.js'],
   transform: {
-    '\\.(m?js|tsx?)$': 'babel-jest',
+    '\\.(m?js|tsx?)$': ['babel-jest', RELEASE_BABEL_OPTIONS],
     '\\.(ttf|wav)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [
