@@ -1,4 +1,4 @@
-import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {emitValue} from './testSession';
 
 export const PHOTO = {
@@ -49,9 +49,6 @@ export const createListenerMock = initialValue => {
     );
   return subscribeMock;
 };
-
-export const pressButton = async name =>
-  fireEventAsync.press(await screen.findByRole('button', {name}));
 
 /** Returns true if a native view has received a URL of the media store. */
 export const isOriginalMediaRendered = () =>

@@ -11,12 +11,10 @@ import MessageRow from '../../../src/components/chats/MessageRow';
 import {decryptMessage} from '../../../src/crypto/messageCipher';
 import {draftChanged, selectDraft} from '../../../src/store/chats/draftsSlice';
 import {selectMessageJobs} from '../../../src/store/chats/messageJobs';
+import {pressButton} from '../../support/interactions';
 import {renderChat} from '../../support/renderChat';
 import {trackRowRenders} from '../../support/rowRenders';
 import {emitValue} from '../../support/testSession';
-
-const pressButton = async name =>
-  fireEventAsync.press(await screen.findByRole('button', {name}));
 
 const typeText = text =>
   fireEventAsync.changeText(screen.getByLabelText('Message'), text);

@@ -2,11 +2,9 @@ import {act, fireEventAsync, screen} from '@testing-library/react-native';
 import {getTestRecoveryCode} from '../../../dev/fakes/recoveryCodes';
 import {getRecoveryCodeSecretName} from '../../../src/crypto/recoveryCode';
 import RecoveryCodeScreen from '../../../src/screens/chats/RecoveryCodeScreen';
+import {pressButton} from '../../support/interactions';
 import {renderChat} from '../../support/renderChat';
 import {renderScreen} from '../../support/renderScreen';
-
-const pressButton = async name =>
-  fireEventAsync.press(await screen.findByRole('button', {name}));
 
 test('sends a voice note whose first attempt to queue failed', async () => {
   const file = {

@@ -2,7 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {MEGABYTE} from '../../../functions/shared/plans';
 import ComposePostScreen from '../../../src/screens/feed/ComposePostScreen';
 import {selectPublicationJobs} from '../../../src/store/feed/publicationJobs';
-import {pressButton} from '../../support/feedScreens';
+import {pressButton} from '../../support/interactions';
 import {renderScreen} from '../../support/renderScreen';
 import {emitValue, TEST_USER} from '../../support/testSession';
 

@@ -5,8 +5,8 @@ import {
   createPostFixture,
   isOriginalMediaRendered,
   PHOTO,
-  pressButton,
 } from '../../support/feedScreens';
+import {pressButton} from '../../support/interactions';
 import {renderScreen} from '../../support/renderScreen';
 import {emitValue} from '../../support/testSession';
 

@@ -6,8 +6,8 @@ import {
   createListenerMock,
   createPage,
   createPostFixture,
-  pressButton,
 } from '../../support/feedScreens';
+import {pressButton} from '../../support/interactions';
 import {renderScreen} from '../../support/renderScreen';
 
 const POST = createPostFixture();

@@ -1,13 +1,10 @@
-import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 import {HOUR_MS} from '../../../functions/shared/time';
 import {MEDIA_LOAD_TIMEOUT_MS} from '../../../src/components/feed/FullMedia';
 import {PHOTO_STORY_DURATION_MS} from '../../../src/hooks/feed/useStoryTimer';
 import StoryViewerScreen from '../../../src/screens/feed/StoryViewerScreen';
-import {
-  isOriginalMediaRendered,
-  PHOTO,
-  pressButton,
-} from '../../support/feedScreens';
+import {isOriginalMediaRendered, PHOTO} from '../../support/feedScreens';
+import {advanceTime, pressButton} from '../../support/interactions';
 import {renderScreen} from '../../support/renderScreen';
 import {emitValue} from '../../support/testSession';
 
@@ -19,9 +16,6 @@ beforeEach(() =>
   }),
 );
 afterEach(() => jest.useRealTimers());
-
-const advanceTime = durationMs =>
-  act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 const renderViewer = async (fieldsById = {}) => {
   const getStory = id => ({

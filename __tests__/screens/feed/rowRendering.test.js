@@ -7,8 +7,8 @@ import {
   createListenerMock,
   createPage,
   createPostFixture,
-  pressButton,
 } from '../../support/feedScreens';
+import {pressButton} from '../../support/interactions';
 import {renderScreen} from '../../support/renderScreen';
 import {emitValue, TEST_USER} from '../../support/testSession';
 

@@ -1,9 +1,7 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import AccountScreen from '../../../src/screens/profile/AccountScreen';
+import {pressButton} from '../../support/interactions';
 import {renderScreen} from '../../support/renderScreen';
-
-const pressButton = async name =>
-  fireEventAsync.press(await screen.findByRole('button', {name}));
 
 /** Renders the screen as on iOS, and returns the names of the requests made. */
 const renderWithApple = async appleCredential => {

@@ -1,10 +1,8 @@
-import {fireEventAsync, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {DomainError} from '../../../functions/shared/errors';
 import PlanScreen from '../../../src/screens/profile/PlanScreen';
+import {pressButton} from '../../support/interactions';
 import {renderScreen} from '../../support/renderScreen';
-
-const pressButton = async name =>
-  fireEventAsync.press(await screen.findByRole('button', {name}));
 
 test.each([
   ['pending', /Your purchase is pending/],

@@ -2,7 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 import {PLAN_LIMITS} from '../../../functions/shared/plans';
 import Button from '../../../src/components/common/Button';
 import {useVoiceRecorder} from '../../../src/hooks/common/useVoiceRecorder';
-import {pressButton} from '../../support/feedScreens';
+import {pressButton} from '../../support/interactions';
 import {renderScreen} from '../../support/renderScreen';
 
 const recorder = {

@@ -1,6 +1,7 @@
-import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {ROUTES} from '../../../src/navigation/routes';
 import SosReceivedScreen from '../../../src/screens/sos/SosReceivedScreen';
+import {pressButton} from '../../support/interactions';
 import {renderScreen} from '../../support/renderScreen';
 import {emitError, emitValue} from '../../support/testSession';
 
@@ -16,9 +17,6 @@ const EVENT = {
   lastLng: 2,
   accuracyM: 8,
 };
-
-const pressButton = async name =>
-  fireEventAsync.press(await screen.findByRole('button', {name}));
 
 const renderAlert = async (
   subscribeToEvent = emitValue(EVENT),

@@ -13,6 +13,7 @@ import {createRepositories} from '../../../src/store/createExtraArgument';
 import {AUTH_STATE_TIMEOUT_MS} from '../../../src/store/observeSessions';
 import {createEmitter} from '../../../src/utils/emitter';
 import {createFakeServices} from '../../support/fakeServices';
+import {advanceTime} from '../../support/interactions';
 import {createFakeRepositories} from '../../support/testSession';
 
 jest.mock('../../../src/repositories/auth');
@@ -21,8 +22,6 @@ jest.mock('../../../src/store/createExtraArgument', () => ({
   createRepositories: jest.fn(),
 }));
 jest.useFakeTimers();
-
-const advanceTime = timeMs => act(() => jest.advanceTimersByTimeAsync(timeMs));
 
 const launchApp = async ({services, device} = createFakeServices()) => {
   const userIds = createEmitter();
