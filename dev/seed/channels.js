@@ -63,7 +63,7 @@ const seedChannel = async (context, users, definition) => {
   const [owner, ...members] = definition.memberNames.map(name => users[name]);
   context.clock.setTime(Date.now() - 3 * DAY_MS);
   const {channelId, inviteCode: code} = await owner.call('createChannel', {
-    requestId: 'demo',
+    requestId: fields.name.replaceAll(' ', '-'),
     videoEnabled: false,
     ...fields,
   });

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {createTextSchema, idSchema} from './schemas.js';
+import {createTextSchema, idSchema, submittedAtMsSchema} from './schemas.js';
 
 /** Digits and capital letters without 0, O, 1, I and L. */
 export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -65,6 +65,7 @@ export const channelFormSchema = createChannelFieldsSchema(FORM_ENTRIES);
 export const createChannelSchema = createChannelFieldsSchema({
   ...FORM_ENTRIES,
   requestId: idSchema,
+  submittedAtMs: submittedAtMsSchema,
 });
 
 export const updateChannelSchema = v.object({

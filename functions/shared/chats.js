@@ -1,5 +1,10 @@
 import * as v from 'valibot';
-import {createIntegerSchema, createTextSchema, idSchema} from './schemas.js';
+import {
+  createIntegerSchema,
+  createTextSchema,
+  idSchema,
+  submittedAtMsSchema,
+} from './schemas.js';
 
 export const MAX_GROUP_SIZE = 50;
 export const MAX_MESSAGE_LENGTH = 4000;
@@ -53,6 +58,7 @@ export const createGroupSchema = v.object({
   chatId: v.pipe(v.string(), v.regex(/^[0-9a-f]{12,64}$/)),
   title: titleSchema,
   memberIds: memberIdsSchema,
+  submittedAtMs: submittedAtMsSchema,
 });
 
 export const renameGroupSchema = createChatSchema({title: titleSchema});

@@ -45,3 +45,12 @@ export const coordinatesSchema = v.object({
 
 export const createIntegerSchema = (minValue, maxValue) =>
   v.pipe(v.number(), v.integer(), v.minValue(minValue), v.maxValue(maxValue));
+
+/**
+ * The client's time of a submission. It orders the requests of one form, which
+ * can be edited and submitted again after a lost response.
+ */
+export const submittedAtMsSchema = v.optional(
+  createIntegerSchema(0, Number.MAX_SAFE_INTEGER),
+  0,
+);

@@ -36,6 +36,42 @@ test('creates one channel for a request that is delivered twice', async () => {
   expect(await readChannelIds(user)).toEqual([first.channelId]);
 });
 
+describe('a form that is edited after a lost response', () => {
+  const ORIGINAL = {requestId: 'request', submittedAtMs: 1, type: 'public'};
+  const EDITS = {name: 'Gate', type: 'workplace', videoEnabled: true};
+  const EDITED = {...ORIGINAL, ...EDITS, submittedAtMs: 2};
+
+  test.each([
+    ['in order', ORIGINAL, EDITED],
+    ['out of order', EDITED, ORIGINAL],
+  ])('yields one edited channel from requests %s', async (_, first, second) => {
+    const {owner, channelId, code, readChannel} = await createScenario(
+      [],
+      first,
+    );
+
+    const response = await createChannel(owner, second);
+
+    expect(response).toEqual({channelId, inviteCode: code});
+    expect(await readChannelIds(owner)).toEqual([channelId]);
+    expect(await readChannel()).toMatchObject({...EDITS, org: 'Harbor Fest'});
+  });
+
+  test('removes the search keys of a channel that is no longer public', async () => {
+    const {owner, readChannel} = await createScenario([], ORIGINAL);
+
+    await createChannel(owner, EDITED);
+
+    expect((await readChannel()).searchKeys).toEqual({});
+  });
+
+  test('cannot change the type after another user has joined', async () => {
+    const {owner} = await createScenario(['member'], ORIGINAL);
+
+    await expectRefusal(createChannel(owner, EDITED), 'channel-type-locked');
+  });
+});
+
 test.each([{type: 'secret'}, {name: ''}, {type: 'workplace', org: ' '}])(
   'refuses the fields %j',
   async fields => {

@@ -1,3 +1,4 @@
+import {randomBytes} from 'node:crypto';
 import {MAX_GROUP_SIZE} from '../../../functions/shared/chats.js';
 import {createIsolatedBackend} from '../../support/backend.js';
 import {
@@ -37,6 +38,31 @@ test('ignores a replay of createGroup', async () => {
     1,
   );
 });
+
+test.each([
+  ['in order', [0, 1]],
+  ['out of order', [1, 0]],
+])(
+  'creates one group with the edits of a form whose requests arrive %s',
+  async (_, requestIndexes) => {
+    const {alex, maya} = await createAcceptedChat(backend);
+    const theo = await createChatUser(backend);
+    const chatId = randomBytes(12).toString('hex');
+    const requests = [
+      {chatId, title: 'Crew', memberIds: [maya.userId], submittedAtMs: 1},
+      {chatId, title: 'Gate', memberIds: [theo.userId], submittedAtMs: 2},
+    ];
+
+    for (const index of requestIndexes) {
+      await alex.call('createGroup', requests[index]);
+    }
+
+    expect(await readChat(chatId)).toMatchObject({
+      title: 'Gate',
+      memberIds: [alex.userId, theo.userId],
+    });
+  },
+);
 
 test('records a new name in the thread', async () => {
   const {maya, chatId} = await createCrewGroup(backend);

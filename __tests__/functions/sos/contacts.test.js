@@ -58,6 +58,14 @@ test('treats two spellings of a number as one contact', async () => {
   expect(await contact.fetchTexts()).toHaveLength(1);
 });
 
+test('stores a name that was edited after a lost response', async () => {
+  const contact = await sender.invitePhone();
+
+  await inviteNumber(sender, contact.phoneNumber, {name: 'Lena Vogel'});
+
+  expect(await readContact(contact)).toMatchObject({name: 'Lena Vogel'});
+});
+
 test('accepts only one of two simultaneous fifth contacts', async () => {
   await repeatTask(4, sender.invitePhone);
 

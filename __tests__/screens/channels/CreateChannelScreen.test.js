@@ -47,6 +47,20 @@ test('retries a timed-out creation with the same request id', async () => {
   expect(secondInput).toMatchObject({name: 'Crew', requestId});
 });
 
+test('submits an edit after a timeout under the same request id', async () => {
+  const createChannel = await enterName();
+  createChannel.mockRejectedValue(new DomainError('timeout', 'No response'));
+  await pressControl('Create channel');
+  await pressControl(/^Public/, 'radio');
+  const editedAtMs = Date.now();
+
+  await pressControl('Create channel');
+
+  const [[{requestId}], [secondInput]] = createChannel.mock.calls;
+  expect(secondInput).toMatchObject({type: 'public', requestId});
+  expect(secondInput.submittedAtMs).toBeGreaterThanOrEqual(editedAtMs);
+});
+
 test('sends one request for a double tap', async () => {
   const createChannel = await enterName();
   createChannel.mockReturnValue(new Promise(() => {}));

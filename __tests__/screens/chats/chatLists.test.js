@@ -103,8 +103,23 @@ test('selects a suggested person for a new group', async () => {
   await pressText('Next');
 
   expect(navigations).toEqual([
-    {name: 'NameGroup', params: {memberIds: ['maya']}},
+    {
+      name: 'NameGroup',
+      params: {chatId: expect.any(String), memberIds: ['maya']},
+    },
   ]);
+});
+
+test('keeps the id of a new group after a return to the member picker', async () => {
+  const {navigations} = await renderWithChats(NewGroupScreen, [
+    createChat('maya'),
+  ]);
+  await pressText('Name maya');
+  await pressText('Next');
+
+  await pressText('Next');
+
+  expect(navigations[1].params.chatId).toBe(navigations[0].params.chatId);
 });
 
 test('shows the last member of a full group on request', async () => {
@@ -123,7 +138,7 @@ test('shows the last member of a full group on request', async () => {
 test('repeats the id of a new group in a retry', async () => {
   const callOperation = jest.fn().mockRejectedValue({code: 'timeout'});
   await renderScreen(NameGroupScreen, {
-    params: {memberIds: ['maya']},
+    params: {chatId: 'crew', memberIds: ['maya']},
     repositories: {callOperation},
   });
   await fireEventAsync.changeText(screen.getByLabelText('Group name'), 'Crew');
@@ -131,6 +146,14 @@ test('repeats the id of a new group in a retry', async () => {
 
   await pressText('Create group');
 
-  const [firstCall] = callOperation.mock.calls;
-  expect(callOperation.mock.calls).toEqual([firstCall, firstCall]);
+  const expectedInput = {
+    chatId: 'crew',
+    title: 'Crew',
+    memberIds: ['maya'],
+    submittedAtMs: expect.any(Number),
+  };
+  expect(callOperation.mock.calls.map(([, input]) => input)).toEqual([
+    expectedInput,
+    expectedInput,
+  ]);
 });

@@ -1,7 +1,8 @@
-import {screen} from '@testing-library/react-native';
+import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import StreamEditorScreen from '../../../src/screens/live/StreamEditorScreen';
 import {renderScreen} from '../../support/renderScreen';
 import {pressControl, renderStream} from '../../support/renderStream';
+import {emitValue, TEST_USER} from '../../support/testSession';
 
 test('requires a title', async () => {
   await renderScreen(StreamEditorScreen);
@@ -25,3 +26,40 @@ test('has no form for a stream that has started', async () => {
 
   expect(await screen.findByText(/only be changed before/)).toBeOnTheScreen();
 });
+
+test.each([
+  ['was stored', async () => {}],
+  ['was not stored', () => Promise.reject({code: 'not-found'})],
+])(
+  'cancels a timed-out schedule that %s before an immediate start',
+  async (_, cancelStream) => {
+    const callOperation = jest
+      .fn()
+      .mockRejectedValueOnce({code: 'timeout'})
+      .mockImplementationOnce(cancelStream);
+    const {navigations} = await renderScreen(StreamEditorScreen, {
+      repositories: {
+        callOperation,
+        users: {
+          subscribeToUser: emitValue({
+            ...TEST_USER,
+            plan: 'plus',
+            rulesAcceptedAt: 1,
+          }),
+        },
+      },
+    });
+    await fireEventAsync.changeText(screen.getByLabelText('Title'), 'Parade');
+    await pressControl('switch', /Schedule for later/);
+    await pressControl('button', 'Schedule stream');
+    await pressControl('switch', /Schedule for later/);
+
+    await pressControl('button', 'Preview camera');
+
+    await waitFor(() =>
+      expect(navigations).toMatchObject([{name: 'LiveStream'}]),
+    );
+    const [[, {streamId}], secondCall] = callOperation.mock.calls;
+    expect(secondCall.slice(0, 2)).toEqual(['cancelStream', {streamId}]);
+  },
+);

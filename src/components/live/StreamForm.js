@@ -1,12 +1,9 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useIsFocused} from '@react-navigation/native';
 import {streamFormSchema} from '../../../functions/shared/live';
-import {useOperation} from '../../hooks/common/useAction';
 import {useSchemaForm} from '../../hooks/common/useSchemaForm';
+import {useStreamSubmission} from '../../hooks/live/useStreamSubmission';
 import {useRulesGate} from '../../hooks/moderation/useRulesGate';
-import {ROUTES} from '../../navigation/routes';
 import {getErrorMessage} from '../../utils/errorMessages';
-import {createId} from '../../utils/ids';
 import Button from '../common/Button';
 import DiscardChangesDialog from '../common/DiscardChangesDialog';
 import FormField from '../common/FormField';
@@ -29,35 +26,20 @@ const getDefaultValues = ({
 
 /** Edits a scheduled stream, or creates one if stream is undefined. */
 const StreamForm = ({stream}) => {
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const rulesGate = useRulesGate();
-  const [streamId] = useState(() => stream?.id ?? createId());
   const form = useSchemaForm(streamFormSchema, getDefaultValues(stream));
-  const [saveStream, isSaving] = useOperation(
-    stream ? 'updateStream' : 'scheduleStream',
-    {
-      onSuccess: () => navigation.goBack(),
-      // The toast shows too, because the field can be scrolled out of view.
-      onError: error => {
-        if (TIME_ERROR_CODES.includes(error.code)) {
-          form.setError('scheduledAt', {message: getErrorMessage(error)});
-        }
-      },
-    },
-  );
+  const [submitDetails, isSaving] = useStreamSubmission(stream, error => {
+    // The toast shows too, because the field can be scrolled out of view.
+    if (TIME_ERROR_CODES.includes(error.code)) {
+      form.setError('scheduledAt', {message: getErrorMessage(error)});
+    }
+  });
   const isImmediate = form.watch('scheduledAt') === null;
   const saveLabel = stream ? 'Save changes' : 'Schedule stream';
 
   const handleSubmit = form.handleSubmit(details =>
-    rulesGate.runAfterAcceptance(() =>
-      isImmediate
-        ? navigation.navigate(ROUTES.LIVE_STREAM, {
-            streamId: createId(),
-            details,
-          })
-        : saveStream({streamId, ...details}),
-    ),
+    rulesGate.runAfterAcceptance(() => submitDetails(details)),
   );
 
   return (

@@ -39,7 +39,7 @@ const CreateChannelScreen = ({navigation}) => {
           label="Create channel"
           isLoading={isSaving}
           onPress={form.handleSubmit(fields =>
-            createChannel({...fields, requestId}),
+            createChannel({...fields, requestId, submittedAtMs: Date.now()}),
           )}
         />
       }>

@@ -1,15 +1,11 @@
-import {useState} from 'react';
 import GroupNameForm from '../../components/chats/GroupNameForm';
 import Section from '../../components/common/Section';
 import UserListItem from '../../components/common/UserListItem';
 import {useOperation} from '../../hooks/common/useAction';
 import {ROUTES} from '../../navigation/routes';
-import {createId} from '../../utils/ids';
 
 const NameGroupScreen = ({navigation, route}) => {
-  const {memberIds} = route.params;
-  // A retry repeats the id, so it cannot create a second group.
-  const [chatId] = useState(createId);
+  const {chatId, memberIds} = route.params;
   const [createGroup, isPending] = useOperation('createGroup', {
     onSuccess: () => {
       navigation.popToTop();
@@ -22,7 +18,9 @@ const NameGroupScreen = ({navigation, route}) => {
       heading="Name the group"
       submitLabel="Create group"
       isPending={isPending}
-      onSubmit={({title}) => createGroup({chatId, title, memberIds})}>
+      onSubmit={({title}) =>
+        createGroup({chatId, title, memberIds, submittedAtMs: Date.now()})
+      }>
       <Section title="Members">
         {memberIds.map(memberId => (
           <UserListItem key={memberId} userId={memberId} />

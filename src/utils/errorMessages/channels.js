@@ -9,6 +9,8 @@ export default {
   'banned-from-channel': 'An admin has banned you from this channel.',
   'invitee-banned': 'This person is banned from the channel.',
   'invitee-is-member': 'This person is already in the channel.',
+  'channel-type-locked':
+    'This channel was already created and people have joined. You can no longer change who can join.',
   'channel-invitation-invalid':
     'This invitation is no longer valid. Ask for a new one.',
   'channel-member-not-found': 'This person is no longer in the channel.',

@@ -3,9 +3,12 @@ import {
   INVITE_CODE_ALPHABET,
   INVITE_CODE_LENGTH,
 } from '../../../shared/channels.js';
+import {DomainError} from '../../../shared/errors.js';
 import {getSearchKeys} from '../../../shared/search.js';
-import {retryOnConflict} from '../common/compareAndSet.js';
-import {readDocument} from '../common/documents.js';
+import {
+  readWithPrecondition,
+  retryOnConflict,
+} from '../common/compareAndSet.js';
 import {requireActiveUser} from '../moderation/publishing.js';
 import {requireChannel, requireMember} from './access.js';
 import {createAdditionBatch} from './membership.js';
@@ -17,24 +20,48 @@ const generateInviteCode = () =>
     () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)],
   ).join('');
 
-/** A replay gets the same id, and no user can claim a deleted channel's id. */
-const deriveChannelId = (userId, input) =>
+/** A retry gets the same id, and no other user can claim it after a deletion. */
+const deriveChannelId = (userId, requestId) =>
   createHash('sha256')
-    .update(JSON.stringify([userId, input]))
+    .update(JSON.stringify([userId, requestId]))
     .digest('hex')
     .slice(0, 24);
 
 const getChannelSearchKeys = ({name, type}) =>
   type === 'public' ? getSearchKeys([name]) : {};
 
+const getSubmittedFields = input => {
+  const {name, type, org = null, videoEnabled, submittedAtMs} = input;
+  const searchKeys = getChannelSearchKeys(input);
+  return {name, type, org, videoEnabled, submittedAtMs, searchKeys};
+};
+
+/** Applies the edits that were made to the form after a lost response. */
+const applyResubmission = async (context, userId, channel, input) => {
+  await requireMember(context, channel.id, userId, 'owner');
+  await requireActiveUser(context, userId);
+  if (input.type !== channel.type && channel.memberCount > 1) {
+    throw new DomainError(
+      'channel-type-locked',
+      `type "${channel.type}" cannot change at memberCount ${channel.memberCount}`,
+    );
+  }
+  await getChannelReference(context, channel.id).update(
+    getSubmittedFields(input),
+    channel.precondition,
+  );
+};
+
 export const createChannel = async (context, userId, input) => {
-  const {name, type, org = null, videoEnabled} = input;
-  const channelId = deriveChannelId(userId, input);
+  const channelId = deriveChannelId(userId, input.requestId);
   const reference = getChannelReference(context, channelId);
   return retryOnConflict(async () => {
-    const existingChannel = await readDocument(reference);
+    const existingChannel = await readWithPrecondition(reference);
     if (existingChannel) {
       await requireMember(context, channelId, userId);
+      if (input.submittedAtMs > existingChannel.submittedAtMs) {
+        await applyResubmission(context, userId, existingChannel, input);
+      }
       return {channelId, inviteCode: existingChannel.inviteCode};
     }
     const inviteCode = generateInviteCode();
@@ -47,14 +74,10 @@ export const createChannel = async (context, userId, input) => {
     await batch
       .create(getCodeReference(context, inviteCode), {channelId})
       .create(reference, {
-        name,
-        type,
-        org,
-        videoEnabled,
+        ...getSubmittedFields(input),
         inviteCode,
         ownerId: userId,
         memberCount: 1,
-        searchKeys: getChannelSearchKeys({name, type}),
         createdAt: new Date(context.clock.now()),
       })
       .commit();

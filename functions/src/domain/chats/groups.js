@@ -53,12 +53,27 @@ const updateGroup = (context, userId, chatId, getChange) =>
     };
   });
 
+/** Applies the edits that were made to the form after a lost response. */
+const applyResubmission = async (context, userId, chat, input) => {
+  const {chatId, memberIds, submittedAtMs} = input;
+  const deselectedIds = getOtherMemberIds(chat, userId).filter(
+    id => chat.members[id].inviterId === userId && !memberIds.includes(id),
+  );
+  for (const memberId of deselectedIds) {
+    await removeGroupMember(context, userId, {chatId, memberId});
+  }
+  await renameGroup(context, userId, input);
+  await addGroupMembers(context, userId, input);
+  await context.db.doc(`chats/${chatId}`).update({submittedAtMs});
+};
+
 export const createGroup = async (context, userId, input) => {
-  const {chatId, title} = input;
+  const {chatId, title, submittedAtMs} = input;
   const memberIds = [...new Set([userId, ...input.memberIds])];
   const fields = await createChatFields(context, {
     kind: 'group',
     title,
+    submittedAtMs,
     adminId: userId,
     memberIds,
     pendingIds: await checkInvitees(context, userId, memberIds.slice(1), 1),
@@ -74,7 +89,10 @@ export const createGroup = async (context, userId, input) => {
     if (error.code !== GRPC_STATUS.ALREADY_EXISTS) {
       throw error;
     }
-    await requireChat(context, userId, chatId);
+    const chat = await requireChat(context, userId, chatId);
+    if (chat.adminId === userId && submittedAtMs > chat.submittedAtMs) {
+      await applyResubmission(context, userId, chat, input);
+    }
   }
   return {chatId};
 };

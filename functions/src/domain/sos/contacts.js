@@ -72,11 +72,14 @@ const needsInvitation = (context, contact) =>
     !hasValidCode(context, contact));
 
 const addContact = async (context, fields, phoneNumber = null) => {
-  const {id: contactId, ownerId} = fields;
-  const existingContact = await readDocument(
-    context.db.doc(`sosContacts/${contactId}`),
-  );
+  const {id: contactId, ownerId, name} = fields;
+  const reference = context.db.doc(`sosContacts/${contactId}`);
+  const existingContact = await readDocument(reference);
   if (existingContact) {
+    // A retry after a lost response can carry a name that was edited since.
+    if (existingContact.state !== 'verified' && existingContact.name !== name) {
+      await reference.update({name});
+    }
     return needsInvitation(context, existingContact)
       ? reinviteContact(context, ownerId, {contactId})
       : {contactId, outcome: 'exists'};
