@@ -133,6 +133,22 @@ test('keeps a draft when the screen closes', async () => {
   expect(selectDraft(store.getState(), 'alex--maya')).toBe('Half a thought');
 });
 
+test('leaves no draft when the screen closes before a message is queued', async () => {
+  const {store, services} = await renderChat();
+  await typeText('Hello');
+  let finishWrite;
+  const write = new Promise(resolve => (finishWrite = resolve));
+  jest.spyOn(services.keyValueStorage, 'setItem').mockReturnValue(write);
+  fireEvent.press(screen.getByRole('button', {name: 'Send'}));
+  await screen.unmountAsync();
+
+  finishWrite();
+
+  await waitFor(() =>
+    expect(selectDraft(store.getState(), 'alex--maya')).toBe(''),
+  );
+});
+
 test('keeps a draft that a second screen of the chat has saved', async () => {
   const {store} = await renderChat();
   const draft = {chatId: 'alex--maya', text: 'Half a thought'};

@@ -49,6 +49,17 @@ test('ignores an error that arrives after the listener has closed', async () => 
   expect(observers).toHaveLength(1);
 });
 
+test('ignores a value from a subscription that was replaced', async () => {
+  const {observers, getEntry} = await startListening();
+  observers[0].onError({code: 'unavailable'});
+  await jest.advanceTimersByTimeAsync(60000);
+  observers[1].onValue({displayName: 'Current'});
+
+  observers[0].onValue({displayName: 'Stale'});
+
+  expect(getEntry().value).toEqual({displayName: 'Current'});
+});
+
 test.each([
   ['keeps the value after', 'unavailable', {id: 'maya'}],
   ['drops the value after', 'not-allowed', undefined],

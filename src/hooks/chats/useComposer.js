@@ -15,13 +15,12 @@ import {useTypingReporter} from './useTyping';
 /** destination is `{chatId, replyToId}`. onSent runs when a message is queued. */
 export const useComposer = (destination, onSent) => {
   const {chatId} = destination;
-  const [text, setText] = useDraft(chatId);
+  const {text, setText, removeSentText} = useDraft(chatId);
   const {setTyping, resetTyping} = useTypingReporter(chatId);
   const {success: canSend, output} = v.safeParse(messageTextSchema, text);
 
   const sendText = useSendText(destination, () => {
-    // Keystrokes that followed the press belong to the next message.
-    setText(currentText => currentText.replace(text, ''));
+    removeSentText(text);
     resetTyping();
     onSent();
   });

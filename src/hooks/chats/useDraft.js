@@ -5,11 +5,15 @@ import {observeState} from '../../store/common/observers';
 
 const SAVE_DELAY_MS = 300;
 
-/** Returns `[text, setText]`. The text outlasts the screen and a restart. */
+/**
+ * Returns `{text, setText, removeSentText}`. The text outlasts the screen and a
+ * restart.
+ */
 export const useDraft = chatId => {
   const store = useStore();
   const [text, setText] = useState(() => selectDraft(store.getState(), chatId));
   const savedTextRef = useRef(text);
+  const isMountedRef = useRef(false);
   const saveDraft = useEffectEvent(() => {
     if (text !== savedTextRef.current) {
       savedTextRef.current = text;
@@ -38,7 +42,24 @@ export const useDraft = chatId => {
     return () => clearTimeout(timer);
   }, [text]);
 
-  useEffect(() => () => saveDraft(), []);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+      saveDraft();
+    };
+  }, []);
 
-  return [text, setText];
+  const removeSentText = sentText => {
+    // Keystrokes that followed the press belong to the next message.
+    const getRemainder = draft => draft.replace(sentText, '');
+    if (isMountedRef.current) {
+      setText(getRemainder);
+    } else {
+      const draft = selectDraft(store.getState(), chatId);
+      store.dispatch(draftChanged({chatId, text: getRemainder(draft)}));
+    }
+  };
+
+  return {text, setText, removeSentText};
 };

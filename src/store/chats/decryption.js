@@ -27,23 +27,28 @@ const decryptWithKey = (message, chatKey) => (dispatch, getState, extra) =>
  * Loads the key of message, again for each new identity of this phone, and
  * reports the result. Returns the function that stops it.
  */
-export const observeDecryption = (store, {chatId, message}, onResult) => {
-  const handleKey = async ({chatKey, errorCode}) =>
-    onResult(
-      chatKey
+export const observeDecryption = (store, {chatId, message}, onResult) =>
+  observeEffect(store, selectIdentityKey, identityKey => {
+    let isStopped = false;
+    const handleKey = async ({chatKey, errorCode}) => {
+      const result = chatKey
         ? await store.dispatch(decryptWithKey(message, chatKey))
-        : {noticeCode: errorCode},
-    );
-  const {keyVersion} = message;
-  return observeEffect(store, selectIdentityKey, identityKey =>
-    observeListener(
+        : {noticeCode: errorCode};
+      if (!isStopped) {
+        onResult(result);
+      }
+    };
+    const stopListener = observeListener(
       store,
       getChatKey,
-      {chatId, keyVersion, identityKey},
+      {chatId, keyVersion: message.keyVersion, identityKey},
       handleKey,
-    ),
-  );
-};
+    );
+    return () => {
+      isStopped = true;
+      stopListener();
+    };
+  });
 
 /** Skips a message whose key is not in memory. Its row loads that key. */
 export const decryptWithLoadedKey = (extra, chatId, message) => {

@@ -16,7 +16,7 @@ const startListener = ({subscribe, cacheKey, lifecycle}) => {
   let cacheTimer = null;
   let failureCount = 0;
   let hasFailed = false;
-  let isStopped = false;
+  let activeObserver = null;
 
   const setFailed = nextHasFailed => {
     if (hasFailed !== nextHasFailed) {
@@ -64,10 +64,13 @@ const startListener = ({subscribe, cacheKey, lifecycle}) => {
     unsubscribe?.();
     clearTimeout(timer);
     timer = setTimeout(() => storeError(TIMEOUT_ERROR), REQUEST_TIMEOUT_MS);
-    unsubscribe = subscribe({
-      onValue: value => !isStopped && handleValue(value),
-      onError: error => !isStopped && handleError(error),
-    });
+    // A source that decrypts can still emit after it is unsubscribed.
+    const observer = {
+      onValue: value => observer === activeObserver && handleValue(value),
+      onError: error => observer === activeObserver && handleError(error),
+    };
+    activeObserver = observer;
+    unsubscribe = subscribe(observer);
   };
 
   const restoreCachedValue = async () => {
@@ -92,7 +95,7 @@ const startListener = ({subscribe, cacheKey, lifecycle}) => {
   });
 
   return () => {
-    isStopped = true;
+    activeObserver = null;
     unsubscribeFromRetries();
     unpinEntry?.();
     unsubscribe?.();
