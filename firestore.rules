@@ -46,12 +46,11 @@ service cloud.firestore {
       allow read: if isUser(userId);
     }
 
-    // Negotiation starts before answerCall commits. Only participants get media.
+    // A callee offers while answerCall runs, and is answered only as a participant.
     function canSignalInCall(callId, recipientId) {
       let call = get(/databases/$(database)/documents/calls/$(callId)).data;
-      let userIds = [request.auth.uid, recipientId];
-      return call.participantIds.hasAny(userIds)
-        && call.participantIds.concat(call.ringingIds).hasAll(userIds);
+      return recipientId in call.participantIds
+        && request.auth.uid in call.participantIds.concat(call.ringingIds);
     }
 
     match /calls/{callId} {

@@ -59,21 +59,18 @@ export const createMediaSession = rtc => {
   const sendDeviceStatus = peer =>
     peer.sendMessage(getDeviceStatus(state.capture));
 
-  const updatePeer = ([userId, peer]) => {
-    const {isOnHold} = state.remotesByUserId[userId];
-    const {audioTrack = null, videoTrack = null} = isOnHold
-      ? {}
-      : state.capture;
-    const encodings = getEncodings(peersByUserId.size, state.quality);
-    sendDeviceStatus(peer);
-    peer.setVolume(isOnHold ? 0 : 1);
-    return Promise.all([
-      peer.setOutgoingTrack('audio', audioTrack, encodings.audio),
-      peer.setOutgoingTrack('video', videoTrack, encodings.video),
-    ]);
+  const updatePeers = () => {
+    const peers = [...peersByUserId.values()];
+    const {audioTrack, videoTrack} = state.capture;
+    const encodings = getEncodings(peers.length, state.quality);
+    peers.forEach(sendDeviceStatus);
+    return Promise.all(
+      peers.flatMap(peer => [
+        peer.setOutgoingTrack('audio', audioTrack, encodings.audio),
+        peer.setOutgoingTrack('video', videoTrack, encodings.video),
+      ]),
+    );
   };
-
-  const updatePeers = () => Promise.all([...peersByUserId].map(updatePeer));
 
   const addPeer = ({scope, scopeId, direction, ...options}) => {
     const {remoteUserId} = options;
@@ -99,7 +96,9 @@ export const createMediaSession = rtc => {
         }
       },
     });
+    peer.setVolume(1);
     peersByUserId.set(remoteUserId, {...peer, isOfferer: options.isOfferer});
+    updateRemote(remoteUserId, {});
   };
 
   const removePeer = userId => {
@@ -111,8 +110,7 @@ export const createMediaSession = rtc => {
 
   /**
    * Keeps exactly the peers of peerOptions, each `{remoteUserId, scope, scopeId,
-   * direction, isOfferer, isStranger, isOnHold}`. A peer on hold negotiates, but
-   * gets no track and is not played. A peer whose isOfferer has changed is
+   * direction, isOfferer, isStranger}`. A peer whose isOfferer has changed is
    * replaced, as when a participant leaves and rejoins between two snapshots.
    */
   const setPeers = peerOptions => {
@@ -123,15 +121,9 @@ export const createMediaSession = rtc => {
           isOfferer === peersByUserId.get(userId).isOfferer,
       );
     [...peersByUserId.keys()].filter(id => !isRequired(id)).forEach(removePeer);
-    for (const {isOnHold = false, ...options} of peerOptions) {
-      const {remoteUserId} = options;
-      if (state.remotesByUserId[remoteUserId]?.isOnHold !== isOnHold) {
-        updateRemote(remoteUserId, {isOnHold});
-      }
-      if (!peersByUserId.has(remoteUserId)) {
-        addPeer(options);
-      }
-    }
+    peerOptions
+      .filter(({remoteUserId}) => !peersByUserId.has(remoteUserId))
+      .forEach(addPeer);
     updatePeers();
   };
 

@@ -36,9 +36,7 @@ export const useCall = () => {
     return null;
   }
   const {call, ...fields} = session;
-  const remotes = Object.values(remotesByUserId).filter(
-    ({isOnHold}) => !isOnHold,
-  );
+  const remotes = Object.values(remotesByUserId);
   return {
     ...fields,
     kind: session.target.kind,

@@ -43,10 +43,7 @@ const startHeartbeats = (store, {userId, callMedia}, callId) => {
 
   const handleResponse = call => {
     const remotes = Object.values(callMedia.getState().remotesByUserId);
-    if (
-      remotes.every(({isOnHold}) => isOnHold) ||
-      remotes.some(({isConnected}) => isConnected)
-    ) {
+    if (remotes.length === 0 || remotes.some(({isConnected}) => isConnected)) {
       restartFailureTimer();
     }
     store.dispatch(callUpdated({call, userId}));

@@ -7,30 +7,17 @@ import {
   reconnectOnNetworkChange,
 } from './mediaSessions';
 
-/** The caller offers while the call rings, and sends media once it is answered. */
-const getDirectPeers = ({memberIds, participantIds, callerId}, userId) =>
-  memberIds.map(remoteUserId => ({
-    remoteUserId,
-    isOfferer: userId === callerId,
-    isOnHold: !participantIds.includes(remoteUserId),
-  }));
-
 /** The later participant offers, already while its answerCall is pending. */
-const getGroupPeers = ({participantIds}, userId) =>
-  participantIds.map((remoteUserId, index) => ({
-    remoteUserId,
-    isOfferer: !participantIds.slice(0, index).includes(userId),
-  }));
-
-const getPeerOptions = (call, userId) =>
-  (call.isGroup ? getGroupPeers(call, userId) : getDirectPeers(call, userId))
-    .filter(({remoteUserId}) => remoteUserId !== userId)
-    .map(peer => ({
-      ...peer,
+const getPeerOptions = ({id, participantIds}, userId) =>
+  participantIds
+    .map((remoteUserId, index) => ({
+      remoteUserId,
+      isOfferer: !participantIds.slice(0, index).includes(userId),
       scope: 'call',
-      scopeId: call.id,
+      scopeId: id,
       direction: 'sendrecv',
-    }));
+    }))
+    .filter(({remoteUserId}) => remoteUserId !== userId);
 
 const reportVideo = (store, {capture, remotesByUserId}) => {
   const hasVideo = [capture, ...Object.values(remotesByUserId)].some(
