@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import {ignoreError} from '../utils/promises';
 
 export const MAX_CACHE_ENTRY_COUNT = 400;
-export const MAX_CACHE_LENGTH = 2000000;
+const MAX_CACHE_LENGTH = 2000000;
 const MAX_ENTRY_LENGTH = 250000;
 const INDEX_KEY = 'cacheIndex';
 

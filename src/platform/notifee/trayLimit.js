@@ -1,6 +1,6 @@
 import notifee from '@notifee/react-native';
 
-export const MAX_ROUTINE_NOTIFICATION_COUNT = 15;
+const MAX_ROUTINE_NOTIFICATION_COUNT = 15;
 const ROUTINE_CATEGORIES = ['chats', 'channels', 'feed', 'live'];
 
 /**
