@@ -1,5 +1,6 @@
 import {createAreaCapture} from '../support/areaCaptures.js';
 import {createChannel, LONG_CHANNEL_FIELDS} from '../support/channels.js';
+import {restartWithoutCache} from '../support/heldRequests.js';
 import {createDemoUsers} from '../support/people.js';
 import {captureLoadingAndError, test} from '../support/screenshots.js';
 
@@ -35,7 +36,11 @@ test('channel settings and bans', async ({backend, openPhone}) => {
 
   await captureLoadingAndError(phone, 'channels/settings', {
     pattern: /\/members\//,
-    openScreen: () => openScreen('settings'),
+    openScreen: async () => {
+      await restartWithoutCache(phone);
+      await phone.getText('Listening').first().waitFor();
+      await openScreen('settings');
+    },
   });
   await captureAfterText(phone, '1', 'settings');
   await phone.getButton('Delete channel').click();
