@@ -140,7 +140,7 @@ test('empty invitations and forms', async ({backend, openPhone}) => {
   });
   await captureAfterText(phone, /^You have no invit/, 'invitations-empty');
 
-  await phone.getButton('Join with a code').click();
+  await phone.getButton('Join with code').click();
   await captureAfterText(phone, 'Find channel', 'join-empty');
   await phone.getButton('Back').click();
 

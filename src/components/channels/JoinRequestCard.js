@@ -29,6 +29,7 @@ const JoinRequestCard = ({request: {channelId, userId}}) => {
             label={`Ban ${displayName}`}
             color="secondaryText"
             onPress={() => setIsConfirmingBan(true)}
+            style={styles.banButton}
           />
         }
       />
@@ -52,6 +53,7 @@ const JoinRequestCard = ({request: {channelId, userId}}) => {
 
 const styles = StyleSheet.create({
   card: {paddingTop: spacing.sm},
+  banButton: {marginRight: -spacing.md},
   buttons: {padding: spacing.lg, paddingTop: spacing.xs},
 });
 

@@ -14,7 +14,7 @@ import Skeleton from '../common/Skeleton';
 import CommunityAvatar from './CommunityAvatar';
 import JoinCommunityButton from './JoinCommunityButton';
 
-export const COMMUNITY_CARD_HEIGHT = 88;
+export const COMMUNITY_CARD_HEIGHT = 104;
 
 /** fetchedCommunity, if given, is shown until the listener has a value. */
 const CommunityCard = ({communityId, fetchedCommunity}) => {

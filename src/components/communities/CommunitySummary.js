@@ -18,7 +18,7 @@ const CommunitySummary = ({community}) => {
     <View style={styles.summary}>
       <View style={styles.row}>
         <CommunityAvatar community={community} size={64} />
-        <View style={styles.fill}>
+        <View style={styles.names}>
           <AppText variant="heading">{name}</AppText>
           <AppText color="secondaryText">
             {formatCount(memberCount, 'member')}
@@ -38,7 +38,7 @@ const CommunitySummary = ({community}) => {
                 communityId,
               })
             }
-            style={styles.fill}
+            style={styles.button}
           />
           <Button
             label="Members"
@@ -47,7 +47,7 @@ const CommunitySummary = ({community}) => {
             onPress={() =>
               navigation.navigate(ROUTES.COMMUNITY_MEMBERS, {communityId})
             }
-            style={styles.fill}
+            style={styles.button}
           />
         </View>
       )}
@@ -58,7 +58,8 @@ const CommunitySummary = ({community}) => {
 const styles = StyleSheet.create({
   summary: {gap: spacing.md, paddingBottom: spacing.sm},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  fill: {flex: 1},
+  names: {flex: 1, gap: 2, paddingLeft: spacing.xs},
+  button: {flex: 1},
 });
 
 export default CommunitySummary;

@@ -19,6 +19,7 @@ const CommunityRulesSheet = ({gate}) => (
         label="Agree and continue"
         isLoading={gate.isAccepting}
         onPress={gate.acceptRules}
+        style={styles.acceptButton}
       />
       <Button
         label="Not now"
@@ -31,11 +32,8 @@ const CommunityRulesSheet = ({gate}) => (
 );
 
 const styles = StyleSheet.create({
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-  },
+  footer: {paddingHorizontal: spacing.lg, paddingTop: spacing.sm},
+  acceptButton: {marginTop: spacing.lg, marginBottom: spacing.xs},
 });
 
 export default CommunityRulesSheet;

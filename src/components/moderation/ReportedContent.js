@@ -7,7 +7,7 @@ import UserListItem from '../common/UserListItem';
 import PostMedia from '../feed/PostMedia';
 
 const ReportedContent = ({content: {authorId, title, text, media}}) => (
-  <Card isPadded={false}>
+  <Card isPadded={false} style={styles.card}>
     <UserListItem
       userId={authorId}
       hasChevron
@@ -26,10 +26,11 @@ const ReportedContent = ({content: {authorId, title, text, media}}) => (
 );
 
 const styles = StyleSheet.create({
+  card: {paddingVertical: spacing.sm},
   body: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.sm,
   },
 });
 

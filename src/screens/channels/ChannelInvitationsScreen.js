@@ -61,7 +61,7 @@ const ChannelInvitationsScreen = ({navigation}) => {
           <EmptyState
             icon="email-open-outline"
             message="You have no invitations right now."
-            actionLabel="Join with a code"
+            actionLabel="Join with code"
             onAction={() => navigation.replace(ROUTES.JOIN_CHANNEL)}
           />
         }

@@ -54,7 +54,7 @@ const CommunitiesScreen = () => {
         renderItem={renderRow}
         emptyState={
           <EmptyState
-            icon="account-group-outline"
+            icon={searchText ? 'magnify' : 'account-group-outline'}
             message={
               searchText
                 ? 'No community has that name yet.'
@@ -71,7 +71,11 @@ const CommunitiesScreen = () => {
 
 const styles = StyleSheet.create({
   field: {marginHorizontal: spacing.lg, marginVertical: spacing.xs},
-  heading: {paddingHorizontal: spacing.xs, paddingTop: spacing.xs},
+  heading: {
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.xs,
+    marginBottom: -spacing.xs,
+  },
 });
 
 export default CommunitiesScreen;

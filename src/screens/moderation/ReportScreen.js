@@ -1,7 +1,6 @@
 import {reportDetailsSchema} from '../../../functions/shared/moderation';
 import Button from '../../components/common/Button';
 import DiscardChangesDialog from '../../components/common/DiscardChangesDialog';
-import Footnote from '../../components/common/Footnote';
 import FormField from '../../components/common/FormField';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
@@ -54,7 +53,9 @@ const ReportScreen = ({navigation, route}) => {
         />
       }>
       <ScrollContent>
-        <Section title={`What’s wrong with this ${noun}?`}>
+        <Section
+          title={`What’s wrong with this ${noun}?`}
+          note="If someone is in danger, call your local emergency number.">
           <ReportReasonPicker
             reason={reason}
             onChange={value => form.setValue('reason', value)}
@@ -76,9 +77,6 @@ const ReportScreen = ({navigation, route}) => {
             />
           </>
         )}
-        <Footnote>
-          If someone is in danger, call your local emergency number.
-        </Footnote>
       </ScrollContent>
       <DiscardChangesDialog hasChanges={note !== '' && !isSubmitting} />
     </Screen>
