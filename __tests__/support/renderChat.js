@@ -59,7 +59,7 @@ export const renderChat = async ({
     act(async () => subscribeToMessages.mock.lastCall[1].onValue(messages));
   const receiveText = async (text, fields) =>
     emitMessages([
-      {...(await createMessage('second', text)), ...fields},
+      {...(await act(() => createMessage('second', text))), ...fields},
       message,
     ]);
   return {

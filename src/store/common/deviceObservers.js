@@ -15,7 +15,7 @@ const subscribeToConnectivity = (
 ) => {
   let previousNetworkType = null;
 
-  const reconnect = async () => {
+  const restoreConnection = async () => {
     await repositories.network.restartStreams();
     listenerRetries.emit();
     store.dispatch(onOnline());
@@ -29,7 +29,7 @@ const subscribeToConnectivity = (
     previousNetworkType = networkType;
 
     if (hasChanged && isOnline) {
-      reconnect().catch(ignoreError);
+      restoreConnection().catch(ignoreError);
     }
     if (hasChanged) {
       store.dispatch(connectivityChanged(isOnline));

@@ -56,11 +56,11 @@ const startListener = ({subscribe, cacheKey, lifecycle}) => {
   const handleError = error => {
     clearTimeout(timer);
     failureCount += 1;
-    timer = setTimeout(resubscribe, getBackoffDelayMs(failureCount));
+    timer = setTimeout(restartSubscription, getBackoffDelayMs(failureCount));
     storeError(serializeError(error));
   };
 
-  const resubscribe = () => {
+  const restartSubscription = () => {
     unsubscribe?.();
     clearTimeout(timer);
     timer = setTimeout(() => storeError(TIMEOUT_ERROR), REQUEST_TIMEOUT_MS);
@@ -87,10 +87,10 @@ const startListener = ({subscribe, cacheKey, lifecycle}) => {
     unpinEntry = extra.cache.pinEntry(cacheKey);
     restoreCachedValue();
   }
-  resubscribe();
+  restartSubscription();
   const unsubscribeFromRetries = extra.listenerRetries.subscribe(() => {
     if (failureCount > 0) {
-      resubscribe();
+      restartSubscription();
     }
   });
 
