@@ -6,8 +6,8 @@ import {spacing} from '../../theme/tokens';
 import Banner from './Banner';
 
 /**
- * A touch anywhere on the toast reaches the notifier's own touchable, which runs
- * the action. The button's handler serves screen readers.
+ * A touch anywhere on the toast reaches the notifier's own touchable, which
+ * ToastHost handles. The button's handler serves screen readers.
  */
 const Toast = ({message, tone, actionLabel, onAction}) => {
   const styles = useThemedStyles(createStyles);
