@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useRouteChat} from '../../hooks/chats/useChat';
 import EmptyState from '../common/EmptyState';
 import ErrorState from '../common/ErrorState';
@@ -7,6 +8,7 @@ import Skeleton from '../common/Skeleton';
 
 /** Renders children(chat) for route params, or a screen with the reason why not. */
 const ChatLoader = ({params, children}) => {
+  const navigation = useNavigation();
   const {data: chat, error, retry} = useRouteChat(params);
   if (chat) {
     return children(chat);
@@ -18,6 +20,8 @@ const ChatLoader = ({params, children}) => {
         <EmptyState
           icon="message-off-outline"
           message="You’re not a member of this chat."
+          actionLabel="Go back"
+          onAction={navigation.goBack}
         />
       );
     }

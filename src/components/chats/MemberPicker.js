@@ -88,7 +88,7 @@ const MemberPicker = ({title, memberIds, submitLabel, isPending, onSubmit}) => {
 };
 
 const styles = StyleSheet.create({
-  submit: {marginRight: spacing.md},
+  submit: {marginRight: spacing.md, paddingHorizontal: spacing.xl},
   chips: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -52,7 +52,11 @@ const MessageBubble = ({
       {showsSender && (
         <SenderName
           userId={message.senderId}
-          style={[styles.sender, Body !== MediaBody && styles.adjacentSender]}
+          style={[
+            styles.sender,
+            Body !== MediaBody && styles.adjacentSender,
+            replyToId && styles.senderAboveQuote,
+          ]}
         />
       )}
       {replyToId && (
@@ -93,6 +97,7 @@ const createStyles = colors =>
     pressed: {opacity: 0.85},
     sender: {paddingHorizontal: 14, paddingVertical: spacing.sm},
     adjacentSender: {marginBottom: -14},
+    senderAboveQuote: {marginBottom: -10},
     quote: {margin: 6, marginBottom: 0},
   });
 

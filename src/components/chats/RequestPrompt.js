@@ -54,6 +54,7 @@ const RequestPrompt = ({chat}) => {
         isCompact
         isLoading={isAccepting}
         onPress={() => acceptChat({chatId: chat.id})}
+        style={styles.acceptButton}
       />
       <View style={styles.buttons}>
         {!peer && (
@@ -77,7 +78,8 @@ const RequestPrompt = ({chat}) => {
 };
 
 const styles = StyleSheet.create({
-  card: {paddingBottom: spacing.xs},
+  card: {gap: spacing.xs, paddingBottom: spacing.xs},
+  acceptButton: {marginTop: spacing.sm},
   buttons: {flexDirection: 'row'},
   button: {flex: 1, paddingHorizontal: 0},
 });

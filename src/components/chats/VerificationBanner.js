@@ -31,6 +31,8 @@ const VerificationBanner = ({chat}) => {
   ) : null;
 };
 
-const styles = StyleSheet.create({banner: {margin: spacing.sm}});
+const styles = StyleSheet.create({
+  banner: {marginHorizontal: spacing.lg, marginVertical: spacing.sm},
+});
 
 export default VerificationBanner;

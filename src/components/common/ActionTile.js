@@ -16,7 +16,7 @@ const ActionTile = ({icon, label, isSelected, style, ...props}) => {
       style={[styles.tile, isSelected && styles.selected, style]}
       {...props}>
       <Icon name={icon} />
-      <AppText variant="caption" isCentered maxFontSizeMultiplier={1.3}>
+      <AppText variant="caption" isCentered maxFontSizeMultiplier={1.1}>
         {label}
       </AppText>
     </SpringPressable>
@@ -31,7 +31,7 @@ const createStyles = colors =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: 2,
-      padding: spacing.xs,
+      paddingVertical: spacing.xs,
       borderRadius: radii.control,
       borderWidth: 1,
       borderColor: colors.controlOutline,
@@ -40,7 +40,7 @@ const createStyles = colors =>
     selected: {
       borderWidth: 2,
       borderColor: colors.selection,
-      padding: spacing.xs - 1,
+      paddingVertical: spacing.xs - 1,
     },
   });
 

@@ -14,7 +14,6 @@ export const BUTTON_COLORS = {
   danger: {fill: 'danger', content: 'onFill'},
   inverse: {fill: 'text', content: 'surface'},
   onFill: {fill: 'onFill', content: 'primary'},
-  overlay: {fill: 'scrim', content: 'onFill'},
   plain: {fill: 'transparent', content: 'text'},
   text: {fill: 'transparent', content: 'accent'},
   dangerText: {fill: 'transparent', content: 'dangerText'},

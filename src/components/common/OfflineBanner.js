@@ -19,7 +19,7 @@ const OfflineBanner = () => {
 const createStyles = colors =>
   StyleSheet.create({
     banner: {
-      marginBottom: spacing.xs,
+      marginBottom: spacing.sm,
       paddingHorizontal: spacing.lg,
       paddingVertical: 6,
       backgroundColor: colors.warningContainer,

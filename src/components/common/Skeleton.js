@@ -37,7 +37,7 @@ const Skeleton = ({rowCount = 5, cardHeight, cardStyles = [], style}) => {
       accessible
       role="progressbar"
       aria-label="Loading"
-      style={[styles.container, {opacity}, style]}>
+      style={[styles.container, cardHeight && styles.cards, {opacity}, style]}>
       {Array.from({length: rowCount}, (_, index) =>
         cardHeight ? (
           <View
@@ -60,14 +60,15 @@ const Skeleton = ({rowCount = 5, cardHeight, cardStyles = [], style}) => {
 
 const createStyles = colors =>
   StyleSheet.create({
-    container: {gap: spacing.md, overflow: 'hidden'},
+    container: {overflow: 'hidden'},
+    cards: {gap: spacing.md},
     card: {borderRadius: radii.card, backgroundColor: colors.skeleton},
     row: {
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
       paddingHorizontal: spacing.lg,
-      paddingTop: spacing.sm,
+      paddingVertical: spacing.sm,
     },
     lines: {flex: 1, gap: spacing.sm},
     shape: {borderRadius: radii.full, backgroundColor: colors.skeleton},

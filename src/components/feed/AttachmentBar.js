@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../../theme/tokens';
+import {radii, spacing} from '../../theme/tokens';
 import ActionTile from '../common/ActionTile';
+import Card from '../common/Card';
 import IconButton from '../common/IconButton';
 import RecordingMeter from '../common/RecordingMeter';
 import Spinner from '../common/Spinner';
@@ -17,13 +18,15 @@ const AttachmentBar = ({draft, allowsPhotosOnly}) => {
   if (recorder.isRecording) {
     return (
       <View style={styles.row}>
-        <IconButton
-          icon="delete-outline"
-          label="Cancel recording"
-          color="dangerText"
-          onPress={recorder.cancelRecording}
-        />
-        <RecordingMeter recorder={recorder} />
+        <Card isPadded={false} style={styles.recordingField}>
+          <IconButton
+            icon="delete-outline"
+            label="Cancel recording"
+            color="dangerText"
+            onPress={recorder.cancelRecording}
+          />
+          <RecordingMeter recorder={recorder} />
+        </Card>
         <IconButton
           icon="stop"
           label="Stop recording"
@@ -68,6 +71,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+  },
+  recordingField: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.full,
   },
 });
 

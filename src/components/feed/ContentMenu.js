@@ -50,6 +50,7 @@ const ContentMenu = ({targetType, content, canDelete, onEdit, onClose}) => {
             <ListItem
               icon="account-cancel-outline"
               title="Block author"
+              isDestructive
               onPress={() => setStep('block')}
             />
           </>

@@ -14,7 +14,14 @@ const MediaStatus = ({message, onRetry}) => (
         <AppText color="onFill" isCentered>
           {message}
         </AppText>
-        {onRetry && <Button label="Try again" isCompact onPress={onRetry} />}
+        {onRetry && (
+          <Button
+            label="Try again"
+            isCompact
+            onPress={onRetry}
+            style={styles.retryButton}
+          />
+        )}
       </>
     ) : (
       <Spinner color="onFill" size="large" />
@@ -32,6 +39,7 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
     pointerEvents: 'box-none',
   },
+  retryButton: {paddingHorizontal: spacing.xl},
 });
 
 export default MediaStatus;

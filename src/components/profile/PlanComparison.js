@@ -60,7 +60,7 @@ const PlanComparison = () => {
 
 const createStyles = colors =>
   StyleSheet.create({
-    row: {flexDirection: 'row', minHeight: 48},
+    row: {flexDirection: 'row', minHeight: 44},
     featureRow: {borderTopWidth: 1, borderTopColor: colors.outline},
     labelCell: {
       width: '44%',

@@ -40,7 +40,10 @@ const SignInScreen = () => {
             height * (isShortWindow ? 0.3 : 0.4),
           )}
         />
-        <AppText role="heading" variant="display" style={styles.title}>
+        <AppText
+          role="heading"
+          variant="display"
+          style={[styles.title, isShortWindow && styles.compactTitle]}>
           Earshot
         </AppText>
         <AppText color="secondaryText" isCentered style={styles.tagline}>
@@ -59,6 +62,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   title: {marginTop: spacing.xxl, marginBottom: spacing.sm},
+  compactTitle: {marginTop: spacing.lg},
   tagline: {maxWidth: 260, fontSize: 17, lineHeight: 25},
 });
 

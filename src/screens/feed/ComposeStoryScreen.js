@@ -47,6 +47,7 @@ const createStyles = colors =>
   StyleSheet.create({
     preview: {
       flex: 1,
+      marginTop: spacing.xs,
       marginHorizontal: spacing.lg,
       borderRadius: radii.card,
       borderWidth: 1,

@@ -32,8 +32,10 @@ const AboutScreen = () => {
     <Screen header={<ScreenHeader title="About" />}>
       <ScrollContent>
         <View style={styles.brand}>
-          <BrandMark size={160} />
-          <AppText variant="title">Earshot</AppText>
+          <BrandMark size={144} />
+          <AppText variant="title" style={styles.title}>
+            Earshot
+          </AppText>
           <AppText color="secondaryText">Version {config.appVersion}</AppText>
         </View>
         <Section>
@@ -60,6 +62,7 @@ const AboutScreen = () => {
 
 const styles = StyleSheet.create({
   brand: {alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.sm},
+  title: {marginTop: spacing.sm},
 });
 
 export default AboutScreen;

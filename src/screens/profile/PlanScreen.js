@@ -84,7 +84,10 @@ const PlanScreen = () => {
               />
             </ConcentricRings>
           )}
-          <AppText variant="title" isCentered>
+          <AppText
+            variant="title"
+            isCentered
+            style={!isShortWindow && styles.title}>
             {isPlus ? 'You have Plus' : 'Earshot Plus'}
           </AppText>
           <AppText color="secondaryText" isCentered>
@@ -102,6 +105,7 @@ const PlanScreen = () => {
 
 const styles = StyleSheet.create({
   introduction: {alignItems: 'center', gap: spacing.xs},
+  title: {marginTop: spacing.sm},
 });
 
 export default PlanScreen;
