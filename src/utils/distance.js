@@ -17,7 +17,7 @@ export const formatDistance = distanceKm => {
     return 'Nearby';
   }
   if (distanceKm < 0.95) {
-    return `${Math.round(distanceKm * 10) * 100} m away`;
+    return `${Math.round(distanceKm * 10) * 100}\u00a0m away`;
   }
-  return `${Number(distanceKm.toFixed(distanceKm < 10 ? 1 : 0))} km away`;
+  return `${Number(distanceKm.toFixed(distanceKm < 10 ? 1 : 0))}\u00a0km away`;
 };

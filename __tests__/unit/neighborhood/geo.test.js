@@ -63,10 +63,10 @@ test('widens the longitude step at high latitudes', () => {
 
 test.each([
   [0.02, 'Nearby'],
-  [0.43, '400 m away'],
-  [0.96, '1 km away'],
-  [3.24, '3.2 km away'],
-  [41.6, '42 km away'],
+  [0.43, '400\u00a0m away'],
+  [0.96, '1\u00a0km away'],
+  [3.24, '3.2\u00a0km away'],
+  [41.6, '42\u00a0km away'],
 ])('formats %d km as "%s"', (distanceKm, expected) => {
   expect(formatDistance(distanceKm)).toBe(expected);
 });

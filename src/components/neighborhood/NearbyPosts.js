@@ -60,7 +60,7 @@ const NearbyPosts = ({center}) => {
           emptyState={
             <EmptyState
               icon="home-group"
-              message={`No one has posted within ${radiusKm} km yet.`}
+              message={`No one has posted within ${radiusKm}\u00a0km yet.`}
               actionLabel="Write a post"
               onAction={openComposer}
             />

@@ -56,7 +56,7 @@ const ProProfileForm = ({header, profile, onSaved}) => {
           control={control}
           name="headline"
           label="Headline"
-          placeholder="Licensed plumber, same-day repairs"
+          placeholder="Licensed plumber"
         />
         <CategoryField control={control} />
         <FormField

@@ -1,6 +1,8 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {useUser} from '../../hooks/auth/useUser';
 import {useOperation} from '../../hooks/common/useAction';
+import {spacing} from '../../theme/tokens';
 import Button from '../common/Button';
 import ConfirmDialog from '../common/ConfirmDialog';
 import UserListItem from '../common/UserListItem';
@@ -21,6 +23,7 @@ const ConsentRow = ({invitation: {id: contactId, ownerId}}) => {
             variant="dangerText"
             isCompact
             onPress={() => setIsConfirming(true)}
+            style={styles.stopButton}
           />
         }
       />
@@ -36,5 +39,7 @@ const ConsentRow = ({invitation: {id: contactId, ownerId}}) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({stopButton: {marginHorizontal: -spacing.lg}});
 
 export default ConsentRow;

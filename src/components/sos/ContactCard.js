@@ -54,7 +54,9 @@ const ContactCard = ({contact}) => {
             <AppText variant="metadata" color={status.color}>
               {status.label}
             </AppText>
-            {contact.contactUserId ? ' · In the app' : ' · Text message'}
+            {contact.contactUserId
+              ? ' · In\u00a0the\u00a0app'
+              : ' · Text\u00a0message'}
           </>
         }
         action={

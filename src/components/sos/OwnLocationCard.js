@@ -1,6 +1,7 @@
 import {getEventPosition} from '../../../functions/shared/sos';
 import {usePermission} from '../../hooks/common/usePermission';
 import {useSosActions, useSosPosition} from '../../hooks/sos/useSosAlert';
+import Icon from '../common/Icon';
 import ListItem from '../common/ListItem';
 import Section from '../common/Section';
 import PositionListItem from './PositionListItem';
@@ -27,7 +28,7 @@ const OwnLocationCard = ({alert, event}) => {
     if (status !== 'granted') {
       return (
         <ListItem
-          icon="crosshairs-off"
+          leading={<Icon name="crosshairs-off" color="warning" />}
           title="Location unavailable"
           subtitle="Allow it so they can find you."
           hasChevron
@@ -51,7 +52,7 @@ const OwnLocationCard = ({alert, event}) => {
       />
     ) : (
       <ListItem
-        icon="crosshairs-question"
+        leading={<Icon name="crosshairs-question" color="warning" />}
         title="Location unavailable"
         subtitle="Still searching. Is location turned on?"
       />

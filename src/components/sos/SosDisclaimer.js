@@ -14,7 +14,12 @@ const SosDisclaimer = () => (
 );
 
 const styles = StyleSheet.create({
-  text: {maxWidth: 300, alignSelf: 'center', fontWeight: '400'},
+  text: {
+    maxWidth: 300,
+    marginTop: 'auto',
+    alignSelf: 'center',
+    fontWeight: '400',
+  },
 });
 
 export default SosDisclaimer;

@@ -13,13 +13,15 @@ const MAX_RINGS_SIZE = 240;
 const SosHero = ({color, icon, label, title, message}) => {
   const isShortWindow = useIsShortWindow();
   const [size, setSize] = useState(0);
+  const hasRings = size >= MIN_RINGS_SIZE;
 
   return (
-    <View style={styles.hero}>
+    // Without rings, the offset aligns the title with the back button.
+    <View style={[styles.hero, !hasRings && {top: -size}]}>
       <View
         style={styles.ringsArea}
         onLayout={({nativeEvent}) => setSize(nativeEvent.layout.height)}>
-        {size >= MIN_RINGS_SIZE && (
+        {hasRings && (
           <View style={styles.rings}>
             <ConcentricRings size={size} coreSize={size * 0.6} color={color}>
               {icon ? (

@@ -34,6 +34,7 @@ const SosLayout = ({action, hasBackButton = true, children}) => {
         icon="phone"
         variant="secondary"
         onPress={openEmergencyDialer}
+        style={styles.dialerButton}
       />
       <SosDisclaimer />
     </View>
@@ -65,6 +66,7 @@ const styles = StyleSheet.create({
     zIndex: 1,
   },
   content: {gap: spacing.md, paddingBottom: spacing.xs},
+  dialerButton: {paddingHorizontal: spacing.sm},
   footer: {gap: spacing.sm},
   lockedFooter: {pointerEvents: 'box-only'},
 });

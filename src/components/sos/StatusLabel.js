@@ -23,7 +23,7 @@ const StatusLabel = ({icon, color, label, note}) => (
 );
 
 const styles = StyleSheet.create({
-  container: {alignItems: 'flex-end'},
+  container: {alignItems: 'flex-end', gap: 2},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
 });
 

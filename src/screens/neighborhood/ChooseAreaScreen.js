@@ -84,7 +84,7 @@ const ChooseAreaScreen = ({navigation}) => {
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.pin}>
-        <Icon name="map-marker" size={PIN_SIZE} color="danger" />
+        <Icon name="map-marker" size={PIN_SIZE} color="accent" />
       </View>
       <View style={styles.zoom}>
         {renderZoomButton('plus', 'Zoom in', 1 / ZOOM_FACTOR)}

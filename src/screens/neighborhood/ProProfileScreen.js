@@ -11,7 +11,14 @@ import {useBlockedUserIds} from '../../hooks/auth/useBlockedUserIds';
 import {useUserId} from '../../hooks/auth/useUser';
 import {useProProfile} from '../../hooks/neighborhood/useProProfiles';
 import {ROUTES} from '../../navigation/routes';
+import {radii, spacing} from '../../theme/tokens';
 import {isTransientError} from '../../utils/errors';
+
+const INTRODUCTION_STYLES = [
+  {width: 96, height: 96, marginTop: spacing.sm, borderRadius: radii.full},
+  {width: '45%', height: 24},
+  {width: '70%', height: 16, marginBottom: spacing.xl},
+].map(style => ({...style, alignSelf: 'center'}));
 
 const ProProfileScreen = ({navigation, route}) => {
   const {userId} = route.params;
@@ -36,7 +43,7 @@ const ProProfileScreen = ({navigation, route}) => {
     if (isLoading) {
       return (
         <ScrollContent>
-          <Skeleton rowCount={3} cardHeight={140} />
+          <Skeleton cardHeight={104} cardStyles={INTRODUCTION_STYLES} />
         </ScrollContent>
       );
     }

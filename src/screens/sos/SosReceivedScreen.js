@@ -1,4 +1,5 @@
 import {useEffect} from 'react';
+import {StyleSheet} from 'react-native';
 import Button from '../../components/common/Button';
 import EmptyState from '../../components/common/EmptyState';
 import ErrorState from '../../components/common/ErrorState';
@@ -43,7 +44,12 @@ const SosReceivedScreen = ({navigation, route}) => {
     if (isLoading) {
       return (
         <ScrollContent>
-          <Skeleton rowCount={3} cardHeight={96} />
+          <Skeleton
+            rowCount={3}
+            cardHeight={76}
+            cardStyles={[null, styles.fill]}
+            style={styles.fill}
+          />
         </ScrollContent>
       );
     }
@@ -97,5 +103,7 @@ const SosReceivedScreen = ({navigation, route}) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({fill: {flexGrow: 1}});
 
 export default SosReceivedScreen;

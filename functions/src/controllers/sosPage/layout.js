@@ -52,7 +52,7 @@ summary::-webkit-details-marker { display: none; }
 .card { gap: 4px; }
 input {
   width: 100%; color: inherit; font: inherit; font-size: 28px;
-  letter-spacing: 8px; text-align: center;
+  letter-spacing: 8px; text-indent: 8px; text-align: center;
 }
 .button {
   display: block; width: 100%; padding: 16px; border: 0; border-radius: 16px;
