@@ -94,6 +94,8 @@ const ScheduleField = ({control, isOptional}) => {
   );
 };
 
-const styles = StyleSheet.create({error: {marginHorizontal: spacing.md}});
+const styles = StyleSheet.create({
+  error: {marginHorizontal: spacing.sm, paddingLeft: spacing.sm},
+});
 
 export default ScheduleField;

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useUser} from '../../hooks/auth/useUser';
 import {useOperation} from '../../hooks/common/useAction';
+import {useIsShortWindow} from '../../hooks/common/useIsShortWindow';
 import {useServerTime} from '../../hooks/common/useServerTime';
 import {useOpenProfile} from '../../hooks/people/useOpenProfile';
 import {ROUTES} from '../../navigation/routes';
@@ -26,6 +27,7 @@ const ScheduledStream = ({stream, onStart}) => {
   const host = useUser(stream.hostId);
   const openHostProfile = useOpenProfile(stream.hostId);
   const nowMs = useServerTime();
+  const isShortWindow = useIsShortWindow();
   const [isConfirming, setIsConfirming] = useState(false);
   const [cancelStream, isCancelling] = useOperation('cancelStream');
   const streamId = stream.id;
@@ -41,7 +43,7 @@ const ScheduledStream = ({stream, onStart}) => {
       <ScrollContent>
         <View style={styles.summary}>
           <HostAvatar stream={stream} size={88} />
-          <AppText variant="title" isCentered>
+          <AppText variant={isShortWindow ? 'heading' : 'title'} isCentered>
             {stream.title}
           </AppText>
           <AppText variant="heading" color="accent" isCentered>
@@ -71,6 +73,7 @@ const ScheduledStream = ({stream, onStart}) => {
             <ListItem
               icon="account-outline"
               title={host.displayName}
+              titleLineCount={1}
               subtitle={stream.reminder ? 'Followers get a reminder' : 'Host'}
               hasChevron
               onPress={openHostProfile}

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {spacing} from '../../theme/tokens';
+import {radii, spacing} from '../../theme/tokens';
 import ErrorState from '../common/ErrorState';
 import Skeleton from '../common/Skeleton';
 import StreamNotice from './StreamNotice';
@@ -21,7 +21,12 @@ const StreamUnavailable = ({listener: {isLoading, error, retry}}) => {
         {error ? (
           <ErrorState error={error} onRetry={retry} />
         ) : (
-          <Skeleton rowCount={1} cardHeight={360} style={styles.skeleton} />
+          <Skeleton
+            rowCount={2}
+            cardHeight={50}
+            cardStyles={[styles.video, styles.composer]}
+            style={styles.skeleton}
+          />
         )}
       </StreamNotice>
     );
@@ -34,6 +39,10 @@ const StreamUnavailable = ({listener: {isLoading, error, retry}}) => {
   );
 };
 
-const styles = StyleSheet.create({skeleton: {marginHorizontal: spacing.lg}});
+const styles = StyleSheet.create({
+  skeleton: {flex: 1, marginHorizontal: spacing.lg, marginBottom: spacing.md},
+  video: {flexGrow: 1},
+  composer: {borderRadius: radii.full},
+});
 
 export default StreamUnavailable;

@@ -36,6 +36,7 @@ const StreamViewers = ({stream: {id: streamId, hostId, viewerIds}}) => {
               setIsListVisible(false);
               setSelectedId(viewerId);
             }}
+            style={styles.removeButton}
           />
         )
       }
@@ -79,6 +80,7 @@ const StreamViewers = ({stream: {id: streamId, hostId, viewerIds}}) => {
 const styles = StyleSheet.create({
   button: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
   badge: {gap: spacing.xs},
+  removeButton: {marginHorizontal: -spacing.lg},
 });
 
 export default memo(StreamViewers);

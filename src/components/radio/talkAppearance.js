@@ -1,4 +1,4 @@
-const INACTIVE = {fill: 'surfaceVariant', content: 'text', halo: 'surface'};
+const INACTIVE = {fill: 'control', content: 'text', halo: 'outline'};
 const READY = {
   icon: 'microphone',
   fill: 'primary',
