@@ -1,4 +1,4 @@
-const INACTIVE = {fill: 'control', content: 'text', halo: 'outline'};
+const INACTIVE = {fill: 'outline', content: 'text', halo: 'surface'};
 const READY = {
   icon: 'microphone',
   fill: 'primary',
