@@ -23,6 +23,13 @@ export default defineConfig({
     {name: 'e2e', testDir: '__tests__/e2e'},
     {name: 'relay', testDir: '__tests__/relay'},
     {name: 'screenshots', testDir: '__tests__/screenshots', timeout: 300000},
-    {name: 'bench', testDir: 'bench', testMatch: '*.bench.js', timeout: 900000},
+    {
+      name: 'bench',
+      testDir: 'bench',
+      testMatch: '*.bench.js',
+      timeout: 900000,
+      // The emulator would scan the documents of every earlier benchmark.
+      use: {clearsFirestore: true},
+    },
   ],
 });

@@ -1,5 +1,10 @@
 import {randomBytes} from 'node:crypto';
-import {getFunctionUrl, getPorts, HOST} from '../../dev/environment.js';
+import {
+  getFunctionUrl,
+  getPorts,
+  HOST,
+  PROJECT_ID,
+} from '../../dev/environment.js';
 import {createFakeClock} from '../../dev/fakes/clock.js';
 import {createTestCredential} from '../../dev/fakes/testLogins.js';
 import {createDevContext} from '../../dev/functions/createDevContext.js';
@@ -39,6 +44,17 @@ export const createBackend = projectId => {
 
 /** Like createBackend, in a project that only the calling test file uses. */
 export const createIsolatedBackend = () => createBackend(ISOLATED_PROJECT_ID);
+
+/** Deletes every document of the default project. */
+export const clearFirestore = async () => {
+  const {ok, status} = await fetch(
+    `http://${HOST}:${ports.firestore}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`,
+    {method: 'DELETE'},
+  );
+  if (!ok) {
+    throw new Error(`Clearing Firestore failed with status ${status}`);
+  }
+};
 
 export const fetchSmsMessages = async phoneNumber => {
   const response = await fetch(`http://${HOST}:${ports.smsInbox}`);

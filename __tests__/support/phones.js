@@ -1,5 +1,5 @@
 import {expect as baseExpect, test as baseTest} from '@playwright/test';
-import {createBackend, createUniqueId} from './backend.js';
+import {clearFirestore, createBackend, createUniqueId} from './backend.js';
 
 const POLL_INTERVAL_MS = 100;
 
@@ -53,7 +53,14 @@ const createPhone = page => {
  * null it starts signed out, and the sign-in button uses `deviceState.login`.
  */
 export const test = baseTest.extend({
-  backend: ({}, provide) => provide(createBackend()),
+  clearsFirestore: [false, {option: true}],
+
+  backend: async ({clearsFirestore}, provide) => {
+    if (clearsFirestore) {
+      await clearFirestore();
+    }
+    await provide(createBackend());
+  },
 
   openPhone: async ({browser}, provide, testInfo) => {
     const pages = [];
