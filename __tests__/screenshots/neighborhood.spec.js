@@ -45,7 +45,7 @@ test('without location or content', async ({backend, openPhone}) => {
   });
   await phone.getButton('Save').click();
   await captureWithText(phone, 'Say what you do.', 'editor-invalid');
-  await phone.getText('Choose a category.').click();
+  await phone.getButton('Category: Choose a category').click();
   await captureWithText(phone, 'Teaching', 'editor-categories');
 });
 

@@ -12,7 +12,7 @@ test('lists a saved professional profile with its distance', async ({
   await phone.getButton('My professional profile').click();
 
   await phone.getField('Headline').fill('Wedding cakes');
-  await phone.getButton('Choose a category').click();
+  await phone.getButton('Category: Choose a category').click();
   await phone.getByRole('radio', 'Food').click();
   await phone.getField('Skills').fill('• Fondant\n• Vegan baking');
   await phone.getByRole('switch', /Share my location/).click();

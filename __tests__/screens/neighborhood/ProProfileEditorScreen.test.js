@@ -1,5 +1,6 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 import ProProfileEditorScreen from '../../../src/screens/neighborhood/ProProfileEditorScreen';
+import {pressButton} from '../../support/interactions';
 import {renderScreen} from '../../support/renderScreen';
 import {emitError, emitValue} from '../../support/testSession';
 
@@ -26,4 +27,18 @@ test('leaves location sharing off when the permission is denied', async () => {
 
   expect(await screen.findAllByText(/Settings/)).not.toHaveLength(0);
   expect(locationSwitch).not.toBeChecked();
+});
+
+test('replaces the category error with the chosen category', async () => {
+  await renderEditor(emitValue(null));
+  await pressButton('Save');
+  await screen.findByText('Choose a category.');
+  await pressButton('Category: Choose a category');
+
+  await fireEventAsync.press(screen.getByRole('radio', {name: 'Food'}));
+
+  expect(
+    screen.getByRole('button', {name: 'Category: Food'}),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Choose a category.')).toBeNull();
 });

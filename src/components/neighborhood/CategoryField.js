@@ -3,9 +3,8 @@ import {useController} from 'react-hook-form';
 import {CATEGORY_LABELS} from '../../../functions/shared/proProfiles';
 import {CATEGORY_ICONS} from '../../utils/proProfiles';
 import BottomSheet from '../common/BottomSheet';
-import ListItem from '../common/ListItem';
 import RadioListItem from '../common/RadioListItem';
-import Section from '../common/Section';
+import SelectField from '../common/SelectField';
 
 const CategoryField = ({control}) => {
   const {field, fieldState} = useController({control, name: 'category'});
@@ -17,20 +16,13 @@ const CategoryField = ({control}) => {
   };
 
   return (
-    <Section title="Category">
-      <ListItem
-        icon={
-          fieldState.invalid
-            ? 'alert-circle'
-            : CATEGORY_ICONS[field.value || 'other']
-        }
-        title={
-          fieldState.error?.message ??
-          CATEGORY_LABELS[field.value] ??
-          'Choose a category'
-        }
-        isDestructive={fieldState.invalid}
-        hasChevron
+    <>
+      <SelectField
+        label="Category"
+        icon={CATEGORY_ICONS[field.value]}
+        valueText={CATEGORY_LABELS[field.value]}
+        placeholder="Choose a category"
+        errorMessage={fieldState.error?.message}
         onPress={() => setIsChoosing(true)}
       />
       <BottomSheet
@@ -47,7 +39,7 @@ const CategoryField = ({control}) => {
           />
         ))}
       </BottomSheet>
-    </Section>
+    </>
   );
 };
 

@@ -1,15 +1,13 @@
 import {useEffect, useRef} from 'react';
 import {Keyboard} from 'react-native';
 import {phoneContactSchema} from '../../../functions/shared/sos';
-import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
 import DiscardChangesDialog from '../../components/common/DiscardChangesDialog';
 import FormField from '../../components/common/FormField';
-import ListItem from '../../components/common/ListItem';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import ScrollContent from '../../components/common/ScrollContent';
-import Section from '../../components/common/Section';
+import SelectField from '../../components/common/SelectField';
 import SmsConsentField from '../../components/sos/SmsConsentField';
 import {useServices} from '../../context/ServicesContext';
 import {useSchemaForm} from '../../hooks/common/useSchemaForm';
@@ -79,19 +77,14 @@ const SosAddPhoneScreen = ({navigation, route}) => {
           returnKeyType="next"
           onSubmitEditing={() => form.setFocus('phoneNumber')}
         />
-        <Section title="Country">
-          <ListItem
-            title={country.name}
-            aria-label={`Country: ${country.name}`}
-            trailing={
-              <AppText color="secondaryText">{country.callingCode}</AppText>
-            }
-            hasChevron
-            onPress={() =>
-              navigation.navigate(ROUTES.SOS_COUNTRY, {regionCode: country.id})
-            }
-          />
-        </Section>
+        <SelectField
+          label="Country"
+          valueText={country.name}
+          detailText={country.callingCode}
+          onPress={() =>
+            navigation.navigate(ROUTES.SOS_COUNTRY, {regionCode: country.id})
+          }
+        />
         <FormField
           control={control}
           name="phoneNumber"
