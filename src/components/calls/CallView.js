@@ -56,7 +56,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
   },
-  headerText: {flex: 1, marginRight: MIN_TOUCH_SIZE},
+  headerText: {
+    flex: 1,
+    marginRight: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.xs,
+  },
 });
 
 export default CallView;

@@ -10,35 +10,46 @@ const ParticipantTile = ({userId, source, ...props}) => {
   const {displayName} = useUser(userId);
   const name = userId === useUserId() ? 'You' : getFirstName(displayName);
   const isMuted = source.isMicrophoneOn === false;
-  return (
-    <VideoTile userId={userId} source={source} {...props}>
-      <View style={styles.labels}>
-        {source.isConnected === false && (
-          <Badge
-            text={source.hasConnected ? 'Reconnecting' : 'Connecting'}
-            fill="warningContainer"
-            color="warning"
-          />
-        )}
+
+  const header = (
+    <View style={[styles.labels, styles.header]}>
+      {source.isConnected === false && (
         <Badge
-          text={name}
-          icon={isMuted ? 'microphone-off' : undefined}
-          label={isMuted ? `${name}, muted` : undefined}
-          fill="scrim"
-          style={styles.name}
+          text={source.hasConnected ? 'Reconnecting' : 'Connecting'}
+          fill="warningContainer"
+          color="warning"
         />
-      </View>
-    </VideoTile>
+      )}
+    </View>
+  );
+  const footer = (
+    <View style={[styles.labels, styles.footer]}>
+      <Badge
+        text={name}
+        icon={isMuted ? 'microphone-off' : undefined}
+        label={isMuted ? `${name}, muted` : undefined}
+        fill="scrim"
+        style={styles.name}
+      />
+    </View>
+  );
+
+  return (
+    <VideoTile
+      userId={userId}
+      source={source}
+      header={header}
+      footer={footer}
+      {...props}
+    />
   );
 };
 
 const styles = StyleSheet.create({
-  labels: {
-    flex: 1,
-    alignItems: 'flex-start',
-    padding: spacing.sm,
-  },
-  name: {maxWidth: '100%', marginTop: 'auto'},
+  labels: {alignItems: 'flex-start', paddingHorizontal: spacing.sm},
+  header: {paddingTop: spacing.sm},
+  footer: {paddingBottom: spacing.sm},
+  name: {maxWidth: '100%'},
 });
 
 export default memo(ParticipantTile);

@@ -2,12 +2,13 @@ import {StyleSheet, View} from 'react-native';
 import {useServices} from '../../context/ServicesContext';
 import {useThemedStyles} from '../../hooks/common/useThemedStyles';
 import {radii} from '../../theme/tokens';
-import UserAvatar from '../common/UserAvatar';
+import TileAvatar from './TileAvatar';
 
 /**
  * Shows the video of source, or the avatar of userId while there is none. source
  * is the capture or a remote of a media session. expectsVideo shows a remote's
- * first frames, which arrive before its camera status.
+ * first frames, which arrive before its camera status. header and footer overlay
+ * the video, and the avatar takes the height between them.
  */
 const VideoTile = ({
   userId,
@@ -15,14 +16,18 @@ const VideoTile = ({
   avatarSize = 96,
   isOverlay = false,
   expectsVideo = false,
+  header,
+  footer,
   style,
-  children,
 }) => {
   const styles = useThemedStyles(createStyles);
   const {VideoTrackView} = useServices().views;
+  const hasVideo = Boolean(
+    source?.videoTrack && (source.isCameraOn ?? expectsVideo),
+  );
   return (
     <View style={[styles.tile, style]}>
-      {source?.videoTrack && (source.isCameraOn ?? expectsVideo) ? (
+      {hasVideo && (
         <VideoTrackView
           track={source.videoTrack}
           isMirrored={source.facingMode === 'user'}
@@ -30,12 +35,12 @@ const VideoTile = ({
           fit="cover"
           style={StyleSheet.absoluteFill}
         />
-      ) : (
-        <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
-          <UserAvatar userId={userId} size={avatarSize} />
-        </View>
       )}
-      {children}
+      {header}
+      <View style={styles.center}>
+        {!hasVideo && <TileAvatar userId={userId} maxSize={avatarSize} />}
+      </View>
+      {footer}
     </View>
   );
 };
@@ -47,7 +52,7 @@ const createStyles = colors =>
       borderRadius: radii.control,
       backgroundColor: colors.surface,
     },
-    placeholder: {alignItems: 'center', justifyContent: 'center'},
+    center: {flex: 1},
   });
 
 export default VideoTile;

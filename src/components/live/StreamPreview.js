@@ -49,6 +49,28 @@ const StreamPreview = ({
     name => permissions[name].status === 'denied',
   );
 
+  const notices = (
+    <View style={styles.notices}>
+      {permission && (
+        <Banner
+          tone="warning"
+          message={getErrorMessage({
+            code: 'permission-denied',
+            details: {permission},
+          })}
+          actionLabel="Settings"
+          onAction={permissions[permission].openSettings}
+        />
+      )}
+      {location && (
+        <Banner
+          icon="map-marker-radius-outline"
+          message="Your audience gets your location to within about 100 m, and people nearby see your stream first."
+        />
+      )}
+    </View>
+  );
+
   const footer = (
     <>
       <CaptureControls mediaSession={mediaSession}>
@@ -80,40 +102,27 @@ const StreamPreview = ({
         />
       }
       footer={footer}>
-      <VideoTile userId={userId} source={capture} style={styles.tile}>
-        <View style={styles.overlay}>
+      <VideoTile
+        userId={userId}
+        source={capture}
+        header={
           <Badge
             text="Only you can see this"
             fill="scrim"
             style={styles.badge}
           />
-          {permission && (
-            <Banner
-              tone="warning"
-              message={getErrorMessage({
-                code: 'permission-denied',
-                details: {permission},
-              })}
-              actionLabel="Settings"
-              onAction={permissions[permission].openSettings}
-            />
-          )}
-          {location && (
-            <Banner
-              icon="map-marker-radius-outline"
-              message="Your audience gets your location to within about 100 m, and people nearby see your stream first."
-            />
-          )}
-        </View>
-      </VideoTile>
+        }
+        footer={notices}
+        style={styles.tile}
+      />
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
   tile: {flex: 1, marginHorizontal: spacing.lg},
-  overlay: {flex: 1, gap: spacing.sm, padding: spacing.sm},
-  badge: {alignSelf: 'center', marginBottom: 'auto'},
+  notices: {gap: spacing.sm, padding: spacing.sm},
+  badge: {alignSelf: 'center', marginTop: spacing.sm},
 });
 
 export default StreamPreview;
