@@ -79,6 +79,7 @@ const MessageList = ({chat, range, listRef, onSelect}) => {
           <TypingIndicator chatId={chat.id} messages={messages} />
         }
         ListFooterComponent={<ThreadStart thread={thread} />}
+        ListFooterComponentStyle={styles.start}
         contentContainerStyle={styles.content}
       />
       {isScrolledUp && (
@@ -96,7 +97,12 @@ const MessageList = ({chat, range, listRef, onSelect}) => {
 
 const styles = StyleSheet.create({
   container: {flex: 1},
-  content: {paddingHorizontal: spacing.lg, paddingVertical: spacing.xs},
+  start: {flexGrow: 1},
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
   scrollButton: {position: 'absolute', right: spacing.md, bottom: spacing.sm},
 });
 

@@ -55,7 +55,12 @@ const ThreadStart = ({
 };
 
 const styles = StyleSheet.create({
-  container: {paddingTop: spacing.lg, paddingBottom: spacing.xs},
+  container: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
 });
 
 export default ThreadStart;
