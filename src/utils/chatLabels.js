@@ -23,7 +23,7 @@ const NOTICE_SUMMARIES = {
   },
 };
 
-/** Returns `{icon, text}` for a result of useMessageContent. */
+/** Returns `{icon, text, isUserContent}` for a result of useMessageContent. */
 export const getContentSummary = ({content, noticeCode}) => {
   if (!content) {
     return NOTICE_SUMMARIES[noticeCode] ?? NOTICE_SUMMARIES.loading;
@@ -32,9 +32,15 @@ export const getContentSummary = ({content, noticeCode}) => {
     return {
       icon: 'file-document-outline',
       text: getDisplayedFileName(content.files[0]),
+      isUserContent: true,
     };
   }
-  return ATTACHMENT_SUMMARIES[content.kind] ?? {text: content.text};
+  return (
+    ATTACHMENT_SUMMARIES[content.kind] ?? {
+      text: content.text,
+      isUserContent: true,
+    }
+  );
 };
 
 export const getCallSummary = ({kind, outcome, durationMs}, isOutgoing) => {

@@ -3,8 +3,11 @@ import {spacing} from '../../theme/tokens';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 
-/** A message in one line. The remaining props are those of AppText. */
-const SummaryLine = ({prefix, icon, text, color, ...props}) => (
+/**
+ * The summary of a message. User content is truncated to one line, and the app's
+ * own text wraps. The remaining props are those of AppText.
+ */
+const SummaryLine = ({prefix, icon, text, isUserContent, color, ...props}) => (
   <View style={styles.row}>
     {prefix ? (
       <AppText color={color} numberOfLines={1} style={styles.prefix} {...props}>
@@ -12,7 +15,11 @@ const SummaryLine = ({prefix, icon, text, color, ...props}) => (
       </AppText>
     ) : null}
     {icon && <Icon name={icon} size={16} color={color} />}
-    <AppText color={color} numberOfLines={1} style={styles.text} {...props}>
+    <AppText
+      color={color}
+      numberOfLines={isUserContent ? 1 : 2}
+      style={styles.text}
+      {...props}>
       {text}
     </AppText>
   </View>

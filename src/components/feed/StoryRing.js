@@ -4,6 +4,8 @@ import {radii, spacing} from '../../theme/tokens';
 import AppText from '../common/AppText';
 import SpringPressable from '../common/SpringPressable';
 
+const BUTTON_WIDTH = 76;
+
 /** A captioned ring around children. variant is `add`, `unseen` or `seen`. */
 const StoryRing = ({variant, caption, label, onPress, children}) => {
   const styles = useThemedStyles(createStyles);
@@ -13,13 +15,12 @@ const StoryRing = ({variant, caption, label, onPress, children}) => {
       aria-label={label}
       pressedScale={0.92}
       onPress={onPress}
-      style={styles.button}>
+      style={[styles.button, variant !== 'add' && styles.authorButton]}>
       <View style={[styles.ring, styles[variant]]}>{children}</View>
       <AppText
         variant="metadata"
         color={isUnseen ? 'text' : 'secondaryText'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
         style={isUnseen && styles.unseenCaption}>
         {caption}
       </AppText>
@@ -30,11 +31,12 @@ const StoryRing = ({variant, caption, label, onPress, children}) => {
 const createStyles = colors =>
   StyleSheet.create({
     button: {
-      width: 76,
+      minWidth: BUTTON_WIDTH,
       alignItems: 'center',
       gap: spacing.xs,
       paddingHorizontal: 2,
     },
+    authorButton: {width: BUTTON_WIDTH},
     ring: {
       width: 68,
       height: 68,

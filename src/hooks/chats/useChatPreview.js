@@ -9,7 +9,7 @@ import {useUser, useUserId} from '../auth/useUser';
 import {useListener} from '../common/useListener';
 import {useMessageSummary} from './useMessageSummary';
 
-/** Returns `{prefix, icon, text, isFailed, timeMs}` for the row of chat. */
+/** Returns isFailed, timeMs and the props of SummaryLine for the row of chat. */
 export const useChatPreview = chat => {
   const userId = useUserId();
   const draft = useSelector(state => selectDraft(state, chat.id));
@@ -31,7 +31,7 @@ export const useChatPreview = chat => {
     };
   }
   if (draft) {
-    return {prefix: 'Draft', text: draft, timeMs};
+    return {prefix: 'Draft', text: draft, isUserContent: true, timeMs};
   }
   if (!message || isSystemEntry(message)) {
     return {...summary, timeMs};
