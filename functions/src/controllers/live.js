@@ -9,13 +9,13 @@ import {
 } from '../../shared/live.js';
 import {emptySchema} from '../../shared/schemas.js';
 import {HOUR_MS, MINUTE_MS} from '../../shared/time.js';
-import {listFollowedStreams} from '../domain/live/audience.js';
 import {sendStreamMessage, setStreamChat} from '../domain/live/chat.js';
 import {
   closeExpiredStreams,
   endStream,
   startStream,
 } from '../domain/live/lifecycle.js';
+import {listFollowedStreams} from '../domain/live/listing.js';
 import {sendStreamReminders} from '../domain/live/reminders.js';
 import {
   cancelStream,

@@ -1,17 +1,10 @@
-import {splitIntoChunks} from '../../../shared/arrays.js';
-import {MAX_JOINED_COMMUNITY_COUNT} from '../../../shared/communities.js';
-import {MAX_DISJUNCTION_COUNT} from '../../../shared/documents.js';
 import {DomainError} from '../../../shared/errors.js';
-import {MAX_LISTED_STREAM_COUNT} from '../../../shared/live.js';
-import {getFollowId, MAX_FOLLOWING_COUNT} from '../../../shared/people.js';
-import {readQuery} from '../common/documents.js';
+import {getFollowId} from '../../../shared/people.js';
 import {isBlockedBetween} from '../common/users.js';
 import {requireCommunityMember} from '../communities/access.js';
 import {getMemberReference} from '../communities/references.js';
 import {assertCanPublish} from '../moderation/publishing.js';
-
-const getHostKey = hostId => `host:${hostId}`;
-const getCommunityKey = communityId => `community:${communityId}`;
+import {getCommunityKey, getHostKey} from './listing.js';
 
 const isInAudience = async (context, userId, stream) => {
   if (stream.audience === 'public') {
@@ -58,49 +51,4 @@ export const authorizeDetails = async (
     ? getCommunityKey(communityId)
     : getHostKey(hostId);
   return {title, audience, communityId, listingKey};
-};
-
-const readListingKeys = async ({db}, userId) => {
-  const [follows, memberships] = await Promise.all([
-    readQuery(
-      db
-        .collection('follows')
-        .where('followerId', '==', userId)
-        .select('followeeId')
-        .limit(MAX_FOLLOWING_COUNT),
-    ),
-    readQuery(
-      db
-        .collection(`users/${userId}/communityMemberships`)
-        .limit(MAX_JOINED_COMMUNITY_COUNT),
-    ),
-  ]);
-  return [
-    ...follows.map(({followeeId}) => getHostKey(followeeId)),
-    ...memberships.map(({id}) => getCommunityKey(id)),
-  ];
-};
-
-/**
- * Returns the ids of the open streams of followed hosts and joined communities.
- * A client cannot query them, since rules allow only ten lookups per query.
- */
-export const listFollowedStreams = async (context, userId) => {
-  const listingKeys = await readListingKeys(context, userId);
-  const streamGroups = await Promise.all(
-    splitIntoChunks(listingKeys, MAX_DISJUNCTION_COUNT).map(keys =>
-      readQuery(
-        context.db
-          .collection('liveStreams')
-          .where('listingKey', 'in', keys)
-          .orderBy('startsAt')
-          .limit(MAX_LISTED_STREAM_COUNT),
-      ),
-    ),
-  );
-  return streamGroups
-    .flat()
-    .sort((a, b) => a.startsAt - b.startsAt)
-    .slice(0, MAX_LISTED_STREAM_COUNT)
-    .map(({id}) => id);
 };
