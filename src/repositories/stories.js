@@ -9,18 +9,12 @@ import {
 import {awaitRequest} from './common/firebaseErrors';
 import {subscribeToDocument, subscribeToQuery} from './common/listeners';
 
-const MAX_STORY_ENTRY_COUNT = 300;
-
 export const createStoryRepository = ({db, userId}) => {
   const getEntries = () => collection(db, 'users', userId, 'storyTimeline');
   return {
-    subscribeToStoryEntries: observer =>
+    subscribeToStoryEntries: (entryCount, observer) =>
       subscribeToQuery(
-        query(
-          getEntries(),
-          orderBy('createdAt', 'desc'),
-          limit(MAX_STORY_ENTRY_COUNT),
-        ),
+        query(getEntries(), orderBy('createdAt', 'desc'), limit(entryCount)),
         observer,
       ),
 

@@ -1,13 +1,14 @@
 import {api} from '../common/api';
 import {createListenerEndpoint} from '../common/listenerEndpoint';
+import {STORY_ENTRIES_CACHE_KEY, subscribeToStoryEntries} from './storyEntries';
 
 export const {getStoryEntries, getStory} = api.injectEndpoints({
   endpoints: build => ({
     getStoryEntries: build.query(
       createListenerEndpoint({
-        subscribe: (_, {repositories}, observer) =>
-          repositories.stories.subscribeToStoryEntries(observer),
-        getCacheKey: () => 'storyEntries',
+        subscribe: (_, extra, observer) =>
+          subscribeToStoryEntries(extra, observer),
+        getCacheKey: () => STORY_ENTRIES_CACHE_KEY,
       }),
     ),
     getStory: build.query(
