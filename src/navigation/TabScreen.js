@@ -5,7 +5,7 @@ import ChipBar from '../components/common/ChipBar';
 import Screen from '../components/common/Screen';
 import {DockInsetContext} from '../context/DockInsetContext';
 import {useSettings} from '../hooks/common/useSettings';
-import {DOCK_HEIGHT, spacing} from '../theme/tokens';
+import {DOCK_HEIGHT, HEADER_HEIGHT, spacing} from '../theme/tokens';
 import {dockItems, getTabSections} from './areas';
 
 const DOCK_INSET = DOCK_HEIGHT + spacing.lg;
@@ -19,22 +19,19 @@ const TabScreen = ({route}) => {
     sections[sectionIndex];
 
   const header = (
-    <View style={styles.header}>
-      <AppText
-        role="heading"
-        variant="title"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.15}
-        style={styles.title}>
-        {route.name}
-      </AppText>
-      {HeaderActions && <HeaderActions />}
-    </View>
-  );
-
-  return (
-    <Screen header={header} hasBottomInset={false}>
+    <>
+      <View style={styles.header}>
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.15}
+          style={styles.title}>
+          {route.name}
+        </AppText>
+        {HeaderActions && <HeaderActions />}
+      </View>
       {sections.length > 1 && (
         <ChipBar
           label={`${route.name} sections`}
@@ -43,6 +40,11 @@ const TabScreen = ({route}) => {
           onChange={setSectionIndex}
         />
       )}
+    </>
+  );
+
+  return (
+    <Screen header={header} hasBottomInset={false}>
       <View style={styles.section}>
         <DockInsetContext value={DOCK_INSET}>
           <Section />
@@ -59,7 +61,7 @@ const TabScreen = ({route}) => {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.lg,

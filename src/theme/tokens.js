@@ -83,6 +83,7 @@ export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
 export const radii = {media: 12, card: 16, control: 20, sheet: 24, full: 999};
 
 export const MIN_TOUCH_SIZE = 48;
+export const HEADER_HEIGHT = 56;
 export const DOCK_HEIGHT = 60;
 export const MAX_FONT_SCALE = 1.6;
 

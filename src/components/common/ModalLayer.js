@@ -1,6 +1,7 @@
 import {NavigationContext} from '@react-navigation/native';
-import {useCallback, useContext, useSyncExternalStore} from 'react';
+import {useContext} from 'react';
 import {Portal} from 'react-native-paper';
+import {useIsScreenFocused} from '../../hooks/common/useIsScreenFocused';
 import ModalPanel from './ModalPanel';
 
 /**
@@ -9,19 +10,7 @@ import ModalPanel from './ModalPanel';
  */
 const ModalLayer = ({isVisible, ...props}) => {
   const navigation = useContext(NavigationContext);
-  const subscribeToFocus = useCallback(
-    onChange => {
-      const removeListeners = ['focus', 'blur'].map(eventName =>
-        navigation?.addListener(eventName, onChange),
-      );
-      return () => removeListeners.forEach(remove => remove?.());
-    },
-    [navigation],
-  );
-  const isFocused = useSyncExternalStore(
-    subscribeToFocus,
-    () => navigation?.isFocused() ?? true,
-  );
+  const isFocused = useIsScreenFocused();
 
   return isVisible && isFocused ? (
     <Portal>

@@ -3,6 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useThemedStyles} from '../../hooks/common/useThemedStyles';
 import {spacing} from '../../theme/tokens';
 import OfflineBanner from './OfflineBanner';
+import ToastAnchor from './ToastAnchor';
 
 /** Keeps header, children and footer clear of system bars and the keyboard. */
 const Screen = ({
@@ -26,7 +27,7 @@ const Screen = ({
           styles.fill,
           {paddingTop: insets.top, paddingBottom: bottomInset},
         ]}>
-        {header}
+        <ToastAnchor>{header}</ToastAnchor>
         {hasOfflineBanner && <OfflineBanner />}
         <View style={styles.fill}>{children}</View>
         {footer && <View style={styles.footer}>{footer}</View>}

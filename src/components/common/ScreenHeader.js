@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import {MIN_TOUCH_SIZE, spacing} from '../../theme/tokens';
+import {HEADER_HEIGHT, MIN_TOUCH_SIZE, spacing} from '../../theme/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import SpringPressable from './SpringPressable';
@@ -42,7 +42,7 @@ const ScreenHeader = ({
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.xs,

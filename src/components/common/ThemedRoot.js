@@ -12,8 +12,7 @@ const ThemedRoot = ({children}) => {
   return (
     <PaperProvider theme={isLight ? lightTheme : darkTheme}>
       <StatusBar barStyle={isLight ? 'dark-content' : 'light-content'} />
-      {children}
-      <ToastHost />
+      <ToastHost>{children}</ToastHost>
     </PaperProvider>
   );
 };

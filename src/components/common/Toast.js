@@ -1,6 +1,5 @@
 import {StyleSheet} from 'react-native';
 import {Notifier} from 'react-native-notifier';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useThemedStyles} from '../../hooks/common/useThemedStyles';
 import {spacing} from '../../theme/tokens';
 import Banner from './Banner';
@@ -11,7 +10,6 @@ import Banner from './Banner';
  */
 const Toast = ({message, tone, actionLabel, onAction}) => {
   const styles = useThemedStyles(createStyles);
-  const {top} = useSafeAreaInsets();
 
   const handleAction = () => {
     Notifier.hideNotification();
@@ -25,7 +23,7 @@ const Toast = ({message, tone, actionLabel, onAction}) => {
       message={message}
       actionLabel={actionLabel}
       onAction={onAction && handleAction}
-      style={[styles.toast, {marginTop: top + spacing.xs}]}
+      style={styles.toast}
     />
   );
 };
@@ -35,10 +33,11 @@ const createStyles = colors =>
     toast: {
       minHeight: 52,
       pointerEvents: 'box-only',
+      marginTop: spacing.xs,
       marginHorizontal: spacing.md,
       borderWidth: 1,
-      borderColor: colors.outline,
-      backgroundColor: colors.surface,
+      borderColor: colors.controlOutline,
+      backgroundColor: colors.control,
       boxShadow: `0 6px 20px ${colors.shadow}`,
     },
   });
