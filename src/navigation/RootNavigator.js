@@ -1,7 +1,7 @@
 import {useUserId, useUserListener} from '../hooks/auth/useUser';
 import CreateProfileScreen from '../screens/auth/CreateProfileScreen';
-import LaunchScreen from '../screens/auth/LaunchScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
+import LaunchNavigator from './LaunchNavigator';
 import SignedInNavigator from './SignedInNavigator';
 
 const RootNavigator = () => {
@@ -12,7 +12,7 @@ const RootNavigator = () => {
     return <SignInScreen />;
   }
   if (user === undefined) {
-    return <LaunchScreen error={error} onRetry={retry} />;
+    return <LaunchNavigator error={error} onRetry={retry} />;
   }
   return user ? <SignedInNavigator /> : <CreateProfileScreen />;
 };

@@ -1,11 +1,13 @@
 import * as v from 'valibot';
 import {createDeviceCodec, removeDeviceKey} from '../crypto/deviceKey';
 import {getRecoveryCodeSecretName} from '../crypto/recoveryCode';
+import {applyTimeout, ignoreError} from '../utils/promises';
 import {createCache} from './cache';
 import {createJsonStorage} from './jsonStorage';
 import {removePhoneNumbers} from './phoneNumbers';
 
 const ACCOUNT_KEY = 'account';
+export const KEYCHAIN_TIMEOUT_MS = 10000;
 
 const accountSchema = v.fallback(
   v.object({userId: v.string(), isSignedIn: v.boolean()}),
@@ -15,20 +17,34 @@ const accountSchema = v.fallback(
 const createDeviceStorage = ({keyValueStorage}) =>
   createJsonStorage(keyValueStorage, 'device');
 
+/** After a keychainError the codec throws, so no stored value is overwritten. */
+const loadDeviceCodec = async (keychain, ownerId) => {
+  try {
+    const codecPromise = createDeviceCodec(keychain, ownerId);
+    return {codec: await applyTimeout(codecPromise, KEYCHAIN_TIMEOUT_MS)};
+  } catch (keychainError) {
+    const throwError = () => {
+      throw keychainError;
+    };
+    return {codec: {encode: throwError, decode: throwError}, keychainError};
+  }
+};
+
 export const createStorages = async (services, ownerId) => {
   const {keyValueStorage, keychain} = services;
   const storage = createJsonStorage(keyValueStorage, `${ownerId}/plain`);
-  const [cache, deviceCodec] = await Promise.all([
+  const [cache, {codec, keychainError}] = await Promise.all([
     createCache(storage),
-    createDeviceCodec(keychain, ownerId),
+    loadDeviceCodec(keychain, ownerId),
   ]);
   return {
     storage,
     cache,
+    keychainError,
     encryptedStorage: createJsonStorage(
       keyValueStorage,
       `${ownerId}/encrypted`,
-      deviceCodec,
+      codec,
     ),
     deviceStorage: createDeviceStorage(services),
   };
@@ -67,10 +83,13 @@ export const updateStoredAccount = async (services, userId) => {
   }
   const isRevoked = !userId && previous.isSignedIn;
   if (userId || isRevoked) {
-    await createDeviceStorage(services).writeValue(ACCOUNT_KEY, {
-      userId: userId ?? previous.userId,
-      isSignedIn: !isRevoked,
-    });
+    // Full storage must not prevent the session, which SOS needs.
+    await createDeviceStorage(services)
+      .writeValue(ACCOUNT_KEY, {
+        userId: userId ?? previous.userId,
+        isSignedIn: !isRevoked,
+      })
+      .catch(ignoreError);
   }
   return {isRevoked};
 };

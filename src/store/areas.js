@@ -25,6 +25,8 @@ import sos from './sos';
  * - jobHandlers: `{jobType: createHandler(extra)}`, for the outbox
  * - tasks: `startTask(store, extra)` functions, which run once the user has a
  *   profile and return the function that stops them
+ * - launchTasks: like tasks, but they run from the start of a signed-in session,
+ *   also without a profile or encrypted storage
  * - prepareSignOut(store, extra): runs after the tasks stop, while the user is
  *   still authenticated
  */

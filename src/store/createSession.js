@@ -1,4 +1,5 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
+import {DomainError} from '../../functions/shared/errors';
 import {removeAccountData} from '../storage/accountStorage';
 import {applyTimeout} from '../utils/promises';
 import {collectDeclarations} from './areas';
@@ -29,10 +30,18 @@ const createStore = (extra, preloadedState) =>
       getDefaultEnhancers({autoBatch: {type: 'tick'}}),
   });
 
+/** Resolves with null, or with the error that made the jobs unreadable. */
+const loadOutbox = async ({outbox, keychainError}) => {
+  const error =
+    keychainError ?? (await outbox.loadJobs().catch(cause => cause));
+  return error ? new DomainError('unknown', error.message) : null;
+};
+
 /**
- * Returns `{store, stopSession}` for one user, or for the signed-out state if
- * userId is null. No object is shared between sessions, so no state reaches the
- * next account.
+ * Returns `{store, storageError, stopSession}` for one user, or for the
+ * signed-out state if userId is null. No object is shared between sessions, so no
+ * state reaches the next account. storageError is set if the keychain or the
+ * outbox is unreadable, and then only the launch tasks run.
  */
 export const createSession = async ({services, userId, repositories}) => {
   const extra = await createExtraArgument({services, userId, repositories});
@@ -43,7 +52,7 @@ export const createSession = async ({services, userId, repositories}) => {
   );
   store.dispatch(sessionCreated(userId));
   extra.outbox.subscribe(jobs => store.dispatch(jobsChanged(jobs)));
-  await extra.outbox.loadJobs();
+  const storageError = await loadOutbox(extra);
 
   const stopFunctions = [
     extra.outbox.stopOutbox,
@@ -52,17 +61,21 @@ export const createSession = async ({services, userId, repositories}) => {
     ...persistedSlices.map(slice => startPersisting(store, slice, extra)),
   ];
 
+  const startTasks = key => {
+    for (const startTask of collectDeclarations(key)) {
+      stopFunctions.unshift(startTask(store, extra));
+    }
+  };
   let hasStartedTasks = false;
-  const startTasks = user => {
-    if (user && !hasStartedTasks) {
+  const handleUser = user => {
+    if (user && !hasStartedTasks && !storageError) {
       hasStartedTasks = true;
-      for (const startTask of collectDeclarations('tasks')) {
-        stopFunctions.unshift(startTask(store, extra));
-      }
+      startTasks('tasks');
     }
   };
   if (userId) {
-    stopFunctions.push(observeListener(store, getUser, userId, startTasks));
+    startTasks('launchTasks');
+    stopFunctions.push(observeListener(store, getUser, userId, handleUser));
   }
 
   const stopTasks = () =>
@@ -81,6 +94,7 @@ export const createSession = async ({services, userId, repositories}) => {
 
   return {
     store,
+    storageError,
     stopSession: () => {
       stopTasks();
       store.dispatch(api.util.resetApiState());

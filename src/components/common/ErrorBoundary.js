@@ -1,8 +1,9 @@
-import {Component} from 'react';
+import {Component, Fragment} from 'react';
 import {ThemeProvider} from 'react-native-paper';
 import {darkTheme} from '../../theme/themes';
 import EmptyState from './EmptyState';
 
+/** FallbackFrame is an optional component that wraps the error message. */
 class ErrorBoundary extends Component {
   state = {hasError: false};
 
@@ -11,18 +12,21 @@ class ErrorBoundary extends Component {
   }
 
   render() {
+    const {FallbackFrame = Fragment, children} = this.props;
     if (!this.state.hasError) {
-      return this.props.children;
+      return children;
     }
     return (
       <ThemeProvider theme={darkTheme}>
-        <EmptyState
-          icon="alert-circle-outline"
-          title="Something went wrong"
-          message="Anything waiting to be sent is still saved."
-          actionLabel="Reopen Earshot"
-          onAction={() => this.setState({hasError: false})}
-        />
+        <FallbackFrame>
+          <EmptyState
+            icon="alert-circle-outline"
+            title="Something went wrong"
+            message="Anything waiting to be sent is still saved."
+            actionLabel="Reopen Earshot"
+            onAction={() => this.setState({hasError: false})}
+          />
+        </FallbackFrame>
       </ThemeProvider>
     );
   }

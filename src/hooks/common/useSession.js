@@ -4,16 +4,26 @@ import {linkRequested} from '../../store/common/shellSlice';
 import {observeSessions} from '../../store/observeSessions';
 import {getLinkPath} from '../../utils/links';
 
-/** Returns the current session, or null while the first one loads. */
+/**
+ * Returns the current session, or null while the first one loads. Its
+ * restartSession stops it and creates a new one.
+ */
 export const useSession = services => {
   const [session, setSession] = useState(null);
   const [error, setError] = useState(null);
   const [linkPath, setLinkPath] = useState(null);
+  const [restartCount, setRestartCount] = useState(0);
 
-  useEffect(
-    () => observeSessions(services, {onSession: setSession, onError: setError}),
-    [services],
-  );
+  useEffect(() => {
+    const restartSession = () => {
+      setSession(null);
+      setRestartCount(restartCount + 1);
+    };
+    return observeSessions(services, {
+      onSession: nextSession => setSession({...nextSession, restartSession}),
+      onError: setError,
+    });
+  }, [restartCount, services]);
 
   useEffect(() => session?.stopSession, [session]);
 

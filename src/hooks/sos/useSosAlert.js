@@ -21,6 +21,7 @@ import {
   composeAlertSms,
   composeSafeSms,
   openEmergencyDialer,
+  openOwnAlert,
   sendTestAlert,
 } from '../../store/sos/sosThunks';
 import {useAction} from '../common/useAction';
@@ -32,6 +33,7 @@ const ACTION_CREATORS = {
   finishCountdown: countdownFinished,
   endAlert: alertEnded,
   enableLocationSharing: locationSharingEnabled,
+  openOwnAlert,
 };
 
 /** Returns the user's own SOS from the start of its countdown, or null. */

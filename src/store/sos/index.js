@@ -2,7 +2,6 @@ import {sosJobHandlers} from '../../outbox/handlers/sos';
 import {createSosRepository} from '../../repositories/sos';
 import {createEmitter} from '../../utils/emitter';
 import {observeListener} from '../common/observers';
-import {linkRequested} from '../common/shellSlice';
 import {
   observeOwnEvents,
   runRequiredJob,
@@ -18,13 +17,12 @@ import {startPauseReminder} from './pauseReminder';
 import {createPositionTracker} from './positionTracker';
 import {observeReceivedEvents, startAlertPresentation} from './receivedAlerts';
 import {getSosContacts} from './sosEndpoints';
-import sosSlice, {selectSosAlert, sosSchema} from './sosSlice';
+import sosSlice, {sosSchema} from './sosSlice';
+import {openOwnAlert} from './sosThunks';
 
 /** Returns to an SOS that a restart interrupted, and keeps the contacts loaded. */
 const restoreAlert = store => {
-  if (selectSosAlert(store.getState())) {
-    store.dispatch(linkRequested('sos/status'));
-  }
+  store.dispatch(openOwnAlert());
   return observeListener(store, getSosContacts);
 };
 
@@ -37,7 +35,7 @@ export default {
     sosResponses: createEmitter,
   },
   jobHandlers: sosJobHandlers,
-  tasks: [
+  launchTasks: [
     restoreAlert,
     observeOwnEvents,
     startCountdownTimer,
@@ -46,8 +44,7 @@ export default {
     startPositionUploads,
     startPermissionPrompt,
     startPauseReminder,
-    observeReceivedEvents,
-    startAlertPresentation,
   ],
+  tasks: [observeReceivedEvents, startAlertPresentation],
   prepareSignOut: runRequiredJob,
 };

@@ -5,6 +5,7 @@ import {getEmergencyNumber} from '../../utils/emergencyNumbers';
 import {selectCurrentUser} from '../auth/userEndpoints';
 import {selectListenerValue} from '../common/observers';
 import {callOperation} from '../common/requestEndpoints';
+import {linkRequested} from '../common/shellSlice';
 import {readPhoneNumbers, writePhoneNumber} from '../../storage/phoneNumbers';
 import {getSosContacts} from './sosEndpoints';
 import {
@@ -26,6 +27,13 @@ export const addPhoneContact = input => async (dispatch, getState, extra) => {
 export const removeContact = contactId => async (dispatch, getState, extra) => {
   await dispatch(callOperation('removeSosContact', {contactId}));
   await writePhoneNumber(extra, contactId, undefined);
+};
+
+/** Navigates to the user's own countdown or SOS, if there is one. */
+export const openOwnAlert = () => (dispatch, getState) => {
+  if (selectSosAlert(getState())) {
+    dispatch(linkRequested('sos/status'));
+  }
 };
 
 /** Returns false if the countdown had already finished. */
@@ -61,7 +69,8 @@ const composeContactSms = text => async (dispatch, getState, extra) => {
 export const composeAlertSms = () => (dispatch, getState) => {
   const state = getState();
   const text = formatAlertText({
-    displayName: selectCurrentUser(state).displayName,
+    // Without a profile, the text reads "I sent an SOS".
+    displayName: selectCurrentUser(state)?.displayName ?? 'I',
     startedAtMs: selectSosAlert(state).startedAt,
     position: selectSosPosition(state),
     nowMs: Date.now(),
