@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {createTextSchema, idSchema} from './schemas.js';
+import {createTextSchema, idSchema, submittedAtMsSchema} from './schemas.js';
 
 export const MAX_JOINED_COMMUNITY_COUNT = 200;
 
@@ -16,6 +16,7 @@ export const communityIdSchema = v.object({communityId: idSchema});
 export const saveCommunitySchema = v.object({
   communityId: idSchema,
   ...communityDetailsSchema.entries,
+  submittedAtMs: submittedAtMsSchema,
 });
 
 export const communityMemberSchema = v.object({

@@ -5,6 +5,7 @@ import {
   createIntegerSchema,
   createTextSchema,
   idSchema,
+  submittedAtMsSchema,
 } from './schemas.js';
 import {DAY_MS} from './time.js';
 
@@ -107,6 +108,7 @@ export const commentFormSchema = v.object({
 export const createCommentSchema = v.object({
   ...commentIdSchema.entries,
   ...commentFormSchema.entries,
+  submittedAtMs: submittedAtMsSchema,
 });
 
 export const storyIdSchema = v.object({storyId: idSchema});

@@ -4,6 +4,7 @@ import {
   createIntegerSchema,
   createTextSchema,
   idSchema,
+  submittedAtMsSchema,
 } from './schemas.js';
 import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from './time.js';
 
@@ -61,6 +62,7 @@ export const streamFormSchema = createDetailsSchema({
 export const scheduledStreamSchema = createDetailsSchema({
   ...streamIdEntries,
   ...scheduleEntries,
+  submittedAtMs: submittedAtMsSchema,
 });
 
 /** details creates the stream. A scheduled or resumed stream omits it. */
@@ -97,6 +99,7 @@ export const streamMessageSchema = v.object({
     maxLength: 200,
     requiredMessage: 'Write a message.',
   }),
+  submittedAtMs: submittedAtMsSchema,
 });
 
 export const isStreamOpen = stream =>

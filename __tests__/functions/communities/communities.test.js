@@ -36,6 +36,20 @@ test('applies the edited details of a repeated creation', async () => {
   expect(await readCommunity(communityId)).toMatchObject(DETAILS);
 });
 
+test('ignores a creation request that arrives after its edit', async () => {
+  const {communityId, owner} = await createCommunityWithMember(backend);
+  const input = {communityId, ...DETAILS};
+  await owner.call('createCommunity', {...input, submittedAtMs: 2});
+
+  await owner.call('createCommunity', {
+    ...input,
+    name: 'Earlier',
+    submittedAtMs: 1,
+  });
+
+  expect(await readCommunity(communityId)).toMatchObject(DETAILS);
+});
+
 test.each(['', '\u200b\u3164', 'a'.repeat(41)])(
   'refuses the name %j',
   async name => {

@@ -48,6 +48,41 @@ describe('comments', () => {
     expect((await readPost()).commentCount).toBe(1);
   });
 
+  test.each([
+    ['follows', [1, 2]],
+    ['precedes', [2, 1]],
+  ])(
+    'keeps one comment with the edit that %s the first request',
+    async (_, times) => {
+      for (const submittedAtMs of times) {
+        await reader.call('createComment', {
+          postId,
+          commentId: 'first',
+          text: `Version ${submittedAtMs}`,
+          submittedAtMs,
+        });
+      }
+
+      expect(
+        await backend.readCollection(`posts/${postId}/comments`),
+      ).toMatchObject([{text: 'Version 2'}]);
+      expect((await readPost()).commentCount).toBe(1);
+    },
+  );
+
+  test('refuses the commentId of another user', async () => {
+    const commentId = await publishComment(reader, postId, 'Thanks');
+
+    const request = author.call('createComment', {
+      postId,
+      commentId,
+      text: 'Changed',
+      submittedAtMs: 1,
+    });
+
+    await expect(request).rejects.toMatchObject({code: 'not-allowed'});
+  });
+
   test('notifies the author of the post', async () => {
     await publishComment(reader, postId, 'Thanks');
 

@@ -36,6 +36,23 @@ test('refuses to schedule on the free plan', async () => {
   });
 });
 
+test.each([
+  ['follows', [1, 2]],
+  ['precedes', [2, 1]],
+])('keeps the edit that %s an earlier scheduling request', async (_, times) => {
+  const input = await scheduleStream(host);
+
+  for (const submittedAtMs of times) {
+    await host.call('scheduleStream', {
+      ...input,
+      title: `Version ${submittedAtMs}`,
+      submittedAtMs,
+    });
+  }
+
+  expect((await readStream(input)).title).toBe('Version 2');
+});
+
 test('ignores a start time that is passed to startStream', async () => {
   const freeHost = await createStreamUser(backend);
   const streamId = createUniqueId();

@@ -209,6 +209,41 @@ describe('chat', () => {
     expect(await readMessages(streamId)).toHaveLength(1);
   });
 
+  test.each([
+    ['follows', [1, 2]],
+    ['precedes', [2, 1]],
+  ])(
+    'keeps one message with the edit that %s the first request',
+    async (_, times) => {
+      const streamId = await startWatchedStream();
+
+      for (const submittedAtMs of times) {
+        await viewer.call('sendStreamMessage', {
+          streamId,
+          messageId: 'first',
+          text: `Version ${submittedAtMs}`,
+          submittedAtMs,
+        });
+      }
+
+      expect(await readMessages(streamId)).toMatchObject([{text: 'Version 2'}]);
+    },
+  );
+
+  test('refuses the messageId of another user', async () => {
+    const streamId = await startWatchedStream();
+    await sendMessage(streamId);
+
+    const request = host.call('sendStreamMessage', {
+      streamId,
+      messageId: 'first',
+      text: 'Changed',
+      submittedAtMs: 1,
+    });
+
+    await expect(request).rejects.toMatchObject({code: 'not-allowed'});
+  });
+
   test('refuses a message while chat is off', async () => {
     const streamId = await startWatchedStream();
 

@@ -48,7 +48,11 @@ export const useStreamSubmission = (stream, onSaveError) => {
         : openPreview(details);
     }
     scheduledIdRef.current ??= createId();
-    return saveStream({streamId: scheduledIdRef.current, ...details});
+    return saveStream({
+      streamId: scheduledIdRef.current,
+      ...details,
+      submittedAtMs: Date.now(),
+    });
   };
 
   return [submitDetails, isSaving || isCancelling];

@@ -1,5 +1,6 @@
 import {getSearchKeys} from '../../../shared/search.js';
 import {tryCommitBatch} from '../common/batches.js';
+import {applyResubmission} from '../common/resubmission.js';
 import {assertCanPublish} from '../moderation/publishing.js';
 import {assertCommunityOwner} from './access.js';
 import {addMemberWrites, verifyMembership} from './members.js';
@@ -20,11 +21,13 @@ export const updateCommunity = async (context, userId, input) => {
 };
 
 export const createCommunity = async (context, userId, input) => {
-  const {communityId} = input;
+  const {communityId, submittedAtMs} = input;
   await assertCanPublish(context, userId);
+  const reference = getCommunityReference(context, communityId);
+  const fields = {...getDetailFields(input), submittedAtMs};
   const batch = context.db.batch();
-  batch.create(getCommunityReference(context, communityId), {
-    ...getDetailFields(input),
+  batch.create(reference, {
+    ...fields,
     ownerId: userId,
     memberCount: 1,
     createdAt: new Date(context.clock.now()),
@@ -33,7 +36,6 @@ export const createCommunity = async (context, userId, input) => {
   if (await tryCommitBatch(batch)) {
     await verifyMembership(context, communityId, userId);
   } else {
-    // A retry after a lost response can carry details that were edited since.
-    await updateCommunity(context, userId, input);
+    await applyResubmission(reference, {ownerField: 'ownerId', userId}, fields);
   }
 };

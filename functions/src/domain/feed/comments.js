@@ -1,4 +1,5 @@
 import {readDocument, requireDocument} from '../common/documents.js';
+import {applyResubmission} from '../common/resubmission.js';
 import {assertNotBlocked, requireUser} from '../common/users.js';
 import {createCountedDocument, deleteCountedDocument} from './counters.js';
 import {assertCanContribute, assertCanManagePost} from './posts.js';
@@ -8,19 +9,28 @@ const getCommentReference = (db, postId, commentId) =>
 
 export const createComment = async (context, userId, input) => {
   const {db, clock, push} = context;
-  const {postId, commentId, text} = input;
+  const {postId, commentId, text, submittedAtMs} = input;
   const [post, user] = await Promise.all([
     requireDocument(db.doc(`posts/${postId}`)),
     requireUser(context, userId),
   ]);
   await assertCanContribute(context, userId, post.communityId);
   await assertNotBlocked(context, userId, post.authorId);
-  await createCountedDocument(getCommentReference(db, postId, commentId), {
+  const reference = getCommentReference(db, postId, commentId);
+  const isCreated = await createCountedDocument(reference, {
     postId,
     authorId: userId,
     text,
+    submittedAtMs,
     createdAt: new Date(clock.now()),
   });
+  if (!isCreated) {
+    await applyResubmission(
+      reference,
+      {ownerField: 'authorId', userId},
+      {text, submittedAtMs},
+    );
+  }
   if (post.authorId !== userId) {
     // The body omits text, which would outlive a removal by a moderator.
     await push.send(post.authorId, {

@@ -1,6 +1,7 @@
 import {DomainError} from '../../../shared/errors.js';
 import {DAY_MS} from '../../../shared/time.js';
 import {createIfAbsent} from '../common/documents.js';
+import {applyResubmission} from '../common/resubmission.js';
 import {assertCanPublish} from '../moderation/publishing.js';
 import {assertCanWatch} from './audience.js';
 import {
@@ -22,7 +23,7 @@ export const setStreamChat = async (
 export const sendStreamMessage = async (
   context,
   userId,
-  {streamId, messageId, text},
+  {streamId, messageId, text, submittedAtMs},
 ) => {
   const stream = await requireStream(context, streamId);
   await assertCanWatch(context, userId, stream);
@@ -41,16 +42,22 @@ export const sendStreamMessage = async (
   }
   await assertCanPublish(context, userId);
   const nowMs = context.clock.now();
-  await createIfAbsent(
-    getStreamReference(context, streamId)
-      .collection('streamMessages')
-      .doc(messageId),
-    {
-      authorId: userId,
-      text,
-      createdAt: new Date(nowMs),
-      // Covers a message that is written while closeStream deletes the others.
-      expiresAt: new Date(nowMs + DAY_MS),
-    },
-  );
+  const reference = getStreamReference(context, streamId)
+    .collection('streamMessages')
+    .doc(messageId);
+  const isCreated = await createIfAbsent(reference, {
+    authorId: userId,
+    text,
+    submittedAtMs,
+    createdAt: new Date(nowMs),
+    // Covers a message that is written while closeStream deletes the others.
+    expiresAt: new Date(nowMs + DAY_MS),
+  });
+  if (!isCreated) {
+    await applyResubmission(
+      reference,
+      {ownerField: 'authorId', userId},
+      {text, submittedAtMs},
+    );
+  }
 };

@@ -7,6 +7,7 @@ import {
 import {PLAN_LIMITS} from '../../../shared/plans.js';
 import {retryOnConflict} from '../common/compareAndSet.js';
 import {createIfAbsent} from '../common/documents.js';
+import {isStaleSubmission} from '../common/resubmission.js';
 import {requireUser} from '../common/users.js';
 import {authorizeDetails} from './audience.js';
 import {
@@ -66,8 +67,27 @@ const getScheduleFields = ({scheduledAt, reminder, sentReminderId}, nowMs) => {
   };
 };
 
+const applyUpdate = async (context, stream, input) => {
+  const nowMs = context.clock.now();
+  assertStreamState(stream, 'scheduled');
+  if (input.scheduledAt !== stream.scheduledAt) {
+    assertScheduleTime(input.scheduledAt, nowMs);
+  }
+  await getStreamReference(context, stream.id).update(
+    {
+      ...(await authorizeDetails(context, stream.hostId, input)),
+      ...getScheduleFields({...stream, ...input}, nowMs),
+      submittedAtMs: input.submittedAtMs,
+    },
+    stream.precondition,
+  );
+  if (input.scheduledAt - nowMs > REMINDER_LEAD_MS) {
+    await retractReminder(context, stream);
+  }
+};
+
 export const scheduleStream = async (context, userId, input) => {
-  const {streamId} = input;
+  const {streamId, submittedAtMs} = input;
   const nowMs = context.clock.now();
   await assertCanSchedule(context, userId, streamId);
   assertScheduleTime(input.scheduledAt, nowMs);
@@ -77,33 +97,26 @@ export const scheduleStream = async (context, userId, input) => {
       ...createInitialFields(userId, nowMs),
       ...(await authorizeDetails(context, userId, input)),
       ...getScheduleFields(input, nowMs),
+      submittedAtMs,
       state: 'scheduled',
     },
   );
   if (!isCreated) {
-    await updateStream(context, userId, input);
+    // A delayed request must not undo an edit that followed its timeout.
+    await retryOnConflict(async () => {
+      const stream = await requireOwnStream(context, userId, streamId);
+      if (!isStaleSubmission(input, stream)) {
+        await applyUpdate(context, stream, input);
+      }
+    });
   }
 };
 
 /** Does not check the plan, so a scheduled stream outlasts a downgrade. */
 export const updateStream = (context, userId, input) =>
   retryOnConflict(async () => {
-    const nowMs = context.clock.now();
     const stream = await requireOwnStream(context, userId, input.streamId);
-    assertStreamState(stream, 'scheduled');
-    if (input.scheduledAt !== stream.scheduledAt) {
-      assertScheduleTime(input.scheduledAt, nowMs);
-    }
-    await getStreamReference(context, stream.id).update(
-      {
-        ...(await authorizeDetails(context, userId, input)),
-        ...getScheduleFields({...stream, ...input}, nowMs),
-      },
-      stream.precondition,
-    );
-    if (input.scheduledAt - nowMs > REMINDER_LEAD_MS) {
-      await retractReminder(context, stream);
-    }
+    await applyUpdate(context, stream, input);
   });
 
 export const cancelStream = (context, userId, {streamId}) =>
