@@ -9,8 +9,12 @@ import {MESSAGE_PAGE_SIZE} from '../../../functions/shared/chats';
 import {DomainError} from '../../../functions/shared/errors';
 import MessageRow from '../../../src/components/chats/MessageRow';
 import {decryptMessage} from '../../../src/crypto/messageCipher';
-import {draftChanged, selectDraft} from '../../../src/store/chats/draftsSlice';
 import {selectMessageJobs} from '../../../src/store/chats/messageJobs';
+import {
+  draftChanged,
+  getChatDraftKey,
+  selectChatDraft,
+} from '../../../src/store/common/draftsSlice';
 import {pressButton} from '../../support/interactions';
 import {renderChat} from '../../support/renderChat';
 import {trackRowRenders} from '../../support/rowRenders';
@@ -130,7 +134,9 @@ test('keeps a draft when the screen closes', async () => {
 
   await screen.unmountAsync();
 
-  expect(selectDraft(store.getState(), 'alex--maya')).toBe('Half a thought');
+  expect(selectChatDraft(store.getState(), 'alex--maya')).toBe(
+    'Half a thought',
+  );
 });
 
 test('leaves no draft when the screen closes before a message is queued', async () => {
@@ -145,18 +151,18 @@ test('leaves no draft when the screen closes before a message is queued', async 
   finishWrite();
 
   await waitFor(() =>
-    expect(selectDraft(store.getState(), 'alex--maya')).toBe(''),
+    expect(selectChatDraft(store.getState(), 'alex--maya')).toBe(''),
   );
 });
 
 test('keeps a draft that a second screen of the chat has saved', async () => {
   const {store} = await renderChat();
-  const draft = {chatId: 'alex--maya', text: 'Half a thought'};
-  await act(async () => store.dispatch(draftChanged(draft)));
+  const change = {key: getChatDraftKey('alex--maya'), draft: 'Half a thought'};
+  await act(async () => store.dispatch(draftChanged(change)));
 
   await screen.unmountAsync();
 
-  expect(selectDraft(store.getState(), draft.chatId)).toBe(draft.text);
+  expect(selectChatDraft(store.getState(), 'alex--maya')).toBe(change.draft);
 });
 
 test('requests the previous page at the end of the list', async () => {

@@ -6,13 +6,14 @@ import ConfirmDialog from './ConfirmDialog';
  * Asks before the screen is left while hasChanges. A form passes
  * `isDirty && !isSaving`, so that it can navigate away when it has saved.
  */
-const DiscardChangesDialog = ({hasChanges}) => {
+const DiscardChangesDialog = ({hasChanges, onDiscard}) => {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(hasChanges, ({data}) => setBlockedAction(data.action));
 
   const handleDiscard = () => {
     setBlockedAction(null);
+    onDiscard?.();
     navigation.dispatch(blockedAction);
   };
 

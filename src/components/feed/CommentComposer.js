@@ -41,7 +41,10 @@ const CommentComposer = ({postId, inputRef, onSent}) => {
         />
       </View>
       <CommunityRulesSheet gate={rulesGate} />
-      <DiscardChangesDialog hasChanges={hasText && !isSending} />
+      <DiscardChangesDialog
+        hasChanges={hasText && !isSending}
+        onDiscard={() => field.onChange('')}
+      />
     </View>
   );
 };

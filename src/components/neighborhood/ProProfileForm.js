@@ -3,7 +3,7 @@ import {
   MAX_SKILL_COUNT,
   proProfileSchema,
 } from '../../../functions/shared/proProfiles';
-import {useSchemaForm} from '../../hooks/common/useSchemaForm';
+import {useDraftForm} from '../../hooks/common/useDraftForm';
 import {useRulesGate} from '../../hooks/moderation/useRulesGate';
 import {useLocateDevice} from '../../hooks/neighborhood/useCoarseLocation';
 import {useSaveProProfile} from '../../hooks/neighborhood/useProProfiles';
@@ -28,13 +28,18 @@ const getFormValues = profile => ({
 
 /** profile is null for a user who has none yet. */
 const ProProfileForm = ({header, profile, onSaved}) => {
-  const {control, formState, handleSubmit, setValue, watch} = useSchemaForm(
+  const [form, clearDraft] = useDraftForm(
+    'proProfile',
     proProfileSchema,
     getFormValues(profile),
   );
+  const {control, formState, handleSubmit, setValue, watch} = form;
   const rulesGate = useRulesGate();
   const setField = (name, value) => setValue(name, value, {shouldDirty: true});
-  const [saveProfile, isSaving] = useSaveProProfile({onSuccess: onSaved});
+  const [saveProfile, isSaving] = useSaveProProfile({
+    onFulfilled: clearDraft,
+    onSuccess: onSaved,
+  });
   const [locateDevice, isLocating] = useLocateDevice({
     onSuccess: coordinates => setField('location', coordinates),
   });
@@ -95,7 +100,10 @@ const ProProfileForm = ({header, profile, onSaved}) => {
         </Section>
       </ScrollContent>
       <CommunityRulesSheet gate={rulesGate} />
-      <DiscardChangesDialog hasChanges={formState.isDirty && !isSaving} />
+      <DiscardChangesDialog
+        hasChanges={formState.isDirty && !isSaving}
+        onDiscard={clearDraft}
+      />
     </Screen>
   );
 };

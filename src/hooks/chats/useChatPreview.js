@@ -1,7 +1,7 @@
 import {useSelector} from 'react-redux';
-import {selectDraft} from '../../store/chats/draftsSlice';
 import {getUnreadMessageCount} from '../../store/chats/messageEndpoints';
 import {selectChatJobs} from '../../store/chats/messageJobs';
+import {selectChatDraft} from '../../store/common/draftsSlice';
 import {getQueuedMessage, isSystemEntry} from '../../utils/chatThread';
 import {getFirstName} from '../../utils/names';
 import {useBlockedUserIds} from '../auth/useBlockedUserIds';
@@ -12,7 +12,7 @@ import {useMessageSummary} from './useMessageSummary';
 /** Returns isFailed, timeMs and the props of SummaryLine for the row of chat. */
 export const useChatPreview = chat => {
   const userId = useUserId();
-  const draft = useSelector(state => selectDraft(state, chat.id));
+  const draft = useSelector(state => selectChatDraft(state, chat.id));
   const job = useSelector(state => selectChatJobs(state, chat.id).at(-1));
   const message = job ? getQueuedMessage(job, userId) : chat.lastMessage;
   const summary = useMessageSummary(chat.id, message);

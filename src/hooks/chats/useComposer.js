@@ -7,20 +7,22 @@ import {
   sendPickedDocument,
   sendPickedMedia,
 } from '../../store/chats/attachmentThunks';
+import {chatDraftSchema, getChatDraftKey} from '../../store/common/draftsSlice';
 import {useAction} from '../common/useAction';
-import {useDraft} from './useDraft';
+import {useDraft} from '../common/useDraft';
 import {useSendText} from './useSendText';
 import {useTypingReporter} from './useTyping';
 
 /** destination is `{chatId, replyToId}`. onSent runs when a message is queued. */
 export const useComposer = (destination, onSent) => {
   const {chatId} = destination;
-  const {text, setText, removeSentText} = useDraft(chatId);
+  const [text, updateText] = useDraft(getChatDraftKey(chatId), chatDraftSchema);
   const {setTyping, resetTyping} = useTypingReporter(chatId);
   const {success: canSend, output} = v.safeParse(messageTextSchema, text);
 
   const sendText = useSendText(destination, () => {
-    removeSentText(text);
+    // Keystrokes that followed the press belong to the next message.
+    updateText(draft => draft.replace(text, '') || null);
     resetTyping();
     onSent();
   });
@@ -41,7 +43,7 @@ export const useComposer = (destination, onSent) => {
     excessLength: Math.max(0, output.length - MAX_MESSAGE_LENGTH),
     isPicking: isPickingMedia || isPickingDocument,
     changeText: nextText => {
-      setText(nextText);
+      updateText(() => nextText || null);
       setTyping(nextText !== '');
     },
     sendText: () => sendText(output),

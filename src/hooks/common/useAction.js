@@ -8,19 +8,23 @@ import {useToast} from './useToast';
  * call during the first is ignored. A failure shows a toast with a retry, unless
  * onError(error) returns true. onSuccess(result, argument) runs only while the
  * component is mounted, and after a render with isPending, so that
- * DiscardChangesDialog lets it navigate.
+ * DiscardChangesDialog lets it navigate. onFulfilled(result, argument) runs
+ * before it, also after the component has unmounted.
  */
-export const useAction = (createThunk, {onSuccess, onError} = {}) => {
+export const useAction = (
+  createThunk,
+  {onFulfilled, onSuccess, onError} = {},
+) => {
   const dispatch = useDispatch();
   const {showError} = useToast();
   const [pendingRun, setPendingRun] = useState(null);
   const isRunningRef = useRef(false);
-  const callbacksRef = useRef({createThunk, onSuccess, onError});
+  const callbacksRef = useRef({createThunk, onFulfilled, onSuccess, onError});
 
   useEffect(() => {
-    callbacksRef.current = {createThunk, onSuccess, onError};
+    callbacksRef.current = {createThunk, onFulfilled, onSuccess, onError};
     return () => {
-      callbacksRef.current = {createThunk};
+      callbacksRef.current = {createThunk, onFulfilled};
     };
   });
 
@@ -38,6 +42,7 @@ export const useAction = (createThunk, {onSuccess, onError} = {}) => {
       try {
         const thunk = callbacksRef.current.createThunk(argument);
         const result = await dispatch(thunk);
+        callbacksRef.current.onFulfilled?.(result, argument);
         await pendingRender;
         callbacksRef.current.onSuccess?.(result, argument);
       } catch (error) {

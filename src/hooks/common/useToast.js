@@ -9,9 +9,13 @@ import {createId} from '../../utils/ids';
 import {useOpenLink} from './useOpenLink';
 
 const toasts = createEmitter();
+const retryDismissals = createEmitter();
 
 /** toast is `{message, tone: 'info'|'success'|'error', actionLabel, onAction}`. */
 const showToast = toast => toasts.emit({...toast, id: createId()});
+
+/** Retry repeats the failed input, so an edit of that input must call this. */
+export const dismissRetryToast = () => retryDismissals.emit();
 
 /** Returns `{showToast(toast), showError(error, onRetry)}`. */
 export const useToast = () => {
@@ -27,7 +31,7 @@ export const useToast = () => {
         return {actionLabel: 'Settings', onAction: permissions.openSettings};
       }
       return onRetry && isTransientError(error)
-        ? {actionLabel: 'Retry', onAction: onRetry}
+        ? {actionLabel: 'Retry', onAction: onRetry, isRetry: true}
         : {};
     };
     const showError = (error, onRetry) =>
@@ -48,6 +52,12 @@ export const useCurrentToast = () => {
   const openLink = useOpenLink();
 
   useEffect(() => toasts.subscribe(setToast), []);
+
+  useEffect(() => {
+    if (toast?.isRetry) {
+      return retryDismissals.subscribe(() => setToast(null));
+    }
+  }, [toast]);
 
   useEffect(() => {
     if (notice?.error) {

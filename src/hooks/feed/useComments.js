@@ -1,5 +1,6 @@
 import {useEffect, useMemo, useRef} from 'react';
 import {useDispatch} from 'react-redux';
+import {getNewCommentRange} from '../../store/feed/comments';
 import {
   getComments,
   getNewComments,
@@ -24,7 +25,7 @@ export const useComments = ({id: postId, commentCount}) => {
   });
   const {data: newComments} = useListener(
     getNewComments,
-    {postId, afterMs: source.data?.[0]?.createdAt ?? 0},
+    getNewCommentRange(postId, source.data),
     {skip: !source.data},
   );
   const isAtLimit = newComments?.length === MAX_NEW_COMMENT_COUNT;

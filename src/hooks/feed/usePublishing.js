@@ -17,14 +17,14 @@ export const useMediaPicker = onPicked =>
   });
 
 /** Runs createThunk(draft, id) once the rules are accepted, then goes back. */
-const useDraftSubmission = createThunk => {
+const useDraftSubmission = (createThunk, onFulfilled) => {
   const navigation = useNavigation();
   const rulesGate = useRulesGate();
   const [id] = useState(createId);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [runSubmission, isPending] = useAction(
     draft => createThunk(draft, id),
-    {onSuccess: () => setIsSubmitted(true)},
+    {onFulfilled, onSuccess: () => setIsSubmitted(true)},
   );
 
   // An effect runs after the render that releases DiscardChangesDialog.
@@ -43,11 +43,13 @@ const useDraftSubmission = createThunk => {
 };
 
 /** Queues a new post for destination, or saves the changes to editedPost. */
-export const usePostSubmission = (destination, editedPost) =>
-  useDraftSubmission(({media, ...fields}, postId) =>
-    editedPost
-      ? callPostOperation('updatePost', {...fields, postId: editedPost.id})
-      : enqueuePost({...destination, ...fields, media, postId}),
+export const usePostSubmission = (destination, editedPost, onFulfilled) =>
+  useDraftSubmission(
+    ({media, ...fields}, postId) =>
+      editedPost
+        ? callPostOperation('updatePost', {...fields, postId: editedPost.id})
+        : enqueuePost({...destination, ...fields, media, postId}),
+    onFulfilled,
   );
 
 export const useStorySubmission = () =>

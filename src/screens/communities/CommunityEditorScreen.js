@@ -1,5 +1,3 @@
-import {useState} from 'react';
-import {communityDetailsSchema} from '../../../functions/shared/communities';
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
 import DiscardChangesDialog from '../../components/common/DiscardChangesDialog';
@@ -8,44 +6,32 @@ import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import ScrollContent from '../../components/common/ScrollContent';
 import CommunityRulesSheet from '../../components/moderation/CommunityRulesSheet';
-import {useOperation} from '../../hooks/common/useAction';
-import {useSchemaForm} from '../../hooks/common/useSchemaForm';
+import {useCommunityEditor} from '../../hooks/communities/useCommunityEditor';
 import {useRulesGate} from '../../hooks/moderation/useRulesGate';
 import {ROUTES} from '../../navigation/routes';
-import {createId} from '../../utils/ids';
 
 /** Edits params.community, or creates a community if there is none. */
 const CommunityEditorScreen = ({navigation, route}) => {
   const community = route.params?.community;
-  const [communityId] = useState(() => community?.id ?? createId());
   const rulesGate = useRulesGate();
-  const form = useSchemaForm(communityDetailsSchema, {
-    name: community?.name ?? '',
-    description: community?.description ?? '',
-  });
-  const [saveCommunity, isSaving] = useOperation(
-    community ? 'updateCommunity' : 'createCommunity',
-    {
-      onSuccess: () =>
-        community
-          ? navigation.goBack()
-          : navigation.replace(ROUTES.COMMUNITY, {communityId}),
-    },
-  );
+  const {form, isExisting, isSaving, saveDetails, clearDraft} =
+    useCommunityEditor(community, communityId =>
+      community
+        ? navigation.goBack()
+        : navigation.replace(ROUTES.COMMUNITY, {communityId}),
+    );
   const handleSubmit = form.handleSubmit(details =>
-    rulesGate.runAfterAcceptance(() =>
-      saveCommunity({communityId, ...details}),
-    ),
+    rulesGate.runAfterAcceptance(() => saveDetails(details)),
   );
 
   return (
     <Screen
       header={
-        <ScreenHeader title={community ? 'Edit community' : 'New community'} />
+        <ScreenHeader title={isExisting ? 'Edit community' : 'New community'} />
       }
       footer={
         <Button
-          label={community ? 'Save' : 'Create community'}
+          label={isExisting ? 'Save' : 'Create community'}
           isLoading={isSaving}
           onPress={handleSubmit}
         />
@@ -73,7 +59,10 @@ const CommunityEditorScreen = ({navigation, route}) => {
         />
       </ScrollContent>
       <CommunityRulesSheet gate={rulesGate} />
-      <DiscardChangesDialog hasChanges={form.formState.isDirty && !isSaving} />
+      <DiscardChangesDialog
+        hasChanges={form.formState.isDirty && !isSaving}
+        onDiscard={clearDraft}
+      />
     </Screen>
   );
 };

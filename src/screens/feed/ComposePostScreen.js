@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {createPostFormSchema} from '../../../functions/shared/feed';
 import Button from '../../components/common/Button';
@@ -13,7 +12,7 @@ import PostAudience from '../../components/feed/PostAudience';
 import PostMedia from '../../components/feed/PostMedia';
 import SensitiveSwitch from '../../components/feed/SensitiveSwitch';
 import CommunityRulesSheet from '../../components/moderation/CommunityRulesSheet';
-import {useSchemaForm} from '../../hooks/common/useSchemaForm';
+import {useDraftForm} from '../../hooks/common/useDraftForm';
 import {useDraftMedia} from '../../hooks/feed/useDraftMedia';
 import {usePostSubmission} from '../../hooks/feed/usePublishing';
 import {spacing} from '../../theme/tokens';
@@ -22,16 +21,28 @@ import {spacing} from '../../theme/tokens';
 const ComposePostScreen = ({route}) => {
   const {editedPost, ...destination} = route.params;
   const {scope, communityId} = editedPost ?? destination;
-  const draft = useDraftMedia();
+  const draftKey = editedPost
+    ? `post/${editedPost.id}`
+    : `newPost/${communityId ?? scope}`;
+  const draft = useDraftMedia(`${draftKey}/media`);
   const media = editedPost?.media ?? draft.media;
   const hasMedia = media.length > 0;
-  const [isSensitive, setIsSensitive] = useState(false);
-  const form = useSchemaForm(createPostFormSchema(hasMedia), {
-    text: editedPost?.text ?? '',
-  });
+  const {isSensitive, setIsSensitive} = draft;
+  const [form, clearText] = useDraftForm(
+    draftKey,
+    createPostFormSchema(hasMedia),
+    {
+      text: editedPost?.text ?? '',
+    },
+  );
+  const clearDraft = () => {
+    clearText();
+    draft.clearDraft();
+  };
   const {submitDraft, isSubmitting, rulesGate} = usePostSubmission(
     destination,
     editedPost,
+    clearDraft,
   );
   const hasChanges =
     form.formState.isDirty ||
@@ -88,7 +99,10 @@ const ComposePostScreen = ({route}) => {
         )}
       </ScrollContent>
       <CommunityRulesSheet gate={rulesGate} />
-      <DiscardChangesDialog hasChanges={hasChanges && !isSubmitting} />
+      <DiscardChangesDialog
+        hasChanges={hasChanges && !isSubmitting}
+        onDiscard={clearDraft}
+      />
     </Screen>
   );
 };

@@ -8,7 +8,7 @@ import ScrollContent from '../../components/common/ScrollContent';
 import Section from '../../components/common/Section';
 import ReportConsequence from '../../components/moderation/ReportConsequence';
 import ReportReasonPicker from '../../components/moderation/ReportReasonPicker';
-import {useSchemaForm} from '../../hooks/common/useSchemaForm';
+import {useDraftForm} from '../../hooks/common/useDraftForm';
 import {useToast} from '../../hooks/common/useToast';
 import {useSubmitReport} from '../../hooks/moderation/useModeration';
 import {TARGET_NOUNS} from '../../utils/moderationLabels';
@@ -17,7 +17,8 @@ const ReportScreen = ({navigation, route}) => {
   const {targetType, targetId, parentId} = route.params;
   const noun = TARGET_NOUNS[targetType];
   const {showToast} = useToast();
-  const form = useSchemaForm(reportDetailsSchema, {
+  const draftKey = `report/${targetType}/${targetId}`;
+  const [form, clearDraft] = useDraftForm(draftKey, reportDetailsSchema, {
     reason: null,
     note: '',
     shouldBlockAuthor: false,
@@ -26,6 +27,7 @@ const ReportScreen = ({navigation, route}) => {
   const {reason, note} = form.watch();
 
   const [submitReport, isSubmitting] = useSubmitReport({
+    onFulfilled: clearDraft,
     onSuccess: () => {
       showToast({
         message: `Thanks. A moderator will review this ${noun}.`,
@@ -78,7 +80,10 @@ const ReportScreen = ({navigation, route}) => {
           </>
         )}
       </ScrollContent>
-      <DiscardChangesDialog hasChanges={note !== '' && !isSubmitting} />
+      <DiscardChangesDialog
+        hasChanges={note !== '' && !isSubmitting}
+        onDiscard={clearDraft}
+      />
     </Screen>
   );
 };

@@ -12,7 +12,6 @@ import {
   discardRefusedMessages,
   removeDeletedAttachments,
 } from './chatTasks';
-import draftsSlice, {persistedDraftsSchema} from './draftsSlice';
 import identitySlice, {persistedIdentitySchema} from './identitySlice';
 import {
   backUpConfirmedIdentity,
@@ -22,13 +21,14 @@ import {
 } from './identityTasks';
 import {MESSAGE_JOB_TYPE} from './messageJobs';
 
-const storageName = 'encryptedStorage';
-
 export default {
-  slices: [draftsSlice, identitySlice],
+  slices: [identitySlice],
   persistedSlices: [
-    {slice: draftsSlice, schema: persistedDraftsSchema, storageName},
-    {slice: identitySlice, schema: persistedIdentitySchema, storageName},
+    {
+      slice: identitySlice,
+      schema: persistedIdentitySchema,
+      storageName: 'encryptedStorage',
+    },
   ],
   repositories: {
     chatKeys: createChatKeyRepository,

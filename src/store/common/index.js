@@ -3,6 +3,7 @@ import {createNetworkRepository} from '../../repositories/network';
 import {createServerClock} from '../../repositories/serverClock';
 import {ignoreError} from '../../utils/promises';
 import audioFocusSlice from './audioFocusSlice';
+import draftsSlice, {persistedDraftsSchema} from './draftsSlice';
 import {observeState} from './observers';
 import outboxSlice from './outboxSlice';
 import permissionsSlice from './permissionsSlice';
@@ -26,12 +27,19 @@ export default {
     outboxSlice,
     permissionsSlice,
     audioFocusSlice,
+    draftsSlice,
   ],
   persistedSlices: [
     {
       slice: settingsSlice,
       schema: settingsSchema,
       storageName: 'deviceStorage',
+    },
+    {
+      slice: draftsSlice,
+      schema: persistedDraftsSchema,
+      storageName: 'encryptedStorage',
+      storedName: 'chatDrafts',
     },
   ],
   repositories: {

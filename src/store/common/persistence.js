@@ -2,13 +2,15 @@ import * as v from 'valibot';
 import {observeState} from './observers';
 import {errorReported} from './shellSlice';
 
-const getStorageKey = ({slice}) => `state/${slice.name}`;
+const getStorageKey = ({slice, storedName = slice.name}) =>
+  `state/${storedName}`;
 
 const getStorage = ({storageName = 'storage'}, extra) => extra[storageName];
 
 /**
- * A persisted slice is `{slice, schema, storageName}`. Only the fields of the
- * object schema are stored, and a stored value that fails it is ignored.
+ * A persisted slice is `{slice, schema, storageName, storedName}`. Only the
+ * fields of the object schema are stored, and a stored value that fails it is
+ * ignored. storedName keeps the storage key of a slice that was renamed.
  */
 export const loadPersistedState = async (persistedSlices, extra) => {
   const entries = await Promise.all(

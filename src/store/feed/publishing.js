@@ -1,6 +1,7 @@
 import {DomainError} from '../../../functions/shared/errors';
 import {assertFileSize} from '../../../functions/shared/plans';
 import {submitFiles} from '../../storage/submitFiles';
+import {ignoreError} from '../../utils/promises';
 import {selectCurrentUser} from '../auth/userEndpoints';
 
 export const PUBLICATION_JOB_TYPE = 'publication';
@@ -44,6 +45,21 @@ const listDraftFiles = draftMedia =>
       : []),
     {file: item, mediaIndex, urlField: 'url'},
   ]);
+
+/** Returns the items of draftMedia that have a missing or incomplete file. */
+export const findMissingMedia =
+  draftMedia =>
+  async (dispatch, getState, {services}) => {
+    const entries = listDraftFiles(draftMedia);
+    const sizes = await Promise.all(
+      entries.map(({file}) =>
+        services.files.getSize(file.uri).catch(ignoreError),
+      ),
+    );
+    return entries
+      .filter(({file}, index) => sizes[index] !== file.sizeBytes)
+      .map(({mediaIndex}) => draftMedia[mediaIndex]);
+  };
 
 const getMediaInput = ({type, width, height, durationMs, waveform}) => ({
   type,

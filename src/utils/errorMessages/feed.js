@@ -1,6 +1,7 @@
 import {formatDuration} from '../format';
 
 export default {
+  'draft-media-missing': 'An attachment of your draft is gone. Add it again.',
   'audio-too-long': ({maxDurationMs}) =>
     `Your plan allows recordings up to ${formatDuration(maxDurationMs)}.`,
   'image-unsupported': 'This photo can’t be posted. Choose another one.',
