@@ -18,9 +18,7 @@ const ChannelGrid = ({onOpen}) => {
   const tileWidth = (width - 2 * spacing.lg - spacing.md) / 2;
   const channelCount = channels.data?.length ?? 0;
   const hasControlsOnTop = channelCount > MAX_TILE_COUNT_ABOVE_CONTROLS;
-  const controls = (
-    <ChannelListControls hasChannels={channelCount > 0} style={styles.block} />
-  );
+  const controls = <ChannelListControls hasChannels style={styles.block} />;
 
   return (
     <DataList
@@ -41,13 +39,16 @@ const ChannelGrid = ({onOpen}) => {
           {hasControlsOnTop && controls}
         </>
       }
-      ListFooterComponent={channels.data && !hasControlsOnTop ? controls : null}
+      ListFooterComponent={
+        channelCount > 0 && !hasControlsOnTop ? controls : null
+      }
       emptyState={
         <EmptyState
           icon="radio-handheld"
           title="No channels yet"
-          message="Create or join a channel."
-        />
+          message="Create or join a channel.">
+          <ChannelListControls style={styles.emptyControls} />
+        </EmptyState>
       }
       {...(channels.isLoading && {ListEmptyComponent: <ChannelGridSkeleton />})}
       columnWrapperStyle={[styles.block, styles.row]}
@@ -59,6 +60,7 @@ const ChannelGrid = ({onOpen}) => {
 const styles = StyleSheet.create({
   content: {gap: 0, paddingTop: spacing.xs},
   block: {marginBottom: spacing.md},
+  emptyControls: {alignSelf: 'stretch', marginTop: spacing.sm},
   row: {gap: spacing.md},
 });
 

@@ -1,6 +1,6 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {useContext, useImperativeHandle, useRef} from 'react';
-import {FlatList, RefreshControl, StyleSheet} from 'react-native';
+import {FlatList, RefreshControl, StyleSheet, View} from 'react-native';
 import {DockInsetContext} from '../../context/DockInsetContext';
 import {useColors} from '../../hooks/common/useThemedStyles';
 import {spacing} from '../../theme/tokens';
@@ -36,7 +36,11 @@ const DataList = ({
     if (isLoading) {
       return <Skeleton cardHeight={cardHeight} />;
     }
-    return error ? <ErrorState error={error} onRetry={retry} /> : emptyState;
+    return (
+      <View style={[styles.content, cardHeight && styles.fullWidth]}>
+        {error ? <ErrorState error={error} onRetry={retry} /> : emptyState}
+      </View>
+    );
   };
 
   const renderFooter = () => {
@@ -91,6 +95,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
   },
+  fullWidth: {marginHorizontal: -spacing.lg},
   footer: {margin: spacing.lg},
 });
 
