@@ -51,7 +51,7 @@ const TabBar = ({state, navigation, insets}) => {
                   variant="caption"
                   color={isSelected ? 'text' : 'secondaryText'}
                   numberOfLines={1}
-                  maxFontSizeMultiplier={1.3}
+                  maxFontSizeMultiplier={1.15}
                   style={[styles.label, !isSelected && styles.idleLabel]}>
                   {name}
                 </AppText>

@@ -26,7 +26,7 @@ const TabScreen = ({route}) => {
           variant="title"
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.15}
+          allowFontScaling={false}
           style={styles.title}>
           {route.name}
         </AppText>
@@ -49,7 +49,9 @@ const TabScreen = ({route}) => {
         <DockInsetContext value={DOCK_INSET}>
           <Section />
         </DockInsetContext>
-        <View style={[styles.dock, isLeftHanded && styles.mirroredDock]}>
+        <View
+          testID="dock"
+          style={[styles.dock, isLeftHanded && styles.mirroredDock]}>
           {dockItems.map((DockItem, index) => (
             <DockItem key={index} />
           ))}

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useColors, useThemedStyles} from '../../hooks/common/useThemedStyles';
 import {useRadioStatus} from '../../hooks/radio/useRadioStatus';
 import {useTalkControl} from '../../hooks/radio/useTalkControl';
@@ -14,6 +15,11 @@ import Icon from '../common/Icon';
 import SpringPressable from '../common/SpringPressable';
 import {getTalkAppearance} from './talkAppearance';
 import TalkPressable from './TalkPressable';
+
+const MAX_BAR_FONT_SCALE = 1.25;
+// The width of the longest fixed summary, "Microphone is off", at a fontScale of 1.
+const SUMMARY_WIDTH = 110;
+const ICON_WIDTH = 24 + spacing.sm;
 
 const getStatusIcon = ({talkState, delivery, isMuted}) => {
   if (delivery || talkState === 'live') {
@@ -30,31 +36,45 @@ const RadioBar = ({channel: {id: channelId, name}}) => {
   const facts = useRadioStatus(channelId);
   const summary = summarizeRadioStatus(facts);
   const {icon, label, fill, content} = getTalkAppearance(control);
+  const [statusWidth, setStatusWidth] = useState(Infinity);
+  const fontScale = Math.min(
+    useWindowDimensions().fontScale,
+    MAX_BAR_FONT_SCALE,
+  );
+  // A narrow bar omits the icon, and then the summary. The button shows the state.
+  const spareWidth = statusWidth - spacing.lg - SUMMARY_WIDTH * fontScale;
+  const hasSummary = spareWidth >= 0;
 
   return (
     <View style={styles.bar}>
       <SpringPressable
         aria-label={`Radio on ${name}. ${summary}`}
         onPress={() => navigation.navigate(ROUTES.CHANNEL, {channelId})}
+        onLayout={({nativeEvent}) => setStatusWidth(nativeEvent.layout.width)}
         style={styles.status}>
-        <Icon
-          name={getStatusIcon(facts)}
-          color={describeRadioStatus(facts).color}
-        />
+        {spareWidth >= ICON_WIDTH && (
+          <Icon
+            name={getStatusIcon(facts)}
+            color={describeRadioStatus(facts).color}
+          />
+        )}
         <View style={styles.text}>
           <AppText
             variant="label"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}>
+            numberOfLines={hasSummary ? 1 : 2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {name}
           </AppText>
-          <AppText
-            variant="metadata"
-            color="secondaryText"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}>
-            {summary}
-          </AppText>
+          {hasSummary && (
+            <AppText
+              variant="metadata"
+              color="secondaryText"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              {summary}
+            </AppText>
+          )}
         </View>
       </SpringPressable>
       <TalkPressable
@@ -89,7 +109,6 @@ const createStyles = colors =>
       alignItems: 'center',
       gap: spacing.sm,
       paddingLeft: spacing.lg,
-      paddingRight: spacing.xs,
     },
     text: {flex: 1},
     button: {
