@@ -32,12 +32,26 @@ const FIELDS_BY_NAME = {
   notFound: {},
 };
 
+/** Runs in the page, and scales its text as a phone's browser does. */
+const setFontScale = ({fontScale}) => {
+  const scaledSheet = new CSSStyleSheet();
+  for (const {selectorText, style} of document.styleSheets[0].cssRules) {
+    if (style?.fontSize.includes('px')) {
+      scaledSheet.insertRule(
+        `${selectorText} {font-size: calc(${style.fontSize} * ${fontScale})}`,
+      );
+    }
+  }
+  document.adoptedStyleSheets = [scaledSheet];
+};
+
 test('the pages of an SMS contact', async ({page}) => {
+  const phone = {page, setDevice: state => page.evaluate(setFontScale, state)};
   for (const [name, fields] of Object.entries(FIELDS_BY_NAME)) {
     await page.setContent(renderPage({...VIEW, name, ...fields}));
-    await captureScreen({page}, `sos/page-${name}`);
+    await captureScreen(phone, `sos/page-${name}`);
   }
   await page.setContent(renderPage({...VIEW, name: 'confirmed'}));
   await page.getByText('Stop getting these alerts').click();
-  await captureScreen({page}, 'sos/page-revocation');
+  await captureScreen(phone, 'sos/page-revocation');
 });

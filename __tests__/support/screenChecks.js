@@ -1,3 +1,5 @@
+import {readdirSync, readFileSync} from 'node:fs';
+import {join} from 'node:path';
 import axe from 'axe-core';
 import {MIN_TOUCH_SIZE} from '../../src/theme/tokens.js';
 
@@ -20,6 +22,16 @@ const CONTROL_SELECTOR = ['button', 'checkbox', 'radio', 'switch', 'tab']
 
 // A phone draws the map and its pins natively.
 const EXCLUDED_SELECTOR = ':is([aria-hidden="true"], [aria-label="Map"])';
+
+const APP_SOURCE = ['src', 'functions/shared']
+  .flatMap(directory =>
+    readdirSync(directory, {recursive: true}).map(path =>
+      join(directory, path),
+    ),
+  )
+  .filter(path => path.endsWith('.js'))
+  .map(path => readFileSync(path, 'utf8'))
+  .join();
 
 const locateElements = (page, selector) =>
   page
@@ -69,3 +81,63 @@ export const findSmallControls = async page => {
   );
   return controls.filter(({size}) => size < MIN_TOUCH_SIZE);
 };
+
+/** Returns the texts that end in an ellipsis or have a line break inside a word. */
+const findClippedTexts = page =>
+  locateElements(page, 'div[dir="auto"]').evaluateAll(elements => {
+    const isTruncated = element =>
+      getComputedStyle(element).textOverflow === 'ellipsis' &&
+      (element.scrollWidth > element.clientWidth ||
+        element.scrollHeight > element.clientHeight + 4);
+    const hasBrokenWord = node =>
+      [...(node.nodeValue ?? '').matchAll(/\w+/g)].some(({0: word, index}) => {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        return range.getClientRects().length > 1;
+      });
+    return elements
+      .filter(
+        element =>
+          isTruncated(element) || [...element.childNodes].some(hasBrokenWord),
+      )
+      .map(element => element.textContent);
+  });
+
+/**
+ * Returns the clipped texts that are the app's own rather than user content:
+ * those whose phrases, between numbers and separators, all occur in its source.
+ */
+export const findClippedLabels = async page =>
+  (await findClippedTexts(page)).filter(text =>
+    text.split(/[\d·]/).every(phrase => APP_SOURCE.includes(phrase.trim())),
+  );
+
+/**
+ * Returns the controls of a tab that scrolling cannot move above the dock, and the
+ * actions of an empty state that are not above it without scrolling.
+ */
+export const findControlsUnderDock = page =>
+  locateElements(
+    page,
+    `:has(+ [data-testid="dock"]) :is(${CONTROL_SELECTOR})`,
+  ).evaluateAll(controls => {
+    const getRemainingScroll = element =>
+      getComputedStyle(element).overflowY === 'auto' || !element.parentElement
+        ? element.scrollHeight - element.clientHeight - element.scrollTop
+        : getRemainingScroll(element.parentElement);
+    return controls
+      .filter(control => {
+        const dock = control.closest(
+          ':has(+ [data-testid="dock"])',
+        ).nextElementSibling;
+        const scrollDistance = control.closest('[data-testid="empty-state"]')
+          ? 0
+          : getRemainingScroll(control);
+        return (
+          control.getBoundingClientRect().bottom - scrollDistance >
+          dock.getBoundingClientRect().top
+        );
+      })
+      .map(control => control.ariaLabel ?? control.textContent);
+  });

@@ -4,6 +4,8 @@ import {holdRequests} from './heldRequests.js';
 import {expect, test as phoneTest} from './phones.js';
 import {
   findAccessibilityViolations,
+  findClippedLabels,
+  findControlsUnderDock,
   findHorizontalOverflow,
   findSmallControls,
 } from './screenChecks.js';
@@ -28,20 +30,6 @@ const waitForLayout = page =>
     }
   });
 
-/** Runs in the page. Icons and avatars have inline sizes, which stay unchanged. */
-const createScaledTextCss = fontScale =>
-  [...document.styleSheets]
-    .flatMap(sheet => [...sheet.cssRules])
-    .flatMap(({selectorText, style}) =>
-      ['font-size', 'line-height']
-        .filter(name => style?.[name].endsWith('px'))
-        .map(
-          name =>
-            `${selectorText} {${name}: calc(${style[name]} * ${fontScale})}`,
-        ),
-    )
-    .join('');
-
 const getRouteLogPath = () =>
   join(phoneTest.info().project.outputDir, 'capturedRoutes.txt');
 
@@ -50,10 +38,10 @@ export const readCapturedRoutes = async () =>
 
 /**
  * Writes `screenshots/<name>.<width>.<variant>.png` for both sizes and themes, and
- * for large text. Fails the test on horizontal overflow, a small or unlabelled
- * control, or low contrast.
+ * for large text. Fails the test on horizontal overflow, a clipped label, a
+ * covered, small or unlabelled control, or low contrast.
  */
-export const captureScreen = async ({page}, name) => {
+export const captureScreen = async ({page, setDevice}, name) => {
   const session = await page.context().newCDPSession(page);
 
   const captureVariant = async (size, colorScheme, variant = colorScheme) => {
@@ -67,6 +55,12 @@ export const captureScreen = async ({page}, name) => {
     expect
       .soft(await findHorizontalOverflow(page), `Overflow in ${path}`)
       .toEqual([]);
+    expect
+      .soft(await findClippedLabels(page), `Clipped labels in ${path}`)
+      .toEqual([]);
+    expect
+      .soft(await findControlsUnderDock(page), `Covered controls in ${path}`)
+      .toEqual([]);
   };
 
   await captureVariant(SMALL_PHONE, 'light');
@@ -75,11 +69,9 @@ export const captureScreen = async ({page}, name) => {
     .soft(await findSmallControls(page), `Small controls in ${name}`)
     .toEqual([]);
 
-  const styleElement = await page.addStyleTag({
-    content: await page.evaluate(createScaledTextCss, LARGE_FONT_SCALE),
-  });
+  await setDevice({fontScale: LARGE_FONT_SCALE});
   await captureVariant(SMALL_PHONE, 'dark', 'large-text');
-  await styleElement.evaluate(element => element.remove());
+  await setDevice({fontScale: 1});
 
   for (const colorScheme of ['light', 'dark']) {
     await captureVariant(LARGE_PHONE, colorScheme);

@@ -36,6 +36,7 @@ export const DEFAULT_DEVICE_STATE = {
   // `purchased`, `pending`, `cancelled`, `failed` or `unavailable`
   purchaseOutcome: 'purchased',
   contacts: CONTACTS,
+  fontScale: 1,
   regionCode: 'US',
   timeZone: 'America/Los_Angeles',
 };

@@ -20,6 +20,7 @@ import {createBrowserRecorder} from './adapters/recorder.js';
 import VideoPlayer from './adapters/VideoPlayer.js';
 import VideoTrackView from './adapters/VideoTrackView.js';
 import {createBrowserWebRtc} from './adapters/webrtc.js';
+import {FontScaleProvider} from './fontScaling.js';
 import {correctListenStreams} from './listenStream.js';
 
 // `id` separates the storage of phones. `state` is the device state as JSON, and
@@ -70,8 +71,11 @@ device.observeState(state =>
 window.device = device;
 window.frameElement?.dispatchEvent(new Event('deviceready'));
 
-AppRegistry.registerComponent('main', () => App);
-AppRegistry.runApplication('main', {
-  rootTag: document.getElementById('root'),
-  initialProps: {services},
-});
+const Phone = () => (
+  <FontScaleProvider device={device}>
+    <App services={services} />
+  </FontScaleProvider>
+);
+
+AppRegistry.registerComponent('main', () => Phone);
+AppRegistry.runApplication('main', {rootTag: document.getElementById('root')});
