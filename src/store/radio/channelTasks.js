@@ -6,18 +6,11 @@ import {activityChanged} from './activitySlice';
 import {queueArrivingClips} from './clipTasks';
 import {selectRadioChannels} from './engineSelectors';
 import {getChannelState, getClipsCacheKey} from './radioEndpoints';
-import {selectActiveChannel} from './radioSelectors';
 import {channelLeft} from './radioSettingsSlice';
 
 export const REVEAL_DELAY_MS = 150;
-export const IMMEDIATE_CHANNEL_COUNT = 4;
-const IDLE_TIMEOUT_MS = 1000;
 
-/**
- * Follows the floor, presence and new clips of every joined channel. A long list
- * would delay the first screen, so only the active channel and the first
- * IMMEDIATE_CHANNEL_COUNT new ones start before the JavaScript thread is idle.
- */
+/** Follows the floor, presence and new clips of every joined channel. */
 export const followJoinedChannels = (store, extra) => {
   const stopFunctionsByChannelId = new Map();
 
@@ -26,13 +19,6 @@ export const followJoinedChannels = (store, extra) => {
       store.dispatch(getChannelState.initiate(channelId)).unsubscribe,
       queueArrivingClips(store, extra, channelId),
     ]);
-
-  const startFollowingWhenIdle = channelId => {
-    const handle = requestIdleCallback(() => startFollowing(channelId), {
-      timeout: IDLE_TIMEOUT_MS,
-    });
-    stopFunctionsByChannelId.set(channelId, [() => cancelIdleCallback(handle)]);
-  };
 
   const stopFollowing = channelId => {
     const stopFunctions = stopFunctionsByChannelId.get(channelId);
@@ -50,14 +36,7 @@ export const followJoinedChannels = (store, extra) => {
     const joinedIds = channels.map(({id}) => id);
     const followedIds = [...stopFunctionsByChannelId.keys()];
     followedIds.filter(id => !joinedIds.includes(id)).forEach(forgetChannel);
-    const activeId = selectActiveChannel(store.getState())?.id;
-    joinedIds
-      .filter(id => !followedIds.includes(id))
-      .forEach((id, index) =>
-        id === activeId || index < IMMEDIATE_CHANNEL_COUNT
-          ? startFollowing(id)
-          : startFollowingWhenIdle(id),
-      );
+    joinedIds.filter(id => !followedIds.includes(id)).forEach(startFollowing);
   };
 
   const stopObserving = observeListener(
