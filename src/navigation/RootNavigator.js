@@ -1,7 +1,7 @@
 import {useUserId, useUserListener} from '../hooks/auth/useUser';
-import CreateProfileScreen from '../screens/auth/CreateProfileScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
 import LaunchNavigator from './LaunchNavigator';
+import ProfileSetupNavigator from './ProfileSetupNavigator';
 import SignedInNavigator from './SignedInNavigator';
 
 const RootNavigator = () => {
@@ -14,7 +14,7 @@ const RootNavigator = () => {
   if (user === undefined) {
     return <LaunchNavigator error={error} onRetry={retry} />;
   }
-  return user ? <SignedInNavigator /> : <CreateProfileScreen />;
+  return user ? <SignedInNavigator /> : <ProfileSetupNavigator />;
 };
 
 export default RootNavigator;

@@ -1,4 +1,9 @@
-import {act, renderAsync, screen} from '@testing-library/react-native';
+import {
+  act,
+  fireEventAsync,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native';
 import {Linking, Text} from 'react-native';
 import App from '../../../src/App';
 import SosButton from '../../../src/components/sos/SosButton';
@@ -157,6 +162,31 @@ test('keeps the countdown on the screen when the profile arrives', async () => {
 
   await screen.findByText('Tabs', {includeHiddenElements: true});
   expect(await screen.findByText('About to send SOS')).toBeOnTheScreen();
+});
+
+test('keeps the countdown on the screen when the user has no profile', async () => {
+  const subscribeToUser = jest.fn(emitNothing);
+  await launchApp({...OFFLINE_WITHOUT_PROFILE, subscribeToUser});
+  await pressButton('SOS');
+
+  await act(async () => subscribeToUser.mock.lastCall[1].onValue(null));
+
+  await screen.findByText('Set up your profile', {includeHiddenElements: true});
+  expect(screen.getByText('About to send SOS')).toBeOnTheScreen();
+});
+
+test('refuses a sign-out from the launch screen during an SOS', async () => {
+  const {device} = await launchApp(OFFLINE_WITHOUT_PROFILE);
+  await sendSos();
+  await pressButton('Back');
+  await pressButton('Sign out');
+
+  await fireEventAsync.press(
+    screen.getAllByRole('button', {name: 'Sign out'}).at(-1),
+  );
+
+  expect(await screen.findByText(/End your SOS before/)).toBeOnTheScreen();
+  expect(device.getEvents('allFilesRemoved')).toEqual([]);
 });
 
 test('opens the app on a retry after a keychain failure', async () => {

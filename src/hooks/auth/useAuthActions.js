@@ -1,6 +1,6 @@
-import {signIn, signOut} from '../../store/auth/authThunks';
+import {requestSignOut, signIn} from '../../store/auth/authThunks';
 import {useAction} from '../common/useAction';
 
 export const useSignIn = () => useAction(signIn);
 
-export const useSignOut = () => useAction(signOut);
+export const useSignOut = () => useAction(requestSignOut);

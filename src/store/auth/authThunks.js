@@ -1,5 +1,6 @@
 import {DomainError} from '../../../functions/shared/errors';
 import {assertOnline} from '../common/requestEndpoints';
+import {selectSosAlert} from '../sos/sosSlice';
 
 /** Returns the credential of a SignIn service, or null if the user cancels. */
 export const requestCredential = signInService =>
@@ -27,3 +28,15 @@ export const signOut =
       await repositories.auth.signOut();
     }
   };
+
+/** Refuses during an SOS, which a sign-out would stop without telling anyone. */
+export const requestSignOut = () => async (dispatch, getState) => {
+  const alert = selectSosAlert(getState());
+  if (alert) {
+    throw new DomainError(
+      'sos-blocks-sign-out',
+      `SOS "${alert.id}" has phase "${alert.phase}"`,
+    );
+  }
+  await dispatch(signOut());
+};
