@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useRef} from 'react';
+import {useCallback, useEffect, useLayoutEffect, useRef} from 'react';
 import {MAX_PRELOADED_COUNT} from './useFirstUnreadId';
 import {useMessageContent} from './useMessageContent';
 
@@ -12,7 +12,8 @@ const MAX_ATTEMPT_COUNT = 50;
 export const useThreadScroll = (listRef, chatId, {messages, firstUnreadId}) => {
   const messagesRef = useRef(messages);
   const requestRef = useRef(null);
-  useEffect(() => {
+  // scrollToIndex throws for an index outside the committed list.
+  useLayoutEffect(() => {
     messagesRef.current = messages;
   });
 
@@ -25,6 +26,9 @@ export const useThreadScroll = (listRef, chatId, {messages, firstUnreadId}) => {
     ({messageId, viewPosition, attemptCount = 1}) => {
       cancelScroll();
       const timer = setTimeout(() => {
+        if (messagesRef.current.length === 0) {
+          return;
+        }
         const index = messagesRef.current.findIndex(({id}) => id === messageId);
         listRef.current.scrollToIndex({
           // The end of the list loads the next page.
