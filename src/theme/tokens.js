@@ -86,6 +86,8 @@ export const MIN_TOUCH_SIZE = 48;
 export const HEADER_HEIGHT = 56;
 export const DOCK_HEIGHT = 60;
 export const MAX_FONT_SCALE = 1.6;
+// For text that cannot wrap, such as a header's title.
+export const MAX_SINGLE_LINE_FONT_SCALE = 1.3;
 
 export const typography = {
   display: {fontSize: 40, lineHeight: 48, fontWeight: '700'},

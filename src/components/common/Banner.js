@@ -1,10 +1,14 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useColors} from '../../hooks/common/useThemedStyles';
 import {MIN_TOUCH_SIZE, radii, spacing} from '../../theme/tokens';
 import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
 import IconButton from './IconButton';
+
+// In a narrower window, the action goes below a longer text.
+const MIN_INLINE_WINDOW_WIDTH = 310;
+const MAX_INLINE_TEXT_LENGTH = 52;
 
 const TONES = {
   info: {
@@ -33,22 +37,35 @@ const Banner = ({
   ...props
 }) => {
   const backgroundColor = useColors()[TONES[tone].fill];
+  const {width, fontScale} = useWindowDimensions();
+  const isStacked =
+    width / fontScale < MIN_INLINE_WINDOW_WIDTH &&
+    [title, message].join('').length > MAX_INLINE_TEXT_LENGTH;
+  const action = onAction && (
+    <Button
+      label={actionLabel}
+      variant="text"
+      isCompact
+      onPress={onAction}
+      style={[styles.action, isStacked && styles.stackedAction]}
+    />
+  );
   return (
-    <View style={[styles.banner, {backgroundColor}, style]} {...props}>
+    <View
+      style={[
+        styles.banner,
+        onDismiss && styles.dismissible,
+        {backgroundColor},
+        style,
+      ]}
+      {...props}>
       <Icon name={icon} size={22} color={TONES[tone].color} />
-      <View style={[styles.text, !onAction && !onDismiss && styles.lastItem]}>
+      <View style={styles.text}>
         {title ? <AppText variant="bodyStrong">{title}</AppText> : null}
         {message ? <AppText variant="metadata">{message}</AppText> : null}
+        {isStacked && action}
       </View>
-      {onAction && (
-        <Button
-          label={actionLabel}
-          variant="text"
-          isCompact
-          onPress={onAction}
-          style={[styles.action, !onDismiss && styles.lastItem]}
-        />
-      )}
+      {!isStacked && action}
       {onDismiss && (
         <IconButton
           icon="close"
@@ -65,12 +82,17 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: spacing.lg,
+    paddingHorizontal: spacing.lg,
     borderRadius: radii.card,
   },
+  dismissible: {paddingRight: 0},
   text: {flex: 1, paddingVertical: spacing.md, paddingLeft: spacing.md},
   action: {minWidth: MIN_TOUCH_SIZE, paddingLeft: spacing.sm, paddingRight: 0},
-  lastItem: {paddingRight: spacing.lg},
+  stackedAction: {
+    alignSelf: 'flex-end',
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
 });
 
 export default Banner;

@@ -1,8 +1,11 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useThemedStyles} from '../../hooks/common/useThemedStyles';
 import {MIN_TOUCH_SIZE, radii, spacing} from '../../theme/tokens';
 import AppText from './AppText';
 import SpringPressable from './SpringPressable';
+
+// A narrower window needs less padding to show three segments.
+const MIN_REGULAR_WINDOW_WIDTH = 290;
 
 /**
  * A scrolling single choice among options, each `{value, label}`.
@@ -10,6 +13,9 @@ import SpringPressable from './SpringPressable';
  */
 const ChipBar = ({label, options, value, onChange, isTonal = false}) => {
   const styles = useThemedStyles(createStyles);
+  const {width, fontScale} = useWindowDimensions();
+  const paddingHorizontal =
+    width / fontScale < MIN_REGULAR_WINDOW_WIDTH ? 10 : spacing.lg;
   return (
     <View role="radiogroup" aria-label={label}>
       <ScrollView
@@ -29,6 +35,7 @@ const ChipBar = ({label, options, value, onChange, isTonal = false}) => {
               <View
                 style={[
                   styles.chip,
+                  {paddingHorizontal},
                   isSelected &&
                     (isTonal ? styles.tonalChip : styles.selectedChip),
                 ]}>
@@ -49,9 +56,13 @@ const ChipBar = ({label, options, value, onChange, isTonal = false}) => {
 const createStyles = colors =>
   StyleSheet.create({
     row: {gap: spacing.sm, paddingHorizontal: spacing.lg},
-    target: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
+    target: {
+      minWidth: MIN_TOUCH_SIZE,
+      minHeight: MIN_TOUCH_SIZE,
+      justifyContent: 'center',
+    },
     chip: {
-      paddingHorizontal: spacing.lg,
+      alignItems: 'center',
       paddingVertical: spacing.sm,
       borderRadius: radii.full,
       borderWidth: 1,

@@ -1,6 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import {HEADER_HEIGHT, MIN_TOUCH_SIZE, spacing} from '../../theme/tokens';
+import {
+  HEADER_HEIGHT,
+  MAX_SINGLE_LINE_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  spacing,
+} from '../../theme/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import SpringPressable from './SpringPressable';
@@ -25,11 +30,19 @@ const ScreenHeader = ({
         style={styles.title}>
         {leading}
         <View style={[styles.text, leading && styles.indentedText]}>
-          <AppText role="heading" variant="heading" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}>
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="metadata" color="secondaryText" numberOfLines={1}>
+            <AppText
+              variant="metadata"
+              color="secondaryText"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}>
               {subtitle}
             </AppText>
           ) : null}
@@ -53,7 +66,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  text: {flex: 1, paddingRight: spacing.sm},
+  text: {flex: 1, paddingRight: spacing.sm, paddingVertical: spacing.xs},
   indentedText: {paddingLeft: spacing.md},
 });
 

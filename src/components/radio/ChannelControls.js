@@ -49,7 +49,10 @@ const ChannelControls = ({channel, isCompact, onOpenSound}) => {
       {tiles.map(tile => (
         <ActionTile
           key={tile.label}
-          style={isCompact && styles.compactTile}
+          style={[
+            isCompact && styles.compactTile,
+            tile === routeTile && styles.routeTile,
+          ]}
           {...tile}
         />
       ))}
@@ -64,6 +67,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
+  routeTile: {minWidth: 76},
   compactTile: {minHeight: 54},
 });
 

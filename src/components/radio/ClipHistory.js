@@ -34,7 +34,7 @@ const ClipHistory = ({channel}) => {
       <View style={styles.controls}>
         <CatchUpControls channelId={channel.id}>
           <AppText variant="metadata" color="secondaryText">
-            The last {MAX_CLIP_COUNT} clips. Each is kept for 30 days.
+            The last {MAX_CLIP_COUNT} clips, kept for 30 days.
           </AppText>
         </CatchUpControls>
       </View>
@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
   controls: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
+    marginBottom: spacing.xs,
     paddingHorizontal: spacing.lg,
   },
   list: {gap: spacing.xs},

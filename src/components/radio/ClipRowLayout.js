@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useColors} from '../../hooks/common/useThemedStyles';
-import {radii, spacing} from '../../theme/tokens';
+import {MAX_SINGLE_LINE_FONT_SCALE, radii, spacing} from '../../theme/tokens';
 import {formatDuration} from '../../utils/format';
 import AppText from '../common/AppText';
 import {BUTTON_COLORS} from '../common/Button';
@@ -37,14 +37,14 @@ const ClipRowLayout = ({
         <AppText
           variant={isEmphasized ? 'bodyStrong' : 'body'}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}>
+          maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}>
           {title}
         </AppText>
         <AppText
           variant="metadata"
           color={subtitleColor}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}>
+          maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}>
           {subtitle}
         </AppText>
       </View>

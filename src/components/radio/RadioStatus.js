@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useRadioStatus} from '../../hooks/radio/useRadioStatus';
-import {spacing} from '../../theme/tokens';
+import {MAX_SINGLE_LINE_FONT_SCALE, spacing} from '../../theme/tokens';
 import {describeRadioStatus} from '../../utils/radioStatus';
 import AppText from '../common/AppText';
 import SpeechDuration from './SpeechDuration';
@@ -14,13 +14,20 @@ const RadioStatus = ({channelId, style}) => {
     !facts.otherChannelName;
   return (
     <View accessible style={[styles.status, style]}>
-      <AppText variant="heading" color={color} numberOfLines={1} isCentered>
+      <AppText
+        variant="heading"
+        color={color}
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}
+        isCentered>
         {title}
       </AppText>
       <AppText
         variant="metadata"
         color="secondaryText"
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}
         isCentered>
         {detail}
         {isAboutFloorHolder && <SpeechDuration channelId={channelId} />}

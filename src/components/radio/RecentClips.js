@@ -3,7 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import {useServerTime} from '../../hooks/common/useServerTime';
 import {useClips} from '../../hooks/radio/useClips';
 import {ROUTES} from '../../navigation/routes';
-import {MIN_TOUCH_SIZE, spacing} from '../../theme/tokens';
+import {
+  MAX_SINGLE_LINE_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  spacing,
+} from '../../theme/tokens';
 import {getErrorMessage} from '../../utils/errorMessages';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -62,7 +66,11 @@ const RecentClips = ({channelId, rowCount}) => {
     <Card isPadded={false} style={styles.card}>
       <View style={styles.header}>
         <CatchUpControls channelId={channelId}>
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+          <AppText
+            variant="bodyStrong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}
+            style={styles.title}>
             {getTitle()}
           </AppText>
         </CatchUpControls>

@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useUser, useUserId} from '../../hooks/auth/useUser';
 import {useColors} from '../../hooks/common/useThemedStyles';
-import {radii} from '../../theme/tokens';
+import {MAX_SINGLE_LINE_FONT_SCALE, radii} from '../../theme/tokens';
 import {getFirstName} from '../../utils/names';
 import AppText from '../common/AppText';
 import UserAvatar from '../common/UserAvatar';
@@ -38,7 +38,7 @@ const RosterMember = ({userId, avatarSize, isOnline, isSpeaking}) => {
         variant="metadata"
         color={isSpeaking ? 'text' : 'secondaryText'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}
         isCentered
         style={isSpeaking && styles.speakerName}>
         {name}

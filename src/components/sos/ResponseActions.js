@@ -36,6 +36,7 @@ const ResponseActions = ({event, onRespond}) => {
         icon="map-marker-radius"
         label="Open in maps"
         isDisabled={!position}
+        style={styles.wideTile}
         onPress={createHandler(() => openUrl(createMapUrl(position)))}
       />
       <ActionTile
@@ -50,6 +51,7 @@ const ResponseActions = ({event, onRespond}) => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.sm},
+  wideTile: {minWidth: 100},
 });
 
 export default ResponseActions;
