@@ -37,6 +37,7 @@ test('channel settings and bans', async ({backend, openPhone}) => {
   await captureLoadingAndError(phone, 'channels/settings', {
     pattern: /\/members\//,
     openScreen: async () => {
+      // The unread count reads the membership at launch, so that read is held too.
       await restartWithoutCache(phone);
       await phone.getText('Listening').first().waitFor();
       await openScreen('settings');

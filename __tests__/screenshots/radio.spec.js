@@ -51,14 +51,15 @@ test('a busy channel', async ({backend, openPhone}) => {
     unreadCount: 2,
   });
   const alex = await openPhone(owner);
+  await openChannel(alex, channelId);
+  await alex.getText(/1 online$/).waitFor();
   const maya = await openPhone(members[0]);
+  await openChannel(maya, channelId);
+  await Promise.all([alex, maya].map(phone => waitForLiveListeners(phone)));
   for (const member of members.slice(1, 3)) {
     await member.call('updatePresence', {channelIds: [channelId]});
   }
-  for (const phone of [alex, maya]) {
-    await openChannel(phone, channelId);
-    await waitForLiveListeners(phone);
-  }
+  await alex.getText(/4 online$/).waitFor();
   await captureScreen(alex, 'radio/unread');
 
   await alex.getButton('See all 14').click();

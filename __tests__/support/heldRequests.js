@@ -55,7 +55,8 @@ const removeTargets = (body, pattern, heldTargetIds) => {
 /**
  * Leaves each later Firestore read and server operation unanswered if its JSON
  * matches pattern. Returns expireRequests, which makes them time out, and
- * releaseRequests, which reconnects the phone.
+ * releaseRequests, which reconnects the phone. A listener that joins an earlier,
+ * unfinished read of the same query sends no request, so it is not held.
  */
 export const holdRequests = async ({page, setDevice}, pattern = /./) => {
   const heldTargetIds = new Set();
