@@ -46,6 +46,12 @@ service cloud.firestore {
       allow read: if isUser(userId);
     }
 
+    // Rules cannot filter a query by its reader, so the blocked user's app omits the
+    // blocker's streams, neighborhood posts and professional profile from its lists.
+    match /{path=**}/blocks/{blockedId} {
+      allow list: if isUser(resource.data.blockedId) && isBoundedQuery(1000);
+    }
+
     // A callee offers while answerCall runs, and is answered only as a participant.
     function canSignalInCall(callId, recipientId) {
       let call = get(/databases/$(database)/documents/calls/$(callId)).data;
@@ -311,7 +317,8 @@ service cloud.firestore {
     }
 
     match /proProfiles/{userId} {
-      allow get: if isUser(userId) || (isSignedIn() && resource.data.visible == true);
+      allow get: if isUser(userId)
+        || (isSignedIn() && resource.data.visible == true && !hasBlocked(userId, request.auth.uid));
       allow list: if isSignedIn() && resource.data.visible == true && isBoundedQuery(50);
     }
 

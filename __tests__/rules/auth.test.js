@@ -1,9 +1,9 @@
-import {limit} from 'firebase/firestore';
+import {limit, where} from 'firebase/firestore';
 import {setUpRulesSuite} from '../support/rulesClient.js';
 
 const {getClient} = setUpRulesSuite('auth.rules', {
   'users/owner': {handle: 'owner', plan: 'free'},
-  'users/owner/blocks/outsider': {},
+  'users/owner/blocks/outsider': {blockedId: 'outsider'},
   'handles/@owner': {userId: 'owner'},
   'media/key': {ownerId: 'owner'},
   'rateLimits/owner_createUpload_1': {count: 1},
@@ -49,6 +49,24 @@ test.each([
 
   expect(outcome).toBe(expected);
 });
+
+test.each([
+  ['outsider', 1000, 'allowed'],
+  ['outsider', 1001, 'denied'],
+  ['stranger', 1000, 'denied'],
+  [null, 1000, 'denied'],
+])(
+  'listing the blockers of outsider as %s with limit %i is %s',
+  async (userId, count, expected) => {
+    const outcome = await getClient(userId).listCollectionGroup(
+      'blocks',
+      where('blockedId', '==', 'outsider'),
+      limit(count),
+    );
+
+    expect(outcome).toBe(expected);
+  },
+);
 
 describe.each([
   'handles/@owner',

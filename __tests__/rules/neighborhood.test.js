@@ -4,10 +4,12 @@ import {setUpRulesSuite} from '../support/rulesClient.js';
 const {getClient} = setUpRulesSuite('neighborhood.rules', {
   'proProfiles/listed': {visible: true},
   'proProfiles/unlisted': {visible: false},
+  'users/listed/blocks/blocked': {},
 });
 
 test.each([
   ['listed', 'outsider', 'allowed'],
+  ['listed', 'blocked', 'denied'],
   ['listed', null, 'denied'],
   ['unlisted', 'unlisted', 'allowed'],
   ['unlisted', 'outsider', 'denied'],

@@ -34,6 +34,25 @@ test('the open list adds a stream that a followed host starts', async () => {
   expect(await screen.findByText(STREAM.title)).toBeOnTheScreen();
 });
 
+test('omits the public stream of a host who has blocked the user', async () => {
+  const streams = ['maya', 'theo'].map(id => ({
+    ...STREAM,
+    id,
+    hostId: id,
+    title: `Stream of ${id}`,
+  }));
+  await renderScreen(LiveScreen, {
+    repositories: {
+      blocks: {subscribeToBlockerIds: emitValue(['maya'])},
+      liveStreams: {subscribeToPublicStreams: emitValue(streams)},
+    },
+  });
+  await advanceTime(1000);
+
+  expect(screen.getByText('Stream of theo')).toBeOnTheScreen();
+  expect(screen.queryByText('Stream of maya')).toBeNull();
+});
+
 test('a new viewer renders only the card of that stream', async () => {
   const {clearRenders, getRenderedIds} = trackRowRenders(
     StreamCard,

@@ -13,11 +13,14 @@ const PROFILES = ['maya', 'theo'].map(id => ({
   lat: null,
 }));
 
-const renderDirectory = async blocks => {
+const renderDirectory = async (blocks, blockerIds = []) => {
   const fetchProProfiles = async () => ({items: PROFILES, nextCursor: null});
   const session = await renderScreen(ConnectScreen, {
     repositories: {
-      blocks: {subscribeToBlocks: emitValue(blocks)},
+      blocks: {
+        subscribeToBlocks: emitValue(blocks),
+        subscribeToBlockerIds: emitValue(blockerIds),
+      },
       proProfiles: {fetchProProfiles},
     },
   });
@@ -27,6 +30,12 @@ const renderDirectory = async blocks => {
 
 test('omits a blocked professional', async () => {
   await renderDirectory([{id: 'maya'}]);
+
+  expect(screen.queryByText('Headline of maya')).toBeNull();
+});
+
+test('omits a professional who has blocked the user', async () => {
+  await renderDirectory([], ['maya']);
 
   expect(screen.queryByText('Headline of maya')).toBeNull();
 });

@@ -9,16 +9,18 @@ import {
 import {createPostFixture} from '../../support/feedScreens';
 import {movePoint} from '../../support/geo';
 import {renderScreen} from '../../support/renderScreen';
+import {emitValue} from '../../support/testSession';
 
 const POSITION = {lat: 48.2, lng: 16.37};
 
 const MapView = jest.fn(() => null);
 
-const renderPosts = async () => {
-  const items = [2, 7].map(distanceKm =>
+const renderPosts = async (blockerIds = []) => {
+  const items = [2, 3, 7].map(distanceKm =>
     createPostFixture({
       ...movePoint(POSITION, distanceKm, 0),
       id: `post-${distanceKm}`,
+      authorId: `author-${distanceKm}`,
       text: `Post at ${distanceKm}`,
     }),
   );
@@ -26,7 +28,10 @@ const renderPosts = async () => {
   const session = await renderScreen(NeighborhoodScreen, {
     deviceState: {position: POSITION},
     services: {views: {MapView}},
-    repositories: {nearbyPosts: {fetchNearbyPosts}},
+    repositories: {
+      blocks: {subscribeToBlockerIds: emitValue(blockerIds)},
+      nearbyPosts: {fetchNearbyPosts},
+    },
   });
   await screen.findByText('Post at 2');
   return {...session, fetchNearbyPosts};
@@ -44,6 +49,21 @@ test('omits the distant posts of a page that was cached for another center', asy
   await renderPosts();
 
   expect(screen.queryByText('Post at 7')).toBeNull();
+});
+
+test('omits the post of an author who has blocked the user', async () => {
+  await renderPosts(['author-3']);
+
+  expect(screen.queryByText('Post at 3')).toBeNull();
+});
+
+test('omits the pin of an author who has blocked the user', async () => {
+  await renderPosts(['author-3']);
+
+  await fireEventAsync.press(screen.getByLabelText('Show map'));
+
+  const [{pins}] = MapView.mock.lastCall;
+  expect(pins.map(({id}) => id)).toEqual(['post-2']);
 });
 
 test.each([

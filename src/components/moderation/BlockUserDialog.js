@@ -18,7 +18,7 @@ const BlockUserDialog = ({userId, isVisible, onDismiss, onBlocked}) => {
     <ConfirmDialog
       isVisible={isVisible}
       title={`Block ${displayName}?`}
-      message="You won’t see what they post, and they can’t message, call or follow you. SOS alerts between you end. They aren’t notified, and can still see your public posts."
+      message="You won’t see what they post, and they can’t message, call or follow you. SOS alerts between you end. They aren’t notified, and can still see your status and community posts."
       confirmLabel="Block"
       isPending={isBlocking}
       onConfirm={() => blockUser({userId})}

@@ -12,6 +12,7 @@ import {
   getStreams,
 } from '../../store/live/liveEndpoints';
 import {createStreamRows} from '../../utils/streamList';
+import {useBlockerIds} from '../auth/useBlockerIds';
 import {useListener} from '../common/useListener';
 import {useIsHidden} from '../moderation/useIsHidden';
 import {useCoarseLocation} from '../neighborhood/useCoarseLocation';
@@ -55,6 +56,7 @@ const useFollowedStreams = () => {
 export const useStreamList = () => {
   const dispatch = useDispatch();
   const isHidden = useIsHidden();
+  const blockerIds = useBlockerIds();
   const {coordinates} = useCoarseLocation();
   const areaCells = useMemo(
     () => coordinates && getNearbyAreaCells(coordinates),
@@ -78,6 +80,7 @@ export const useStreamList = () => {
     .flatMap(({data}) => data ?? [])
     .filter(
       ({id, hostId}) =>
+        !blockerIds.has(hostId) &&
         !isHidden({targetType: 'stream', targetId: id, authorId: hostId}),
     );
 

@@ -4,6 +4,7 @@ import {
   getProProfiles,
   saveProProfile,
 } from '../../store/neighborhood/proProfileEndpoints';
+import {useBlockerIds} from '../auth/useBlockerIds';
 import {useAction} from '../common/useAction';
 import {useFilteredPagedList} from '../common/useFilteredPagedList';
 import {useListener} from '../common/useListener';
@@ -18,9 +19,12 @@ export const useSaveProProfile = callbacks =>
 export const useProProfileSearch = ({inputText, category, center}) => {
   const searchText = useSearchText(inputText);
   const isHidden = useIsHidden();
+  const blockerIds = useBlockerIds();
   const isVisible = useCallback(
-    ({id}) => !isHidden({targetType: 'user', targetId: id, authorId: id}),
-    [isHidden],
+    ({id}) =>
+      !blockerIds.has(id) &&
+      !isHidden({targetType: 'user', targetId: id, authorId: id}),
+    [blockerIds, isHidden],
   );
   return useFilteredPagedList(
     getProProfiles,

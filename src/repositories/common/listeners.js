@@ -36,7 +36,11 @@ export const subscribeToDocument = (reference, {onValue, onError}) => {
 };
 
 /** Emits arrays in which an unchanged document keeps its object identity. */
-export const subscribeToQuery = (boundedQuery, {onValue, onError}) => {
+export const subscribeToQuery = (
+  boundedQuery,
+  {onValue, onError},
+  convertDocument = convertSnapshot,
+) => {
   let itemsByPath = null;
   const handleSnapshot = snapshot => {
     const changes = snapshot.docChanges();
@@ -47,7 +51,7 @@ export const subscribeToQuery = (boundedQuery, {onValue, onError}) => {
     itemsByPath = new Map(
       snapshot.docs.map(document => [
         document.ref.path,
-        itemsByPath?.get(document.ref.path) ?? convertSnapshot(document),
+        itemsByPath?.get(document.ref.path) ?? convertDocument(document),
       ]),
     );
     onValue([...itemsByPath.values()]);

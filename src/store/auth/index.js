@@ -2,9 +2,10 @@ import {createAuthRepository} from '../../repositories/auth';
 import {createBlockRepository} from '../../repositories/blocks';
 import {createUserRepository} from '../../repositories/users';
 import {observeListener} from '../common/observers';
-import {getBlocks} from './userEndpoints';
+import {getBlockerIds, getBlocks} from './userEndpoints';
 
 const observeBlocks = store => observeListener(store, getBlocks);
+const observeBlockerIds = store => observeListener(store, getBlockerIds);
 
 export default {
   repositories: {
@@ -12,5 +13,5 @@ export default {
     blocks: createBlockRepository,
     users: createUserRepository,
   },
-  tasks: [observeBlocks],
+  tasks: [observeBlocks, observeBlockerIds],
 };

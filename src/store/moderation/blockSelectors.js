@@ -1,6 +1,6 @@
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
-import {getBlocks} from '../auth/userEndpoints';
+import {getBlockerIds, getBlocks} from '../auth/userEndpoints';
 import {selectJobs} from '../common/outboxSlice';
 
 const selectQueuedBlockIds = createSelector(
@@ -21,4 +21,9 @@ export const selectBlockedUserIds = createSelector(
   [getBlocks.select(), selectQueuedBlockIds],
   ({data}, queuedIds) =>
     new Set([...(data?.value ?? []).map(({id}) => id), ...queuedIds]),
+);
+
+export const selectBlockerIds = createSelector(
+  [getBlockerIds.select()],
+  ({data}) => new Set(data?.value),
 );
