@@ -38,7 +38,10 @@ const CaseCard = ({moderationCase, onResolved}) => {
             />
           ))}
       </View>
-      <ReportedContent content={moderationCase.content} />
+      <ReportedContent
+        content={moderationCase.content}
+        earlierVersions={moderationCase.earlierVersions}
+      />
       {notes.map((note, index) => (
         <AppText key={index} variant="metadata" color="secondaryText">
           Reporter: “{note}”

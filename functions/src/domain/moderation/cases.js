@@ -2,6 +2,7 @@ import {FieldPath} from 'firebase-admin/firestore';
 import {DomainError} from '../../../shared/errors.js';
 import {readDocument, readQuery} from '../common/documents.js';
 import {assertModerator} from './accounts.js';
+import {getEarlierVersions} from './reportedVersions.js';
 import {readTargetContent, removeTarget, setTargetFlagged} from './targets.js';
 
 export const CASE_PAGE_SIZE = 10;
@@ -37,7 +38,9 @@ const loadCaseDetails = async (context, moderationCase) => {
     await getCaseReference(context, moderationCase).delete();
     return null;
   }
-  return {...moderationCase, content, notes};
+  const {reportedVersions = [], ...fields} = moderationCase;
+  const earlierVersions = getEarlierVersions(reportedVersions, content);
+  return {...fields, content, earlierVersions, notes};
 };
 
 /** Returns a page of cases, oldest first, without those about the caller. */

@@ -1,7 +1,7 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {readWithPrecondition} from '../common/compareAndSet.js';
-import {readDocument} from '../common/documents.js';
 import {getCaseReference} from './cases.js';
+import {addReportedVersion} from './reportedVersions.js';
 
 // These targets stay reachable for the reporter, and can offend again.
 const REPEATABLE_TARGET_TYPES = ['user', 'channel'];
@@ -18,16 +18,17 @@ const combineNotes = (earlierNote, note) =>
     .join('');
 
 /**
- * Stores report in the case of its target, which counts each reporter once. It
- * fails with a conflict if the case or the stored report changes meanwhile.
+ * Stores report and the text of content in the case of its target, which counts
+ * each reporter once. It fails with a conflict if the case or the stored report
+ * changes meanwhile.
  */
-export const recordReport = async (context, reporterId, report, authorId) => {
+export const recordReport = async (context, reporterId, report, content) => {
   const {db, clock} = context;
   const {targetType, targetId, parentId, reason, note, requestId} = report;
   const caseReference = getCaseReference(context, report);
   const reportReference = db.doc(`reports/${reporterId}:${caseReference.id}`);
   const [openCase, storedReport] = await Promise.all([
-    readDocument(caseReference),
+    readWithPrecondition(caseReference),
     readWithPrecondition(reportReference),
   ]);
   if (!isNewReport(report, storedReport)) {
@@ -49,8 +50,18 @@ export const recordReport = async (context, reporterId, report, authorId) => {
         .batch()
         .update(reportReference, reportFields, storedReport.precondition)
     : db.batch().create(reportReference, reportFields);
+  const storedVersions = openCase?.reportedVersions ?? [];
+  const reportedVersions = addReportedVersion(storedVersions, content);
   if (!openCase) {
-    batch.create(caseReference, {...fields, parentId, authorId});
+    const {authorId} = content;
+    batch.create(caseReference, {
+      ...fields,
+      parentId,
+      authorId,
+      reportedVersions,
+    });
+  } else if (reportedVersions !== storedVersions) {
+    batch.update(caseReference, {reportedVersions}, openCase.precondition);
   }
   const isReasonCounted = isCounted && reason === storedReport.reason;
   batch.update(caseReference, {

@@ -42,7 +42,7 @@ export const reportContent = async (context, reporterId, report) => {
     );
   }
   await retryOnConflict(() =>
-    recordReport(context, reporterId, report, authorId),
+    recordReport(context, reporterId, report, content),
   );
 
   const moderationCase = await readDocument(getCaseReference(context, report));
