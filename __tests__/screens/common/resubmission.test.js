@@ -107,6 +107,15 @@ describe.each([COMMENT, STREAM_MESSAGE])(
       await sendText('Hello');
       await fireEventAsync.changeText(field, '');
 
+      await sendText('Hello again');
+
+      expect(getSentItems()[1].id).not.toBe(getSentItems()[0].id);
+    });
+
+    test('unrelated text that replaces the selection has a new id', async () => {
+      const {sendText, getSentItems} = await renderComposer(subject);
+      await sendText('Hello');
+
       await sendText('Another topic');
 
       expect(getSentItems()[1].id).not.toBe(getSentItems()[0].id);

@@ -2,6 +2,7 @@ import {useEffect, useRef} from 'react';
 import {useSelector} from 'react-redux';
 import * as v from 'valibot';
 import {createId} from '../../utils/ids';
+import {isRevision} from '../../utils/textRevision';
 import {useAction} from './useAction';
 import {useDraft} from './useDraft';
 import {dismissRetryToast} from './useToast';
@@ -17,15 +18,20 @@ const draftSchema = v.fallback(
   {text: '', attempt: null},
 );
 
-/** An edit keeps the id, and its later submittedAtMs replaces the stored text. */
-const getNextAttempt = ({text, attempt}) =>
-  attempt?.text === text
-    ? attempt
-    : {
-        id: attempt?.id ?? createId(),
-        text,
-        submittedAtMs: Math.max(Date.now(), (attempt?.submittedAtMs ?? 0) + 1),
-      };
+/**
+ * A revision keeps the id, and its later submittedAtMs replaces the stored text.
+ * Unrelated text gets a new id, so that it cannot overwrite the earlier item.
+ */
+const getNextAttempt = ({text, attempt}) => {
+  if (attempt?.text === text) {
+    return attempt;
+  }
+  return {
+    id: attempt && isRevision(text, attempt.text) ? attempt.id : createId(),
+    text,
+    submittedAtMs: Math.max(Date.now(), (attempt?.submittedAtMs ?? 0) + 1),
+  };
+};
 
 /** Keeps only what the user has typed since the press that sent sentAttempt. */
 const removeSentText = (draft, sentAttempt) => {
@@ -56,6 +62,7 @@ export const useTextSubmission = ({
   const {text, attempt} = draft;
   const resolveRequestRef = useRef(null);
 
+  // A delivery ends the wait for a response that may be lost.
   const [sendAttempt, isSending] = useAction(
     nextAttempt => dispatch =>
       new Promise((resolve, reject) => {
@@ -74,7 +81,6 @@ export const useTextSubmission = ({
       attempt !== null &&
       selectItem(state, attempt.id)?.submittedAtMs === attempt.submittedAtMs,
   );
-  // React 19.2 never updates a useEffectEvent in a memo component.
   useEffect(() => {
     if (isDelivered) {
       resolveRequestRef.current?.();
