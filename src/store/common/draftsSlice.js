@@ -5,9 +5,11 @@ export const MAX_DRAFT_COUNT = 200;
 export const MAX_DRAFT_LENGTH = 50000;
 export const MAX_TOTAL_DRAFT_LENGTH = 250000;
 
+const CHAT_KEY_PREFIX = 'chat/';
+
 export const chatDraftSchema = v.fallback(v.string(), '');
 
-export const getChatDraftKey = chatId => `chat/${chatId}`;
+export const getChatDraftKey = chatId => CHAT_KEY_PREFIX + chatId;
 
 export const getDraftLength = draft => JSON.stringify(draft).length;
 
@@ -29,11 +31,22 @@ export const persistedDraftsSchema = v.pipe(
   })),
 );
 
+/**
+ * Evicts the oldest drafts, whose post or stream may no longer exist. The draft
+ * of a chat stays, because the chat list shows it until the user removes it.
+ */
 const applyLimits = entries => {
+  let draftCount = 0;
   let totalLength = 0;
-  return entries.slice(0, MAX_DRAFT_COUNT).filter(([, draft]) => {
+  return entries.filter(([key, draft]) => {
+    if (key.startsWith(CHAT_KEY_PREFIX)) {
+      return true;
+    }
+    draftCount += 1;
     totalLength += getDraftLength(draft);
-    return totalLength <= MAX_TOTAL_DRAFT_LENGTH;
+    return (
+      draftCount <= MAX_DRAFT_COUNT && totalLength <= MAX_TOTAL_DRAFT_LENGTH
+    );
   });
 };
 
