@@ -9,12 +9,15 @@ export const SOS_BUTTON_DELAY_MS = 1000;
 const LaunchNavigator = ({error, onRetry}) => {
   const isSlow = useHasElapsed(SOS_BUTTON_DELAY_MS);
   const alert = useSosAlert();
-  const launchScreen = <LaunchScreen error={error} onRetry={onRetry} />;
+  // An offline launch has this error until its cached profile has been read.
+  const hasFailed = error && error.code !== 'offline';
 
-  return error || alert || isSlow ? (
-    <SosNavigator>{launchScreen}</SosNavigator>
+  return hasFailed || alert || isSlow ? (
+    <SosNavigator>
+      <LaunchScreen error={error} onRetry={onRetry} />
+    </SosNavigator>
   ) : (
-    launchScreen
+    <LaunchScreen />
   );
 };
 
