@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {
   loadAttachmentUri,
@@ -6,6 +6,7 @@ import {
 } from '../../store/chats/attachmentThunks';
 import {selectNetworkChangeCount} from '../../store/common/shellSlice';
 import {useAction} from '../common/useAction';
+import {useEffectEvent} from '../common/useEffectEvent';
 
 /** Returns a function that resolves with the URI of the decrypted attachment. */
 export const useAttachmentLoader = attachment => {

@@ -1,7 +1,8 @@
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect} from 'react';
 import {MESSAGE_PAGE_SIZE} from '../../../functions/shared/chats';
 import {findFirstUnreadId} from '../../utils/chatThread';
 import {useUserId} from '../auth/useUser';
+import {useEffectEvent} from '../common/useEffectEvent';
 
 /** A thread with more unread messages opens at its latest one. */
 export const MAX_PRELOADED_COUNT = 5 * MESSAGE_PAGE_SIZE;

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useDispatch, useSelector, useStore} from 'react-redux';
 import {selectOwnReceipt} from '../../store/chats/chatEndpoints';
 import {markChatRead} from '../../store/chats/chatThunks';
@@ -12,6 +12,7 @@ import {
   isUnreadMessage,
 } from '../../utils/chatThread';
 import {useUserId} from '../auth/useUser';
+import {useEffectEvent} from '../common/useEffectEvent';
 
 // A message is drawn before its receipt is written, and a burst needs only one.
 const READ_DELAY_MS = 50;

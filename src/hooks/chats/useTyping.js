@@ -1,10 +1,11 @@
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {getTypingMembers} from '../../store/chats/chatEndpoints';
 import {reportTyping} from '../../store/chats/chatThunks';
 import {getServerTime} from '../../store/common/serverTime';
 import {useBlockedUserIds} from '../auth/useBlockedUserIds';
 import {useUserId} from '../auth/useUser';
+import {useEffectEvent} from '../common/useEffectEvent';
 import {useListener} from '../common/useListener';
 
 const REPORT_INTERVAL_MS = 5000;

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useId} from 'react';
+import {useEffect, useId} from 'react';
 import {useStore} from 'react-redux';
 import {
   audioFocusReleased,
@@ -6,6 +6,7 @@ import {
   selectAudioFocusHolders,
 } from '../../store/common/audioFocusSlice';
 import {observeState} from '../../store/common/observers';
+import {useEffectEvent} from './useEffectEvent';
 
 /**
  * Holds the audio focus as kind (`media` or `recording`) while isActive, and

@@ -1,6 +1,7 @@
-import {useEffectEvent, useLayoutEffect, useRef} from 'react';
+import {useLayoutEffect, useRef} from 'react';
 import * as v from 'valibot';
 import {useDraftBuffer} from './useDraft';
+import {useEffectEvent} from './useEffectEvent';
 import {useSchemaForm} from './useSchemaForm';
 
 const formDraftSchema = v.fallback(v.record(v.string(), v.unknown()), {});

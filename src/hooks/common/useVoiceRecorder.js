@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {WAVEFORM_LEVEL_COUNT} from '../../../functions/shared/media';
 import {PLAN_LIMITS} from '../../../functions/shared/plans';
@@ -8,6 +8,7 @@ import {ignoreError} from '../../utils/promises';
 import {createWaveform} from '../../utils/waveform';
 import {useCurrentUser} from '../auth/useUser';
 import {useAudioFocus} from './useAudioFocus';
+import {useEffectEvent} from './useEffectEvent';
 import {useToast} from './useToast';
 
 const INITIAL_METER = {

@@ -1,9 +1,10 @@
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect} from 'react';
 import {useDispatch} from 'react-redux';
 import * as v from 'valibot';
 import {MAX_PHOTO_COUNT} from '../../../functions/shared/feed';
 import {findMissingMedia} from '../../store/feed/publishing';
 import {useDraft} from '../common/useDraft';
+import {useEffectEvent} from '../common/useEffectEvent';
 import {dismissRetryToast, useToast} from '../common/useToast';
 import {useVoiceRecorder} from '../common/useVoiceRecorder';
 import {useMediaPicker} from './usePublishing';

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 import {retryJob} from '../../store/common/outboxSlice';
 import {
@@ -6,6 +6,7 @@ import {
   selectCreationJobs,
   subscribeToPublishedPosts,
 } from '../../store/feed/publicationJobs';
+import {useEffectEvent} from '../common/useEffectEvent';
 
 // A story has no scope, and is listed with the status posts.
 const isForDestination = ({scope = 'status', communityId}, destination) =>

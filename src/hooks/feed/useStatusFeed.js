@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect} from 'react';
 import {useDispatch} from 'react-redux';
 import {
   getNewestTimelineEntry,
@@ -8,6 +8,7 @@ import {
 } from '../../store/feed/timelineEndpoints';
 import {ignoreError} from '../../utils/promises';
 import {useConnectivity} from '../common/useConnectivity';
+import {useEffectEvent} from '../common/useEffectEvent';
 import {useListener} from '../common/useListener';
 import {useFeedSummary} from './useFeedSummary';
 import {usePostList, useRefetchPostLists} from './usePostLists';

@@ -1,5 +1,6 @@
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {Animated, Easing} from 'react-native';
+import {useEffectEvent} from '../common/useEffectEvent';
 
 export const PHOTO_STORY_DURATION_MS = 6000;
 

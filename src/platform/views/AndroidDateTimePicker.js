@@ -1,5 +1,6 @@
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect} from 'react';
+import {useEffectEvent} from '../../hooks/common/useEffectEvent';
 
 /** Android has one dialog for the date and another for the time. */
 const AndroidDateTimePicker = ({valueMs, minimumMs, onConfirm, onCancel}) => {

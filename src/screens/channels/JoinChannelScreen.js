@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
 import * as v from 'valibot';
 import {
@@ -14,6 +14,7 @@ import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import ScrollContent from '../../components/common/ScrollContent';
 import {useOperation} from '../../hooks/common/useAction';
+import {useEffectEvent} from '../../hooks/common/useEffectEvent';
 import {useSchemaForm} from '../../hooks/common/useSchemaForm';
 import {getErrorMessage} from '../../utils/errorMessages';
 
