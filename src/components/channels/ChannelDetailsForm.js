@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
 import {channelFormSchema} from '../../../functions/shared/channels';
+import {FormSavingContext} from '../../context/FormSavingContext';
 import {useOperation} from '../../hooks/common/useAction';
 import {useSchemaForm} from '../../hooks/common/useSchemaForm';
 import {useToast} from '../../hooks/common/useToast';
@@ -47,7 +48,7 @@ const ChannelDetailsForm = ({channel}) => {
   };
 
   return (
-    <>
+    <FormSavingContext value={isSaving}>
       <ChannelTextField control={form.control} name="name" />
       {type === 'workplace' && (
         <ChannelTextField control={form.control} name="org" />
@@ -66,7 +67,7 @@ const ChannelDetailsForm = ({channel}) => {
         />
       </Section>
       <DiscardChangesDialog hasChanges={isDirty && !isSaving} />
-    </>
+    </FormSavingContext>
   );
 };
 

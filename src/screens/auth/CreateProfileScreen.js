@@ -3,9 +3,9 @@ import {createProfileSchema} from '../../../functions/shared/users';
 import AppText from '../../components/common/AppText';
 import Avatar from '../../components/common/Avatar';
 import Button from '../../components/common/Button';
+import FormContent from '../../components/common/FormContent';
 import FormField from '../../components/common/FormField';
 import Screen from '../../components/common/Screen';
-import ScrollContent from '../../components/common/ScrollContent';
 import {useSignOut} from '../../hooks/auth/useAuthActions';
 import {useUserId} from '../../hooks/auth/useUser';
 import {useOperation} from '../../hooks/common/useAction';
@@ -38,7 +38,7 @@ const CreateProfileScreen = () => {
       footer={
         <Button label="Continue" isLoading={isSaving} onPress={handleSubmit} />
       }>
-      <ScrollContent>
+      <FormContent isSaving={isSaving}>
         <View style={styles.introduction}>
           {!isShortWindow && (
             <Avatar
@@ -75,7 +75,7 @@ const CreateProfileScreen = () => {
           onSubmitEditing={handleSubmit}
         />
         <Button label="Use another account" variant="text" onPress={signOut} />
-      </ScrollContent>
+      </FormContent>
     </Screen>
   );
 };

@@ -4,10 +4,10 @@ import ChannelTextField from '../../components/channels/ChannelTextField';
 import VideoSwitch from '../../components/channels/VideoSwitch';
 import Button from '../../components/common/Button';
 import DiscardChangesDialog from '../../components/common/DiscardChangesDialog';
+import FormContent from '../../components/common/FormContent';
 import RadioListItem from '../../components/common/RadioListItem';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
-import ScrollContent from '../../components/common/ScrollContent';
 import Section from '../../components/common/Section';
 import {useMembershipOperation} from '../../hooks/channels/useMembershipOperation';
 import {useSchemaForm} from '../../hooks/common/useSchemaForm';
@@ -43,7 +43,7 @@ const CreateChannelScreen = ({navigation}) => {
           )}
         />
       }>
-      <ScrollContent>
+      <FormContent isSaving={isSaving}>
         <ChannelTextField control={form.control} name="name" />
         <Section title="Who can join">
           {Object.entries(CHANNEL_TYPES).map(([type, option]) => (
@@ -66,7 +66,7 @@ const CreateChannelScreen = ({navigation}) => {
             onChange={value => form.setValue('videoEnabled', value)}
           />
         </Section>
-      </ScrollContent>
+      </FormContent>
       <DiscardChangesDialog hasChanges={Boolean(name || org) && !isSaving} />
     </Screen>
   );

@@ -2,10 +2,10 @@ import {StyleSheet} from 'react-native';
 import {createPostFormSchema} from '../../../functions/shared/feed';
 import Button from '../../components/common/Button';
 import DiscardChangesDialog from '../../components/common/DiscardChangesDialog';
+import FormContent from '../../components/common/FormContent';
 import FormField from '../../components/common/FormField';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
-import ScrollContent from '../../components/common/ScrollContent';
 import AttachmentBar from '../../components/feed/AttachmentBar';
 import DraftMedia from '../../components/feed/DraftMedia';
 import PostAudience from '../../components/feed/PostAudience';
@@ -76,7 +76,7 @@ const ComposePostScreen = ({route}) => {
           />
         )
       }>
-      <ScrollContent>
+      <FormContent isSaving={isSubmitting}>
         <PostAudience scope={scope} communityId={communityId} />
         <FormField
           control={form.control}
@@ -97,7 +97,7 @@ const ComposePostScreen = ({route}) => {
         {media.some(item => !item.sensitive) && (
           <SensitiveSwitch value={isSensitive} onChange={setIsSensitive} />
         )}
-      </ScrollContent>
+      </FormContent>
       <CommunityRulesSheet gate={rulesGate} />
       <DiscardChangesDialog
         hasChanges={hasChanges && !isSubmitting}

@@ -2,10 +2,10 @@ import {StyleSheet, View} from 'react-native';
 import Avatar from '../../components/common/Avatar';
 import Button from '../../components/common/Button';
 import DiscardChangesDialog from '../../components/common/DiscardChangesDialog';
+import FormContent from '../../components/common/FormContent';
 import FormField from '../../components/common/FormField';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
-import ScrollContent from '../../components/common/ScrollContent';
 import {useCurrentUser} from '../../hooks/auth/useUser';
 import {useProfileEditor} from '../../hooks/profile/useProfileEditor';
 import {spacing} from '../../theme/tokens';
@@ -24,7 +24,7 @@ const EditProfileScreen = ({navigation}) => {
           onPress={editor.submitForm}
         />
       }>
-      <ScrollContent>
+      <FormContent isSaving={editor.isSaving}>
         <View style={styles.avatar}>
           <Avatar
             colorKey={user.id}
@@ -59,7 +59,7 @@ const EditProfileScreen = ({navigation}) => {
           returnKeyType="done"
           onSubmitEditing={editor.submitForm}
         />
-      </ScrollContent>
+      </FormContent>
       <DiscardChangesDialog
         hasChanges={editor.hasChanges && !editor.isSaving}
       />
