@@ -17,10 +17,10 @@ import {simulateNetwork} from './adapters/network.js';
 import {createBrowserPickers} from './adapters/pickers.js';
 import {createBrowserPlayer} from './adapters/player.js';
 import {createBrowserRecorder} from './adapters/recorder.js';
+import ScaledTextProvider from './adapters/ScaledTextProvider.js';
 import VideoPlayer from './adapters/VideoPlayer.js';
 import VideoTrackView from './adapters/VideoTrackView.js';
 import {createBrowserWebRtc} from './adapters/webrtc.js';
-import {FontScaleProvider} from './fontScaling.js';
 import {correctListenStreams} from './listenStream.js';
 
 // `id` separates the storage of phones. `state` is the device state as JSON, and
@@ -72,9 +72,9 @@ window.device = device;
 window.frameElement?.dispatchEvent(new Event('deviceready'));
 
 const Phone = () => (
-  <FontScaleProvider device={device}>
+  <ScaledTextProvider device={device}>
     <App services={services} />
-  </FontScaleProvider>
+  </ScaledTextProvider>
 );
 
 AppRegistry.registerComponent('main', () => Phone);

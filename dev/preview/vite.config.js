@@ -29,23 +29,11 @@ const jsxPlugin = {
   },
 };
 
-const fontScalingPlugin = {
-  name: 'font-scaling',
-  enforce: 'pre',
-  resolveId: {
-    filter: {id: /^react-native-web$/},
-    handler: (_, importer) =>
-      importer.startsWith(resolvePath('../../src/'))
-        ? resolvePath('fontScaling.js')
-        : null,
-  },
-};
-
 export default defineConfig(({command}) => ({
   root: resolvePath('.'),
   cacheDir: resolvePath('../../.cache/vite'),
   logLevel: 'error',
-  plugins: [jsxPlugin, fontScalingPlugin, createPhoneFilesPlugin()],
+  plugins: [jsxPlugin, createPhoneFilesPlugin()],
   define: {
     __DEV__: JSON.stringify(command === 'serve'),
     global: 'globalThis',

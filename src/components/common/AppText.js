@@ -1,4 +1,6 @@
-import {StyleSheet, Text} from 'react-native';
+import {useContext} from 'react';
+import {StyleSheet} from 'react-native';
+import {TextViewsContext} from '../../context/TextViewsContext';
 import {useColors} from '../../hooks/common/useThemedStyles';
 import {MAX_FONT_SCALE, typography} from '../../theme/tokens';
 
@@ -9,18 +11,21 @@ const AppText = ({
   isCentered = false,
   style,
   ...props
-}) => (
-  <Text
-    maxFontSizeMultiplier={MAX_FONT_SCALE}
-    {...props}
-    style={[
-      styles[variant],
-      isCentered ? styles.centered : styles.leading,
-      {color: useColors()[color]},
-      style,
-    ]}
-  />
-);
+}) => {
+  const {Text} = useContext(TextViewsContext);
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[
+        styles[variant],
+        isCentered ? styles.centered : styles.leading,
+        {color: useColors()[color]},
+        style,
+      ]}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   ...typography,

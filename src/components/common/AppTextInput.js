@@ -1,10 +1,13 @@
-import {StyleSheet, TextInput} from 'react-native';
+import {useContext} from 'react';
+import {StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
+import {TextViewsContext} from '../../context/TextViewsContext';
 import {MAX_FONT_SCALE, MIN_TOUCH_SIZE, spacing} from '../../theme/tokens';
 
 /** A themed input without a frame, which fills the row that contains it. */
 const AppTextInput = ({style, ...props}) => {
   const {colors, dark} = useTheme();
+  const {TextInput} = useContext(TextViewsContext);
   return (
     <TextInput
       placeholderTextColor={colors.secondaryText}

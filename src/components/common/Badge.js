@@ -1,4 +1,5 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useScaledWindow} from '../../hooks/common/useScaledWindow';
 import {useColors} from '../../hooks/common/useThemedStyles';
 import {MAX_SINGLE_LINE_FONT_SCALE, radii, spacing} from '../../theme/tokens';
 import AppText from './AppText';
@@ -17,7 +18,7 @@ const Badge = ({
   label,
   style,
 }) => {
-  const {fontScale} = useWindowDimensions();
+  const {fontScale} = useScaledWindow();
   const size = MIN_SIZE * Math.min(fontScale, MAX_SINGLE_LINE_FONT_SCALE);
   return (
     <View

@@ -1,4 +1,5 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useScaledWindow} from '../../hooks/common/useScaledWindow';
 import {useColors} from '../../hooks/common/useThemedStyles';
 import {MIN_TOUCH_SIZE, radii, spacing} from '../../theme/tokens';
 import AppText from './AppText';
@@ -8,7 +9,7 @@ import IconButton from './IconButton';
 
 // In a narrower window, the action goes below a longer text.
 const MIN_INLINE_WINDOW_WIDTH = 310;
-const MAX_INLINE_TEXT_LENGTH = 52;
+const MAX_INLINE_TEXT_LENGTH = 48;
 
 const TONES = {
   info: {
@@ -37,9 +38,9 @@ const Banner = ({
   ...props
 }) => {
   const backgroundColor = useColors()[TONES[tone].fill];
-  const {width, fontScale} = useWindowDimensions();
+  const {width} = useScaledWindow();
   const isStacked =
-    width / fontScale < MIN_INLINE_WINDOW_WIDTH &&
+    width < MIN_INLINE_WINDOW_WIDTH &&
     [title, message].join('').length > MAX_INLINE_TEXT_LENGTH;
   const action = onAction && (
     <Button

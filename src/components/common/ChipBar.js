@@ -1,4 +1,5 @@
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useScaledWindow} from '../../hooks/common/useScaledWindow';
 import {useThemedStyles} from '../../hooks/common/useThemedStyles';
 import {MIN_TOUCH_SIZE, radii, spacing} from '../../theme/tokens';
 import AppText from './AppText';
@@ -13,9 +14,8 @@ const MIN_REGULAR_WINDOW_WIDTH = 290;
  */
 const ChipBar = ({label, options, value, onChange, isTonal = false}) => {
   const styles = useThemedStyles(createStyles);
-  const {width, fontScale} = useWindowDimensions();
-  const paddingHorizontal =
-    width / fontScale < MIN_REGULAR_WINDOW_WIDTH ? 10 : spacing.lg;
+  const {width} = useScaledWindow();
+  const paddingHorizontal = width < MIN_REGULAR_WINDOW_WIDTH ? 10 : spacing.lg;
   return (
     <View role="radiogroup" aria-label={label}>
       <ScrollView

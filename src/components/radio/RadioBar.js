@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useScaledWindow} from '../../hooks/common/useScaledWindow';
 import {useColors, useThemedStyles} from '../../hooks/common/useThemedStyles';
 import {useRadioStatus} from '../../hooks/radio/useRadioStatus';
 import {useTalkControl} from '../../hooks/radio/useTalkControl';
@@ -37,10 +38,7 @@ const RadioBar = ({channel: {id: channelId, name}}) => {
   const summary = summarizeRadioStatus(facts);
   const {icon, label, fill, content} = getTalkAppearance(control);
   const [statusWidth, setStatusWidth] = useState(Infinity);
-  const fontScale = Math.min(
-    useWindowDimensions().fontScale,
-    MAX_BAR_FONT_SCALE,
-  );
+  const fontScale = Math.min(useScaledWindow().fontScale, MAX_BAR_FONT_SCALE);
   // A narrow bar omits the icon, and then the summary. The button shows the state.
   const spareWidth = statusWidth - spacing.lg - SUMMARY_WIDTH * fontScale;
   const hasSummary = spareWidth >= 0;
