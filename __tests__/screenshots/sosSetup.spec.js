@@ -101,7 +101,7 @@ test('setup that loads, fails and is full', async ({backend, openPhone}) => {
     pattern: /sosContacts/,
     openScreen: async () => {
       await restartWithoutCache(phone);
-      await phone.getButton('SOS').waitFor();
+      await phone.getByRole('heading', 'Channels').waitFor();
       await phone.openLink('sos/setup');
     },
   });

@@ -95,7 +95,7 @@ test('unseen alert from another device', async ({backend, openPhone}) => {
   const eventId = await sender.startSos({position: null});
   await backend.db.doc(`sosEvents/${eventId}`).update({createdAt: new Date(0)});
   const phone = await openPhone(sender, {position: null});
-  await phone.getButton('SOS, Active').click();
+  await phone.openLink('sos/status');
   await captureWithText(phone, /^No one has marked/, 'unseen');
   await phone.getText('Share this phone’s location').click();
   await captureWithText(phone, /^Still searching/, 'locating');

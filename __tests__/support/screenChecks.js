@@ -105,12 +105,16 @@ const findClippedTexts = page =>
   });
 
 /**
- * Returns the clipped texts that are the app's own rather than user content:
- * those whose phrases, between numbers and separators, all occur in its source.
+ * Returns the clipped texts that end in the app's own words, not in user content:
+ * those whose part after the last separator, numbers aside, occurs in its source.
  */
 export const findClippedLabels = async page =>
   (await findClippedTexts(page)).filter(text =>
-    text.split(/[\d·]/).every(phrase => APP_SOURCE.includes(phrase.trim())),
+    text
+      .split(' · ')
+      .at(-1)
+      .split(/\d/)
+      .every(phrase => APP_SOURCE.includes(phrase.trim())),
   );
 
 /**

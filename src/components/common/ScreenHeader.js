@@ -10,10 +10,26 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 import SpringPressable from './SpringPressable';
 
-/** The header of a stack screen. children are its action buttons. */
+const renderSubtitle = (text, style) =>
+  text ? (
+    <AppText
+      variant="metadata"
+      color="secondaryText"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}
+      style={style}>
+      {text}
+    </AppText>
+  ) : null;
+
+/**
+ * The header of a stack screen. children are its action buttons. status follows
+ * subtitle, and stays whole when subtitle is truncated.
+ */
 const ScreenHeader = ({
   title,
   subtitle,
+  status,
   leading,
   onPress,
   pressLabel,
@@ -37,15 +53,10 @@ const ScreenHeader = ({
             maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}>
             {title}
           </AppText>
-          {subtitle ? (
-            <AppText
-              variant="metadata"
-              color="secondaryText"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}>
-              {subtitle}
-            </AppText>
-          ) : null}
+          <View style={styles.subtitleRow}>
+            {renderSubtitle(subtitle, styles.subtitle)}
+            {renderSubtitle(subtitle && status ? `\u00a0· ${status}` : status)}
+          </View>
         </View>
       </TitleContainer>
       {children}
@@ -67,6 +78,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   text: {flex: 1, paddingRight: spacing.sm, paddingVertical: spacing.xs},
+  subtitleRow: {flexDirection: 'row'},
+  subtitle: {flexShrink: 1},
   indentedText: {paddingLeft: spacing.md},
 });
 

@@ -7,6 +7,8 @@ import {formatFileSize} from '../../utils/format';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 
+const MAX_CELL_FONT_SCALE = 1.15;
+
 const FEATURES = [
   ['Channels', limits => String(limits.maxChannelCount)],
   ['File size', limits => formatFileSize(limits.maxFileSizeBytes)],
@@ -25,15 +27,22 @@ const PlanComparison = () => {
   const renderCells = ({label, free, plus}, variant) => (
     <>
       <View style={styles.labelCell}>
-        <AppText>{label}</AppText>
+        <AppText maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>{label}</AppText>
       </View>
       <View style={styles.cell}>
-        <AppText variant={variant} color="secondaryText" isCentered>
+        <AppText
+          variant={variant}
+          color="secondaryText"
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+          isCentered>
           {free}
         </AppText>
       </View>
       <View style={[styles.cell, styles.plusCell]}>
-        <AppText variant="bodyStrong" isCentered>
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+          isCentered>
           {plus}
         </AppText>
       </View>

@@ -51,7 +51,7 @@ const ChannelControls = ({channel, isCompact, onOpenSound}) => {
           key={tile.label}
           style={[
             isCompact && styles.compactTile,
-            tile === routeTile && styles.routeTile,
+            tile.label === AUDIO_ROUTES.bluetooth.label && styles.wideTile,
           ]}
           {...tile}
         />
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
-  routeTile: {minWidth: 76},
+  wideTile: {minWidth: 76},
   compactTile: {minHeight: 54},
 });
 

@@ -12,15 +12,15 @@ const ChannelHeader = ({channel, onOpenSound}) => {
   const onlineCount = useOnlineCount(channel.id);
   const {isRadioOn, setRadioOn} = useRadioControls();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const subtitle = [channel.org, onlineCount > 0 && `${onlineCount} online`]
-    .filter(Boolean)
-    .join(' · ');
 
   const createOpener = routeName => () =>
     navigation.navigate(routeName, {channelId: channel.id});
 
   return (
-    <ScreenHeader title={channel.name} subtitle={subtitle}>
+    <ScreenHeader
+      title={channel.name}
+      subtitle={channel.org}
+      status={onlineCount > 0 && `${onlineCount} online`}>
       <IconButton
         icon="account-plus-outline"
         label="Invite people"

@@ -14,6 +14,7 @@ const SmsConsentField = ({control}) => {
         aria-checked={field.value}
         icon={field.value ? 'checkbox-marked' : 'checkbox-blank-outline'}
         title="They agreed to get SOS texts from Earshot"
+        isDestructive={fieldState.invalid}
         onPress={() => field.onChange(!field.value)}
       />
       {fieldState.error && (
