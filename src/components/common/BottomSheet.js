@@ -4,17 +4,23 @@ import {radii, spacing} from '../../theme/tokens';
 import AppText from './AppText';
 import ModalLayer from './ModalLayer';
 
-/** A sheet for short choices. Text input and long lists belong on a screen. */
-const BottomSheet = ({isVisible, title, onDismiss, children}) => {
-  const {bottom} = useSafeAreaInsets();
+/**
+ * A sheet for short choices. Text input and long lists belong on a screen. footer
+ * stays in view while children scroll.
+ */
+const BottomSheet = ({isVisible, title, footer, onDismiss, children}) => {
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
   return (
     <ModalLayer
       isVisible={isVisible}
       label={title}
       position="bottom"
+      footer={
+        footer && <View style={[styles.footer, {paddingBottom}]}>{footer}</View>
+      }
       onDismiss={onDismiss}
       style={styles.sheet}>
-      <View style={{paddingBottom: bottom + spacing.md}}>
+      <View style={!footer && {paddingBottom}}>
         <AppText
           role="heading"
           variant="heading"
@@ -34,6 +40,11 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.lg,
     marginTop: spacing.xl,
     marginBottom: spacing.md,
+  },
+  footer: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
   },
 });
 

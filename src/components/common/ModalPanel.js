@@ -14,7 +14,7 @@ import {useThemedStyles} from '../../hooks/common/useThemedStyles';
 import {spacing} from '../../theme/tokens';
 
 /** A scrolling panel over a backdrop. position is `center` or `bottom`. */
-const ModalPanel = ({label, position, onDismiss, style, children}) => {
+const ModalPanel = ({label, position, footer, onDismiss, style, children}) => {
   const styles = useThemedStyles(createStyles);
   const {top} = useSafeAreaInsets();
   const isReducedMotion = useReducedMotion();
@@ -66,6 +66,7 @@ const ModalPanel = ({label, position, onDismiss, style, children}) => {
         <ScrollView alwaysBounceVertical={false}>
           <View>{children}</View>
         </ScrollView>
+        {footer}
       </Animated.View>
     </Animated.View>
   );

@@ -11,29 +11,31 @@ const CommunityRulesSheet = ({gate}) => (
   <BottomSheet
     isVisible={gate.isOpen}
     title="Community rules"
+    footer={
+      <>
+        <Button
+          label="Agree and continue"
+          isLoading={gate.isAccepting}
+          onPress={gate.acceptRules}
+        />
+        <Button
+          label="Not now"
+          variant="text"
+          isCompact
+          onPress={gate.closeGate}
+        />
+      </>
+    }
     onDismiss={gate.closeGate}>
     <CommunityRuleList />
-    <View style={styles.footer}>
+    <View style={styles.note}>
       <Footnote>{RULES_ENFORCEMENT_NOTE}</Footnote>
-      <Button
-        label="Agree and continue"
-        isLoading={gate.isAccepting}
-        onPress={gate.acceptRules}
-        style={styles.acceptButton}
-      />
-      <Button
-        label="Not now"
-        variant="text"
-        isCompact
-        onPress={gate.closeGate}
-      />
     </View>
   </BottomSheet>
 );
 
 const styles = StyleSheet.create({
-  footer: {paddingHorizontal: spacing.lg, paddingTop: spacing.sm},
-  acceptButton: {marginTop: spacing.lg, marginBottom: spacing.xs},
+  note: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
 });
 
 export default CommunityRulesSheet;
