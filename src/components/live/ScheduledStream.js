@@ -35,7 +35,7 @@ const ScheduledStream = ({stream, onStart}) => {
   return (
     <Screen
       header={
-        <ScreenHeader title="Scheduled stream">
+        <ScreenHeader title="Scheduled">
           <StreamActions stream={stream} />
         </ScreenHeader>
       }

@@ -1,6 +1,6 @@
 import {usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useUserId} from '../../hooks/auth/useUser';
 import {useMediaState} from '../../hooks/calls/useMediaSession';
 import {useOperation} from '../../hooks/common/useAction';
@@ -50,7 +50,10 @@ const StreamPreview = ({
   );
 
   const notices = (
-    <View style={styles.notices}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.notices}
+      contentContainerStyle={styles.noticesContent}>
       {permission && (
         <Banner
           tone="warning"
@@ -68,7 +71,7 @@ const StreamPreview = ({
           message="Your audience gets your location to within about 100 m, and people nearby see your stream first."
         />
       )}
-    </View>
+    </ScrollView>
   );
 
   const footer = (
@@ -121,7 +124,8 @@ const StreamPreview = ({
 
 const styles = StyleSheet.create({
   tile: {flex: 1, marginHorizontal: spacing.lg},
-  notices: {gap: spacing.sm, padding: spacing.sm},
+  notices: {flexGrow: 0},
+  noticesContent: {gap: spacing.sm, padding: spacing.sm},
   badge: {alignSelf: 'center', marginTop: spacing.sm},
 });
 

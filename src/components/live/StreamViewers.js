@@ -30,13 +30,12 @@ const StreamViewers = ({stream: {id: streamId, hostId, viewerIds}}) => {
         isHost && (
           <Button
             label="Remove"
-            variant="dangerText"
+            variant="secondary"
             isCompact
             onPress={() => {
               setIsListVisible(false);
               setSelectedId(viewerId);
             }}
-            style={styles.removeButton}
           />
         )
       }
@@ -80,7 +79,6 @@ const StreamViewers = ({stream: {id: streamId, hostId, viewerIds}}) => {
 const styles = StyleSheet.create({
   button: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
   badge: {gap: spacing.xs},
-  removeButton: {marginHorizontal: -spacing.lg},
 });
 
 export default memo(StreamViewers);

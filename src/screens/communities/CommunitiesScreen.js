@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import AppText from '../../components/common/AppText';
 import DataList from '../../components/common/DataList';
 import EmptyState from '../../components/common/EmptyState';
+import ListHeading from '../../components/common/ListHeading';
 import SearchField from '../../components/common/SearchField';
 import CommunityCard, {
   COMMUNITY_CARD_HEIGHT,
@@ -18,13 +18,7 @@ import {spacing} from '../../theme/tokens';
 
 const renderRow = ({item}) =>
   item.heading ? (
-    <AppText
-      role="heading"
-      variant="label"
-      color="secondaryText"
-      style={styles.heading}>
-      {item.heading}
-    </AppText>
+    <ListHeading title={item.heading} />
   ) : (
     <CommunityCard
       communityId={item.id}
@@ -71,11 +65,6 @@ const CommunitiesScreen = () => {
 
 const styles = StyleSheet.create({
   field: {marginHorizontal: spacing.lg, marginVertical: spacing.xs},
-  heading: {
-    paddingHorizontal: spacing.xs,
-    paddingTop: spacing.xs,
-    marginBottom: -spacing.xs,
-  },
 });
 
 export default CommunitiesScreen;

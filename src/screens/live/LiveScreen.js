@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import AppText from '../../components/common/AppText';
 import DataList from '../../components/common/DataList';
 import EmptyState from '../../components/common/EmptyState';
+import ListHeading from '../../components/common/ListHeading';
 import StreamCard from '../../components/live/StreamCard';
 import {useServerTime} from '../../hooks/common/useServerTime';
 import {useStreamList} from '../../hooks/live/useStreamList';
@@ -16,9 +16,7 @@ const LiveScreen = () => {
 
   const renderRow = ({item: {heading, stream, distanceKm}}) =>
     heading ? (
-      <AppText role="heading" variant="heading">
-        {heading}
-      </AppText>
+      <ListHeading title={heading} />
     ) : (
       <StreamCard stream={stream} distanceKm={distanceKm} nowMs={nowMs} />
     );
