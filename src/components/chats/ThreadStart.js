@@ -3,6 +3,7 @@ import {spacing} from '../../theme/tokens';
 import {getErrorMessage} from '../../utils/errorMessages';
 import Banner from '../common/Banner';
 import EmptyState from '../common/EmptyState';
+import ErrorState from '../common/ErrorState';
 import Footnote from '../common/Footnote';
 import Skeleton from '../common/Skeleton';
 import Spinner from '../common/Spinner';
@@ -24,6 +25,9 @@ const ThreadStart = ({
   const renderContent = () => {
     if (isLoading) {
       return <Skeleton cardHeight={42} cardStyles={BUBBLE_STYLES} />;
+    }
+    if (error && messages.length === 0) {
+      return <ErrorState error={error} onRetry={retry} />;
     }
     if (error) {
       return (

@@ -1,6 +1,7 @@
 import {format} from 'date-fns/format';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import DarkTheme from '../../components/calls/DarkTheme';
 import ChatVideo from '../../components/chats/ChatVideo';
 import ProgressRing from '../../components/chats/ProgressRing';
 import ErrorState from '../../components/common/ErrorState';
@@ -47,19 +48,21 @@ const ChatMediaScreen = ({route}) => {
   };
 
   return (
-    <Screen
-      header={
-        <ScreenHeader title={displayName} subtitle={format(sentAt, 'PPp')}>
-          <IconButton
-            icon="share-variant-outline"
-            label="Share or save"
-            isDisabled={!uri}
-            onPress={shareFile}
-          />
-        </ScreenHeader>
-      }>
-      {renderContent()}
-    </Screen>
+    <DarkTheme>
+      <Screen
+        header={
+          <ScreenHeader title={displayName} subtitle={format(sentAt, 'PPp')}>
+            <IconButton
+              icon="share-variant-outline"
+              label="Share or save"
+              isDisabled={!uri}
+              onPress={shareFile}
+            />
+          </ScreenHeader>
+        }>
+        {renderContent()}
+      </Screen>
+    </DarkTheme>
   );
 };
 
