@@ -29,16 +29,26 @@ const AuthorLink = ({content, detailText, isOnMedia = false}) => {
           numberOfLines={1}>
           {displayName}
         </AppText>
-        <View style={styles.details}>
-          <AppText
-            variant="metadata"
-            color={color}
-            numberOfLines={1}
-            style={styles.prefix}>
-            {prefix}
-          </AppText>
+        <View style={[styles.details, detailText && styles.wrappedDetails]}>
+          {prefix ? (
+            <>
+              <AppText
+                variant="metadata"
+                color={color}
+                numberOfLines={1}
+                style={styles.prefix}>
+                {prefix}
+              </AppText>
+              <AppText
+                variant="metadata"
+                color={color}
+                style={styles.separator}>
+                ·
+              </AppText>
+            </>
+          ) : null}
           <AppText variant="metadata" color={color} style={styles.age}>
-            {`${prefix ? ' · ' : ''}${age}${editedAt ? ' · Edited' : ''}`}
+            {editedAt ? `${age} · Edited` : age}
           </AppText>
         </View>
       </View>
@@ -56,8 +66,10 @@ const styles = StyleSheet.create({
   },
   text: {flex: 1},
   details: {flexDirection: 'row'},
+  wrappedDetails: {flexWrap: 'wrap'},
   prefix: {flexShrink: 1},
-  age: {flexShrink: 0},
+  separator: {paddingHorizontal: spacing.xs},
+  age: {maxWidth: '100%'},
 });
 
 export default AuthorLink;

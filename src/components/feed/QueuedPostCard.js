@@ -18,8 +18,12 @@ const MEDIA_LABELS = {image: 'Photo', video: 'Video', audio: 'Recording'};
 
 const getStatus = ({status, error}, isOnline) => {
   if (status === 'failed') {
-    const text = `Not posted. ${getErrorMessage(error)}`;
-    return {icon: 'alert-circle-outline', color: 'dangerText', text};
+    return {
+      icon: 'alert-circle-outline',
+      color: 'dangerText',
+      text: 'Not posted',
+      reason: getErrorMessage(error),
+    };
   }
   if (!isOnline) {
     const text = 'Posts when you’re back online';
@@ -70,6 +74,15 @@ const QueuedPostCard = ({job}) => {
           onPress={() => setIsConfirming(true)}
         />
       </View>
+      {status.reason && (
+        <AppText
+          aria-live="polite"
+          variant="metadata"
+          color={status.color}
+          style={styles.reason}>
+          {status.reason}
+        </AppText>
+      )}
       <View style={styles.contentRow}>
         {['image', 'video'].includes(mediaType) && !isSensitive && (
           <Image
@@ -106,6 +119,11 @@ const createStyles = colors =>
       paddingLeft: spacing.md,
     },
     text: {flex: 1, padding: spacing.sm},
+    reason: {
+      marginTop: -spacing.xs,
+      paddingHorizontal: spacing.md,
+      paddingBottom: spacing.md,
+    },
     contentRow: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -9,6 +9,7 @@ import {getErrorMessage} from '../../utils/errorMessages';
 import {isTransientError} from '../../utils/errors';
 import Button from '../common/Button';
 import IconButton from '../common/IconButton';
+import ToastAnchor from '../common/ToastAnchor';
 import AuthorLink from './AuthorLink';
 import ConcealedMedia from './ConcealedMedia';
 import ContentMenuButton from './ContentMenuButton';
@@ -57,32 +58,34 @@ const StoryPage = ({entry, authorEntries, onNext, onPrevious, onClose}) => {
 
   return (
     <>
-      <StoryProgress
-        storyCount={authorEntries.length}
-        currentIndex={authorEntries.indexOf(entry)}
-        progress={progress}
-      />
-      <View style={styles.header}>
-        <AuthorLink content={entry} detailText="" isOnMedia />
-        <IconButton
-          icon={isPaused ? 'play' : 'pause'}
-          label={isPaused ? 'Resume story' : 'Pause story'}
-          color="onFill"
-          onPress={() => setIsPaused(!isPaused)}
+      <ToastAnchor>
+        <StoryProgress
+          storyCount={authorEntries.length}
+          currentIndex={authorEntries.indexOf(entry)}
+          progress={progress}
         />
-        <ContentMenuButton
-          targetType="story"
-          content={entry}
-          color="onFill"
-          onOpenChange={setIsPaused}
-        />
-        <IconButton
-          icon="close"
-          label="Close stories"
-          color="onFill"
-          onPress={onClose}
-        />
-      </View>
+        <View style={styles.header}>
+          <AuthorLink content={entry} detailText="" isOnMedia />
+          <IconButton
+            icon={isPaused ? 'play' : 'pause'}
+            label={isPaused ? 'Resume story' : 'Pause story'}
+            color="onFill"
+            onPress={() => setIsPaused(!isPaused)}
+          />
+          <ContentMenuButton
+            targetType="story"
+            content={entry}
+            color="onFill"
+            onOpenChange={setIsPaused}
+          />
+          <IconButton
+            icon="close"
+            label="Close stories"
+            color="onFill"
+            onPress={onClose}
+          />
+        </View>
+      </ToastAnchor>
       <View style={styles.media}>
         {renderMedia()}
         {reason ? (

@@ -22,7 +22,7 @@ const ComposeStoryScreen = ({route}) => {
       header={
         <ScreenHeader
           title="New story"
-          subtitle="Your followers see it for 24 hours"
+          subtitle="Followers see it for 24 hours"
         />
       }
       footer={

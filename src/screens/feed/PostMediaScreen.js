@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/common/AppText';
 import IconButton from '../../components/common/IconButton';
+import ToastAnchor from '../../components/common/ToastAnchor';
 import ConcealedMedia from '../../components/feed/ConcealedMedia';
 import FullMedia from '../../components/feed/FullMedia';
 import MediaStatus from '../../components/feed/MediaStatus';
@@ -51,24 +52,26 @@ const PostMediaScreen = ({navigation, route}) => {
 
   return (
     <ViewerFrame>
-      <View style={styles.header}>
-        <IconButton
-          icon="close"
-          label="Close"
-          color="onFill"
-          onPress={navigation.goBack}
-          style={styles.closeButton}
-        />
-        {media.length > 1 && (
-          <>
-            {renderStepButton('chevron-left', 'Previous photo', -1)}
-            <AppText variant="bodyStrong" color="onFill">
-              {`${index + 1} of ${media.length}`}
-            </AppText>
-            {renderStepButton('chevron-right', 'Next photo', 1)}
-          </>
-        )}
-      </View>
+      <ToastAnchor>
+        <View style={styles.header}>
+          <IconButton
+            icon="close"
+            label="Close"
+            color="onFill"
+            onPress={navigation.goBack}
+            style={styles.closeButton}
+          />
+          {media.length > 1 && (
+            <>
+              {renderStepButton('chevron-left', 'Previous photo', -1)}
+              <AppText variant="bodyStrong" color="onFill">
+                {`${index + 1} of ${media.length}`}
+              </AppText>
+              {renderStepButton('chevron-right', 'Next photo', 1)}
+            </>
+          )}
+        </View>
+      </ToastAnchor>
       <View key={item.url} style={styles.page}>
         {renderMedia()}
       </View>
