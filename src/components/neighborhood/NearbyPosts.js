@@ -23,6 +23,7 @@ const NearbyPosts = ({center}) => {
   const source = useNearbyPosts(center, radiusKm);
   const openComposer = useOpenNearbyComposer();
   const [isMapVisible, setIsMapVisible] = useState(false);
+  const hasLoadFailed = Boolean(source.error) && !source.data?.length;
   const getDetailText = useCallback(
     post => formatDistance(getDistanceKm(center, post)),
     [center],
@@ -55,7 +56,9 @@ const NearbyPosts = ({center}) => {
           destination={DESTINATION}
           getDetailText={getDetailText}
           header={
-            <Banner message="Posts come from neighbors and are not official emergency information." />
+            !hasLoadFailed && (
+              <Banner message="Posts are not official emergency information." />
+            )
           }
           emptyState={
             <EmptyState

@@ -31,7 +31,7 @@ const ProProfileCard = ({profile, center}) => {
         </View>
       </View>
       <AppText>{headline}</AppText>
-      <SkillList skills={skills} isSingleLine />
+      <SkillList skills={skills} maxCount={2} />
     </Card>
   );
 };

@@ -6,6 +6,20 @@ import Skeleton from '../../components/common/Skeleton';
 import ProProfileForm from '../../components/neighborhood/ProProfileForm';
 import {useUserId} from '../../hooks/auth/useUser';
 import {useProProfile} from '../../hooks/neighborhood/useProProfiles';
+import {radii, spacing} from '../../theme/tokens';
+
+const MULTILINE_STYLE = {marginTop: spacing.xl, borderRadius: radii.control};
+const SINGLE_LINE_STYLE = {
+  marginTop: spacing.xl,
+  height: 50,
+  borderRadius: radii.full,
+};
+const FIELD_STYLES = [
+  SINGLE_LINE_STYLE,
+  SINGLE_LINE_STYLE,
+  MULTILINE_STYLE,
+  MULTILINE_STYLE,
+];
 
 const ProProfileEditorScreen = ({navigation}) => {
   const {data: profile, error, retry} = useProProfile(useUserId());
@@ -17,7 +31,11 @@ const ProProfileEditorScreen = ({navigation}) => {
         <ErrorState error={error} onRetry={retry} />
       ) : (
         <ScrollContent>
-          <Skeleton rowCount={4} cardHeight={88} />
+          <Skeleton
+            rowCount={FIELD_STYLES.length}
+            cardHeight={120}
+            cardStyles={FIELD_STYLES}
+          />
         </ScrollContent>
       )}
     </Screen>
