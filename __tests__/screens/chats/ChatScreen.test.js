@@ -5,6 +5,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import {FlatList} from 'react-native';
 import {MESSAGE_PAGE_SIZE} from '../../../functions/shared/chats';
 import {DomainError} from '../../../functions/shared/errors';
 import MessageRow from '../../../src/components/chats/MessageRow';
@@ -320,4 +321,15 @@ test('stops a voice note at 60 s on the free plan without sending it', async () 
 
   expect(await screen.findByText(/limit of 1:00/)).toBeOnTheScreen();
   expect(selectMessageJobs(store.getState())).toEqual([]);
+});
+
+test('fills an empty thread with its empty state', async () => {
+  const {emitMessages} = await renderChat();
+
+  await emitMessages([]);
+
+  const {props} = screen.UNSAFE_getByType(FlatList);
+  expect(screen.getByText('Say hello')).toBeOnTheScreen();
+  expect(props.contentContainerStyle).toMatchObject({flexGrow: 1});
+  expect(props.ListFooterComponentStyle).toMatchObject({flexGrow: 1});
 });

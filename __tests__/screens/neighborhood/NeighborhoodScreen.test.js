@@ -45,6 +45,14 @@ const reopenAppAfterMove = async ({store, device}, distanceKm) => {
   await act(async () => store.dispatch(foregroundChanged(true)));
 };
 
+test('states that posts are not official emergency information', async () => {
+  await renderPosts();
+
+  expect(
+    screen.getByText('Posts are not official emergency information.'),
+  ).toBeOnTheScreen();
+});
+
 test('omits the distant posts of a page that was cached for another center', async () => {
   await renderPosts();
 

@@ -68,8 +68,8 @@ const styles = StyleSheet.create({
   details: {flexDirection: 'row'},
   wrappedDetails: {flexWrap: 'wrap'},
   prefix: {flexShrink: 1},
-  separator: {paddingHorizontal: spacing.xs},
-  age: {maxWidth: '100%'},
+  separator: {flexShrink: 0, paddingHorizontal: spacing.xs},
+  age: {flexShrink: 0, maxWidth: '100%'},
 });
 
 export default AuthorLink;
