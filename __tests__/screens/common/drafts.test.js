@@ -198,20 +198,46 @@ test('a restored post keeps its sensitive flag and the photos that still exist',
   expect(getDraftEntries({store})).toEqual([]);
 });
 
-test('a community whose response was lost keeps its id after a restart', async () => {
+/** Restarts after a createCommunity request that succeeded without a response. */
+const restoreCreatedCommunity = async () => {
   const {operation, callOperation} = mockOperation('createCommunity');
   operation.mockRejectedValue({code: 'timeout'});
   const session = await typeDraft(FORMS.community, {callOperation});
   await pressControl('Create community');
-  await openForm(FORMS.community, await killApp(session), {
+  const {store} = await openForm(FORMS.community, await killApp(session), {
     callOperation,
     communities: {subscribeToCommunity: emitValue({name: 'Crew'})},
   });
+  return {operation, store};
+};
+
+test('a community whose response was lost keeps its id after a restart', async () => {
+  const {operation} = await restoreCreatedCommunity();
 
   await pressControl('Save');
 
   const [[firstInput], [secondInput]] = operation.mock.calls;
   expect(secondInput.communityId).toBe(firstInput.communityId);
+});
+
+test('a community that is started after a restored one has a new id', async () => {
+  const {operation} = await restoreCreatedCommunity();
+  await pressButton('Start new');
+  await fireEventAsync.changeText(screen.getByLabelText('Name'), 'Book club');
+
+  await pressControl('Create community');
+
+  const [[firstInput], [secondInput]] = operation.mock.calls;
+  expect(secondInput).toMatchObject({name: 'Book club', description: ''});
+  expect(secondInput.communityId).not.toBe(firstInput.communityId);
+});
+
+test('starting a new community removes the restored draft', async () => {
+  const {store} = await restoreCreatedCommunity();
+
+  await pressButton('Start new');
+
+  expect(getDraftEntries({store})).toEqual([]);
 });
 
 test('an edit dismisses the toast whose Retry would send the earlier input', async () => {

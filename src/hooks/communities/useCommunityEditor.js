@@ -13,6 +13,8 @@ const attemptedIdSchema = v.fallback(v.nullable(idSchema), null);
 /**
  * Edits community, or creates one if it is undefined. The draft of a new one
  * keeps the id of an unconfirmed attempt, so a restart creates no second one.
+ * createdCommunity is set if that attempt succeeded, and a save then changes it
+ * until resetDraft starts another community.
  */
 export const useCommunityEditor = (community, onSaved) => {
   const draftKey = `community/${community?.id ?? 'new'}`;
@@ -25,10 +27,12 @@ export const useCommunityEditor = (community, onSaved) => {
     attemptedIdSchema,
   );
   const [restoredId] = useState(attemptedId);
-  const [communityId] = useState(
+  const [communityId, setCommunityId] = useState(
     () => community?.id ?? restoredId ?? createId(),
   );
-  const {data: createdCommunity} = useCommunity(restoredId);
+  const {data: createdCommunity} = useCommunity(
+    communityId === restoredId ? restoredId : null,
+  );
 
   const clearDraft = () => {
     clearFields();
@@ -41,9 +45,14 @@ export const useCommunityEditor = (community, onSaved) => {
 
   return {
     form,
-    isExisting: Boolean(community ?? createdCommunity),
+    createdCommunity,
     isSaving,
     clearDraft,
+    resetDraft: () => {
+      form.reset();
+      updateAttemptedId(() => null);
+      setCommunityId(createId());
+    },
     saveDetails: details => {
       if (community) {
         saveCommunity({communityId, ...details});

@@ -1,10 +1,10 @@
 import Banner from '../../components/common/Banner';
 import Button from '../../components/common/Button';
 import DiscardChangesDialog from '../../components/common/DiscardChangesDialog';
+import FormContent from '../../components/common/FormContent';
 import FormField from '../../components/common/FormField';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
-import ScrollContent from '../../components/common/ScrollContent';
 import CommunityRulesSheet from '../../components/moderation/CommunityRulesSheet';
 import {useCommunityEditor} from '../../hooks/communities/useCommunityEditor';
 import {useRulesGate} from '../../hooks/moderation/useRulesGate';
@@ -14,12 +14,19 @@ import {ROUTES} from '../../navigation/routes';
 const CommunityEditorScreen = ({navigation, route}) => {
   const community = route.params?.community;
   const rulesGate = useRulesGate();
-  const {form, isExisting, isSaving, saveDetails, clearDraft} =
-    useCommunityEditor(community, communityId =>
-      community
-        ? navigation.goBack()
-        : navigation.replace(ROUTES.COMMUNITY, {communityId}),
-    );
+  const {
+    form,
+    createdCommunity,
+    isSaving,
+    saveDetails,
+    clearDraft,
+    resetDraft,
+  } = useCommunityEditor(community, communityId =>
+    community
+      ? navigation.goBack()
+      : navigation.replace(ROUTES.COMMUNITY, {communityId}),
+  );
+  const isExisting = Boolean(community ?? createdCommunity);
   const handleSubmit = form.handleSubmit(details =>
     rulesGate.runAfterAcceptance(() => saveDetails(details)),
   );
@@ -36,7 +43,15 @@ const CommunityEditorScreen = ({navigation, route}) => {
           onPress={handleSubmit}
         />
       }>
-      <ScrollContent>
+      <FormContent isSaving={isSaving}>
+        {createdCommunity && (
+          <Banner
+            tone="warning"
+            message={`“${createdCommunity.name}” was already created. Saving changes it.`}
+            actionLabel="Start new"
+            onAction={resetDraft}
+          />
+        )}
         <FormField
           control={form.control}
           name="name"
@@ -57,7 +72,7 @@ const CommunityEditorScreen = ({navigation, route}) => {
           icon="earth"
           message="Anyone on Earshot can find a community, read its posts and join it."
         />
-      </ScrollContent>
+      </FormContent>
       <CommunityRulesSheet gate={rulesGate} />
       <DiscardChangesDialog
         hasChanges={form.formState.isDirty && !isSaving}
