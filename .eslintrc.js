@@ -54,9 +54,18 @@ const REACT = createRestriction(
   'This layer must not depend on React.',
 );
 
+const EFFECT_EVENT = {
+  name: 'react',
+  importNames: ['useEffectEvent'],
+  message:
+    'React 19.2 never updates it in a memo component. Import hooks/common/useEffectEvent.',
+};
+
 const restrictImports = (files, patterns) => ({
   files,
-  rules: {'no-restricted-imports': ['error', {patterns}]},
+  rules: {
+    'no-restricted-imports': ['error', {patterns, paths: [EFFECT_EVENT]}],
+  },
 });
 
 const APP = [DEV, SERVER, PLATFORM, NATIVE];

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {
   Animated,
   BackHandler,
@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useReducedMotion} from '../../context/ReducedMotionContext';
+import {useEffectEvent} from '../../hooks/common/useEffectEvent';
 import {useThemedStyles} from '../../hooks/common/useThemedStyles';
 import {spacing} from '../../theme/tokens';
 
