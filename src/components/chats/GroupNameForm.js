@@ -2,10 +2,10 @@ import {groupTitleSchema} from '../../../functions/shared/chats';
 import {useSchemaForm} from '../../hooks/common/useSchemaForm';
 import Button from '../common/Button';
 import DiscardChangesDialog from '../common/DiscardChangesDialog';
+import FormContent from '../common/FormContent';
 import FormField from '../common/FormField';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
-import ScrollContent from '../common/ScrollContent';
 
 /** A screen that submits `{title}`. children show below the field. */
 const GroupNameForm = ({
@@ -28,7 +28,7 @@ const GroupNameForm = ({
           onPress={handleSubmit}
         />
       }>
-      <ScrollContent>
+      <FormContent isSaving={isPending}>
         <FormField
           control={form.control}
           name="title"
@@ -38,7 +38,7 @@ const GroupNameForm = ({
           onSubmitEditing={handleSubmit}
         />
         {children}
-      </ScrollContent>
+      </FormContent>
       <DiscardChangesDialog hasChanges={form.formState.isDirty && !isPending} />
     </Screen>
   );

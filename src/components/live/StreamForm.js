@@ -6,10 +6,10 @@ import {useRulesGate} from '../../hooks/moderation/useRulesGate';
 import {getErrorMessage} from '../../utils/errorMessages';
 import Button from '../common/Button';
 import DiscardChangesDialog from '../common/DiscardChangesDialog';
+import FormContent from '../common/FormContent';
 import FormField from '../common/FormField';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
-import ScrollContent from '../common/ScrollContent';
 import CommunityRulesSheet from '../moderation/CommunityRulesSheet';
 import AudienceField from './AudienceField';
 import ScheduleField from './ScheduleField';
@@ -52,7 +52,7 @@ const StreamForm = ({stream}) => {
           onPress={handleSubmit}
         />
       }>
-      <ScrollContent>
+      <FormContent isSaving={isSaving}>
         <FormField
           control={form.control}
           name="title"
@@ -62,7 +62,7 @@ const StreamForm = ({stream}) => {
         />
         <AudienceField control={form.control} />
         <ScheduleField control={form.control} isOptional={!stream} />
-      </ScrollContent>
+      </FormContent>
       <CommunityRulesSheet gate={rulesGate} />
       <DiscardChangesDialog
         hasChanges={form.formState.isDirty && isFocused && !isSaving}

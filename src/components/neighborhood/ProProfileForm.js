@@ -9,9 +9,9 @@ import {useLocateDevice} from '../../hooks/neighborhood/useCoarseLocation';
 import {useSaveProProfile} from '../../hooks/neighborhood/useProProfiles';
 import Button from '../common/Button';
 import DiscardChangesDialog from '../common/DiscardChangesDialog';
+import FormContent from '../common/FormContent';
 import FormField from '../common/FormField';
 import Screen from '../common/Screen';
-import ScrollContent from '../common/ScrollContent';
 import Section from '../common/Section';
 import SwitchListItem from '../common/SwitchListItem';
 import CommunityRulesSheet from '../moderation/CommunityRulesSheet';
@@ -56,7 +56,7 @@ const ProProfileForm = ({header, profile, onSaved}) => {
           )}
         />
       }>
-      <ScrollContent>
+      <FormContent isSaving={isSaving}>
         <FormField
           control={control}
           name="headline"
@@ -98,7 +98,7 @@ const ProProfileForm = ({header, profile, onSaved}) => {
             onChange={isVisible => setField('visible', isVisible)}
           />
         </Section>
-      </ScrollContent>
+      </FormContent>
       <CommunityRulesSheet gate={rulesGate} />
       <DiscardChangesDialog
         hasChanges={formState.isDirty && !isSaving}

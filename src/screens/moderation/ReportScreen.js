@@ -1,10 +1,10 @@
 import {reportDetailsSchema} from '../../../functions/shared/moderation';
 import Button from '../../components/common/Button';
 import DiscardChangesDialog from '../../components/common/DiscardChangesDialog';
+import FormContent from '../../components/common/FormContent';
 import FormField from '../../components/common/FormField';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
-import ScrollContent from '../../components/common/ScrollContent';
 import Section from '../../components/common/Section';
 import ReportConsequence from '../../components/moderation/ReportConsequence';
 import ReportReasonPicker from '../../components/moderation/ReportReasonPicker';
@@ -54,7 +54,7 @@ const ReportScreen = ({navigation, route}) => {
           onPress={handleSubmit}
         />
       }>
-      <ScrollContent>
+      <FormContent isSaving={isSubmitting}>
         <Section
           title={`What’s wrong with this ${noun}?`}
           note="If someone is in danger, call your local emergency number.">
@@ -79,7 +79,7 @@ const ReportScreen = ({navigation, route}) => {
             />
           </>
         )}
-      </ScrollContent>
+      </FormContent>
       <DiscardChangesDialog
         hasChanges={note !== '' && !isSubmitting}
         onDiscard={clearDraft}

@@ -3,10 +3,10 @@ import {Keyboard} from 'react-native';
 import {phoneContactSchema} from '../../../functions/shared/sos';
 import Button from '../../components/common/Button';
 import DiscardChangesDialog from '../../components/common/DiscardChangesDialog';
+import FormContent from '../../components/common/FormContent';
 import FormField from '../../components/common/FormField';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
-import ScrollContent from '../../components/common/ScrollContent';
 import SelectField from '../../components/common/SelectField';
 import SmsConsentField from '../../components/sos/SmsConsentField';
 import {useServices} from '../../context/ServicesContext';
@@ -68,7 +68,7 @@ const SosAddPhoneScreen = ({navigation, route}) => {
           onPress={handleSubmit}
         />
       }>
-      <ScrollContent ref={scrollRef}>
+      <FormContent isSaving={isSaving} ref={scrollRef}>
         <FormField
           control={control}
           name="name"
@@ -94,7 +94,7 @@ const SosAddPhoneScreen = ({navigation, route}) => {
           hint={formattedNumber && `We’ll text ${formattedNumber}`}
         />
         <SmsConsentField control={control} />
-      </ScrollContent>
+      </FormContent>
       <DiscardChangesDialog hasChanges={formState.isDirty && !isSaving} />
     </Screen>
   );
