@@ -3,16 +3,11 @@ import {useServices} from '../../context/ServicesContext';
 import {createPhoneBookEntries, searchPhoneBook} from '../../utils/phoneBook';
 import {usePermission} from '../common/usePermission';
 
-// More than the two screens within which DataList calls loadMore.
-export const FIRST_PAGE_SIZE = 30;
-
 /** Returns a DataList source with the phone's numbers that match inputText. */
 export const usePhoneBook = inputText => {
   const {contacts} = useServices();
   const {status, requestPermission} = usePermission('contacts');
   const [{entries, error}, setResult] = useState({});
-  const [expandedText, setExpandedText] = useState(null);
-  const maxCount = inputText === expandedText ? Infinity : FIRST_PAGE_SIZE;
 
   const loadEntries = useCallback(async () => {
     try {
@@ -33,15 +28,9 @@ export const usePhoneBook = inputText => {
   }, [loadEntries]);
 
   const data = useMemo(
-    () => entries && searchPhoneBook(entries, inputText, maxCount),
-    [entries, inputText, maxCount],
+    () => entries && searchPhoneBook(entries, inputText),
+    [entries, inputText],
   );
 
-  return {
-    data,
-    error,
-    isLoading: !entries && !error,
-    retry: loadEntries,
-    loadMore: () => data?.length === maxCount && setExpandedText(inputText),
-  };
+  return {data, error, isLoading: !entries && !error, retry: loadEntries};
 };
