@@ -8,9 +8,6 @@ jest.mock(
 // The stack navigator and the notifier import deprecated React Native modules.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
 
-// React Native defines this, but its Jest preset does not.
-global.requestIdleCallback = callback => setTimeout(callback, 0);
-
 configure({asyncUtilTimeout: 10000});
 
 // The library's own clean-up yields to timers first, so a list would update

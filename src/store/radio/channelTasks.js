@@ -1,37 +1,24 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
-import {createIdleQueue} from '../../utils/idleQueue';
 import {getJoinedChannels} from '../channels/channelEndpoints';
 import {observeListener, observeState} from '../common/observers';
 import {activityChanged} from './activitySlice';
 import {queueArrivingClips} from './clipTasks';
 import {selectRadioChannels} from './engineSelectors';
 import {getChannelState, getClipsCacheKey} from './radioEndpoints';
-import {selectActiveChannel} from './radioSelectors';
 import {channelLeft} from './radioSettingsSlice';
 
 export const REVEAL_DELAY_MS = 150;
-export const IMMEDIATE_CHANNEL_COUNT = 4;
 
-/**
- * Follows the floor, presence and new clips of every joined channel. The clip
- * listeners of a long list start when the thread is idle, so that they delay
- * neither the first screen nor the floors that going online waits for.
- */
+/** Follows the floor, presence and new clips of every joined channel. */
 export const followJoinedChannels = (store, extra) => {
   const stopFunctionsByChannelId = new Map();
-  const startWhenIdle = createIdleQueue();
 
-  const startFollowing = (channelId, index) => {
-    const followClips = () => queueArrivingClips(store, extra, channelId);
-    const isImmediate =
-      index < IMMEDIATE_CHANNEL_COUNT ||
-      channelId === selectActiveChannel(store.getState())?.id;
+  const startFollowing = channelId =>
     stopFunctionsByChannelId.set(channelId, [
       store.dispatch(getChannelState.initiate(channelId)).unsubscribe,
-      isImmediate ? followClips() : startWhenIdle(followClips),
+      queueArrivingClips(store, extra, channelId),
     ]);
-  };
 
   const stopFollowing = channelId => {
     const stopFunctions = stopFunctionsByChannelId.get(channelId);
