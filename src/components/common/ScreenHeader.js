@@ -55,7 +55,10 @@ const ScreenHeader = ({
           </AppText>
           <View style={styles.subtitleRow}>
             {renderSubtitle(subtitle, styles.subtitle)}
-            {renderSubtitle(subtitle && status ? `\u00a0· ${status}` : status)}
+            {renderSubtitle(
+              subtitle && status ? `\u00a0· ${status}` : status,
+              styles.status,
+            )}
           </View>
         </View>
       </TitleContainer>
@@ -80,6 +83,7 @@ const styles = StyleSheet.create({
   text: {flex: 1, paddingRight: spacing.sm, paddingVertical: spacing.xs},
   subtitleRow: {flexDirection: 'row'},
   subtitle: {flexShrink: 1},
+  status: {flexShrink: 0},
   indentedText: {paddingLeft: spacing.md},
 });
 
