@@ -2,6 +2,7 @@
 const REQUEST_TIMEOUT_MS = 15000;
 const LISTEN_URL_PATTERN = /\/Listen\/channel\?(?!.*RID=rpc)/;
 const CALLABLE_URL_PATTERN = '**/earshot-api';
+const UNUSED_TARGET_ID = 999999;
 
 /** Runs in the page. Timers of timeoutMs then expire only on request. */
 const suspendTimeouts = timeoutMs => {
@@ -30,6 +31,18 @@ const suspendTimeouts = timeoutMs => {
 };
 
 /**
+ * The emulator answers nothing on a stream whose first message is empty. The SDK
+ * ignores the refusal of this message, since it does not know its targetId.
+ */
+const createDeniedRead = database => ({
+  database,
+  addTarget: {
+    targetId: UNUSED_TARGET_ID,
+    documents: {documents: [`${database}/documents/held/request`]},
+  },
+});
+
+/**
  * Returns a WebChannel request body in which each target that matches pattern is
  * an empty message. The messages are numbered, so none can be removed.
  */
@@ -46,7 +59,11 @@ const removeTargets = (body, pattern, heldTargetIds) => {
       heldTargetIds.delete(addTarget.targetId);
     }
     if (heldTargetIds.has(addTarget?.targetId ?? removeTarget)) {
-      fields.set(name, JSON.stringify({database}));
+      const isFirst = fields.get('ofs') === '0' && name === 'req0___data__';
+      fields.set(
+        name,
+        JSON.stringify(isFirst ? createDeniedRead(database) : {database}),
+      );
     }
   }
   return fields.toString();
