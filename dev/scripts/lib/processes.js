@@ -4,6 +4,8 @@ import {fileURLToPath} from 'node:url';
 
 const SHUTDOWN_TIMEOUT_MS = 15000;
 
+export const INTERRUPTED_EXIT_CODE = 130;
+
 export const ROOT_DIRECTORY = fileURLToPath(
   new URL('../../..', import.meta.url),
 );
@@ -59,7 +61,7 @@ export const runCommandArguments = () => {
 /** Runs main, then every cleanup, and exits with the code that main returns. */
 export const runScript = async main => {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => exitScript(130));
+    process.on(signal, () => exitScript(INTERRUPTED_EXIT_CODE));
   }
   process.stdout.on('error', () => exitScript(1));
   try {
