@@ -1,5 +1,6 @@
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useUser} from '../../hooks/auth/useUser';
+import {useScaledWindow} from '../../hooks/common/useScaledWindow';
 import {spacing} from '../../theme/tokens';
 import {getFirstName} from '../../utils/names';
 import ChatAvatar from '../chats/ChatAvatar';
@@ -20,9 +21,8 @@ const getRingColor = ({phase, status}) => {
 
 /** The avatar, name and status of a call without video. */
 const CallSummary = ({call, party}) => {
-  const {height, fontScale} = useWindowDimensions();
   const caller = useUser(call.callerId);
-  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+  const isCompact = useScaledWindow().height < MIN_REGULAR_HEIGHT;
   const avatarSize = isCompact ? 88 : 132;
 
   return (

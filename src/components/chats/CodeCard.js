@@ -1,4 +1,5 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useScaledWindow} from '../../hooks/common/useScaledWindow';
 import {spacing} from '../../theme/tokens';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -7,8 +8,8 @@ const MIN_FOUR_COLUMN_WIDTH = 310;
 
 /** Shows the groups of a code in four columns, or in three with large text. */
 const CodeCard = ({label, groups}) => {
-  const {width, fontScale} = useWindowDimensions();
-  const minWidth = width / fontScale < MIN_FOUR_COLUMN_WIDTH ? '33.3%' : '25%';
+  const {width} = useScaledWindow();
+  const minWidth = width < MIN_FOUR_COLUMN_WIDTH ? '33.3%' : '25%';
   return (
     <Card>
       <View
