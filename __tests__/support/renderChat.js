@@ -14,13 +14,15 @@ const getSecret = async name =>
 
 /** Renders the direct chat of alex, in which maya has written "East gate". */
 export const renderChat = async ({
+  fixture,
   chatFields,
   subscribeToReceipts = emitValue([]),
   repositories,
   services,
   ...options
 } = {}) => {
-  const {chat, chatKey, keyRecord, identities} = await createChatFixture();
+  const {chat, chatKey, keyRecord, identities} =
+    fixture ?? (await createChatFixture());
   const createMessage = async (id, text) => ({
     id,
     sentAt: Date.now(),

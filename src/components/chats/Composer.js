@@ -71,7 +71,7 @@ const Composer = ({range, replyToId, onCancelReply, onSent}) => {
           {...getButtonProps()}
         />
       </View>
-      <DiscardChangesDialog hasChanges={hasVoiceNote} />
+      <DiscardChangesDialog hasChanges={voiceNote.recorder.isRecording} />
     </>
   );
 };

@@ -1,10 +1,10 @@
-import {useState} from 'react';
 import {useServices} from '../../context/ServicesContext';
 import {sendAttachment} from '../../store/chats/attachmentThunks';
 import {isTransientError} from '../../utils/errors';
 import {ignoreError} from '../../utils/promises';
 import {useAction} from '../common/useAction';
 import {useVoiceRecorder} from '../common/useVoiceRecorder';
+import {useVoiceNoteDraft} from './useVoiceNoteDraft';
 
 /**
  * Records a voice note for destination. A recording that the user did not end,
@@ -12,7 +12,7 @@ import {useVoiceRecorder} from '../common/useVoiceRecorder';
  */
 export const useVoiceNote = (destination, onSent) => {
   const {files} = useServices();
-  const [unsentFile, setUnsentFile] = useState(null);
+  const [unsentFile, setUnsentFile] = useVoiceNoteDraft(destination.chatId);
 
   const [sendFile] = useAction(
     file => dispatch =>
