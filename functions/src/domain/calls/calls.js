@@ -6,6 +6,7 @@ import {requireChat} from '../chats/chatDocuments.js';
 import {openDirectChat} from '../chats/directChats.js';
 import {forEachSnapshot, readDocument} from '../common/documents.js';
 import {assertNotBlocked} from '../common/users.js';
+import {requireActiveUser} from '../moderation/publishing.js';
 import {
   getCallLockReference,
   getCallReference,
@@ -78,7 +79,10 @@ export const startCall = async (context, userId, input) => {
   const {chatId} = input.chatId
     ? input
     : await openDirectChat(context, userId, input);
-  const {chat, calleeIds} = await requireCallees(context, userId, chatId);
+  const [{chat, calleeIds}] = await Promise.all([
+    requireCallees(context, userId, chatId),
+    requireActiveUser(context, userId),
+  ]);
 
   return retryOnConflict(async () => {
     const isReplay = (await getCallReference(context, callId).get()).exists;

@@ -2,6 +2,7 @@ import {getDirectChatId, getOtherMemberIds} from '../../../shared/chats.js';
 import {DomainError} from '../../../shared/errors.js';
 import {createIfAbsent, readDocument} from '../common/documents.js';
 import {assertNotBlocked, requireUser} from '../common/users.js';
+import {requireActiveUser} from '../moderation/publishing.js';
 import {createChatFields} from './chatDocuments.js';
 
 /** Returns `{chatId}`. The chat is in neither list until it has a message. */
@@ -13,7 +14,10 @@ export const openDirectChat = async (context, userId, {userId: peerId}) => {
   const reference = context.db.doc(`chats/${chatId}`);
   if (!(await readDocument(reference))) {
     const memberIds = [userId, peerId];
-    await Promise.all(memberIds.map(id => requireUser(context, id)));
+    await Promise.all([
+      requireActiveUser(context, userId),
+      requireUser(context, peerId),
+    ]);
     await assertNotBlocked(context, userId, peerId);
     await createIfAbsent(
       reference,

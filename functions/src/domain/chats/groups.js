@@ -3,6 +3,7 @@ import {getOtherMemberIds, MAX_GROUP_SIZE} from '../../../shared/chats.js';
 import {DomainError} from '../../../shared/errors.js';
 import {GRPC_STATUS} from '../common/documents.js';
 import {assertNotBlocked, requireUser} from '../common/users.js';
+import {requireActiveUser} from '../moderation/publishing.js';
 import {
   addEntryToBatch,
   assertChatMember,
@@ -26,7 +27,10 @@ const checkInvitees = async (context, userId, newIds, memberCount) => {
       `${memberCount} members and ${newIds.length} invitees exceed MAX_GROUP_SIZE ${MAX_GROUP_SIZE}`,
     );
   }
-  await Promise.all([userId, ...newIds].map(id => requireUser(context, id)));
+  await Promise.all([
+    requireActiveUser(context, userId),
+    ...newIds.map(id => requireUser(context, id)),
+  ]);
   await Promise.all(newIds.map(id => assertNotBlocked(context, userId, id)));
   return filterStrangerRecipients(context, userId, newIds);
 };
@@ -98,11 +102,12 @@ export const createGroup = async (context, userId, input) => {
 };
 
 export const renameGroup = (context, userId, {chatId, title}) =>
-  updateGroup(context, userId, chatId, chat =>
-    chat.title === title
+  updateGroup(context, userId, chatId, async chat => {
+    await requireActiveUser(context, userId);
+    return chat.title === title
       ? null
-      : {fields: {title}, event: {name: 'groupRenamed', title}},
-  );
+      : {fields: {title}, event: {name: 'groupRenamed', title}};
+  });
 
 export const addGroupMembers = (context, userId, {chatId, memberIds}) =>
   updateGroup(context, userId, chatId, async chat => {

@@ -25,6 +25,16 @@ export const attachUploads = (context, documentPath, {senderId, mediaUrls}) =>
     ),
   );
 
+/** getEndMs receives the member's current throttledUntil. */
+export const updateThrottle = (context, chatId, memberId, getEndMs) =>
+  updateChat(context, chatId, chat => {
+    if (!chat?.memberIds.includes(memberId)) {
+      return null;
+    }
+    const endMs = getEndMs(chat.members[memberId].throttledUntil);
+    return {fields: {[`members.${memberId}.throttledUntil`]: new Date(endMs)}};
+  });
+
 /** Rules cannot count writes, so they enforce the time that this stores. */
 const throttleSender = async (context, chatId, senderId) => {
   try {
@@ -33,11 +43,10 @@ const throttleSender = async (context, chatId, senderId) => {
     if (error.code !== 'rate-limited') {
       throw error;
     }
-    const endDate = new Date(context.clock.now() + error.details.retryAfterMs);
-    await updateChat(context, chatId, chat =>
-      chat?.memberIds.includes(senderId)
-        ? {fields: {[`members.${senderId}.throttledUntil`]: endDate}}
-        : null,
+    const endMs = context.clock.now() + error.details.retryAfterMs;
+    // A delayed trigger must not shorten the throttle of a suspension.
+    await updateThrottle(context, chatId, senderId, currentMs =>
+      Math.max(currentMs, endMs),
     );
   }
 };

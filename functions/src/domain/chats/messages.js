@@ -1,5 +1,10 @@
 import {DomainError} from '../../../shared/errors.js';
-import {readDocument, requireDocument} from '../common/documents.js';
+import {
+  forEachSnapshot,
+  readDocument,
+  requireDocument,
+} from '../common/documents.js';
+import {requireActiveUser} from '../moderation/publishing.js';
 import {
   assertChatMember,
   getLastMessageFields,
@@ -9,7 +14,7 @@ import {
 } from './chatDocuments.js';
 import {deleteMatchingMedia} from './deletion.js';
 import {assertPeerReachable} from './directChats.js';
-import {attachUploads} from './messageProcessing.js';
+import {attachUploads, updateThrottle} from './messageProcessing.js';
 
 const MAX_DELETED_ID_COUNT = 30;
 
@@ -27,6 +32,7 @@ export const checkMessageWrite = async (context, userId, input) => {
     return {isStored: true};
   }
   const chat = await requireChat(context, userId, chatId);
+  await requireActiveUser(context, userId);
   await assertPeerReachable(context, userId, chat);
   const retryAfterMs =
     chat.members[userId].throttledUntil - context.clock.now();
@@ -39,6 +45,13 @@ export const checkMessageWrite = async (context, userId, input) => {
   }
   return {isStored: false, chat};
 };
+
+/** Makes the rules deny the messages of userId in every chat until endMs. */
+export const throttleInAllChats = (context, userId, endMs) =>
+  forEachSnapshot(
+    context.db.collection('chats').where('memberIds', 'array-contains', userId),
+    ({id}) => updateThrottle(context, id, userId, () => endMs),
+  );
 
 /** Replaces a message of userId with a tombstone, and deletes its uploads. */
 export const deleteMessage = async (context, userId, {chatId, messageId}) => {

@@ -1,5 +1,8 @@
 import {DomainError} from '../../../shared/errors.js';
+import {HOUR_MS} from '../../../shared/time.js';
 import {readDocument} from './documents.js';
+
+export const ID_TOKEN_LIFETIME_MS = HOUR_MS;
 
 export const requireUser = async ({db}, userId, transaction) => {
   const user = await readDocument(db.doc(`users/${userId}`), transaction);

@@ -2,8 +2,9 @@ import {FieldValue} from 'firebase-admin/firestore';
 import {DomainError} from '../../../shared/errors.js';
 import {updateProfile} from '../auth/profiles.js';
 import {leavePublicChannels} from '../channels/userData.js';
+import {throttleInAllChats} from '../chats/messages.js';
 import {deleteSentNotifications} from '../common/sentNotifications.js';
-import {requireUser} from '../common/users.js';
+import {ID_TOKEN_LIFETIME_MS, requireUser} from '../common/users.js';
 import {leaveAllCommunities} from '../communities/members.js';
 import {deleteFeedData} from '../feed/userData.js';
 import {deleteUserData as deleteStreamData} from '../live/userData.js';
@@ -52,6 +53,12 @@ export const suspendUser = async (context, userId) => {
   if (!isSuspended) {
     await disableAccount(context, userId);
   }
+  // Rules accept the ID token of a disabled account until it expires.
+  await throttleInAllChats(
+    context,
+    userId,
+    context.clock.now() + ID_TOKEN_LIFETIME_MS,
+  );
   for (const removeContent of [
     leavePublicChannels,
     deleteStreamData,
@@ -69,6 +76,7 @@ export const reinstateUser = async (context, userId) => {
   const {handle, isSuspended} = await requireUser(context, userId);
   if (isSuspended) {
     await context.auth.updateUser(userId, {disabled: false});
+    await throttleInAllChats(context, userId, 0);
     await context.db
       .doc(`users/${userId}`)
       .update({isSuspended: FieldValue.delete()});

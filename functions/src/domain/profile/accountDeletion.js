@@ -1,4 +1,4 @@
-import {HOUR_MS, MINUTE_MS} from '../../../shared/time.js';
+import {MINUTE_MS} from '../../../shared/time.js';
 import {
   createIfAbsent,
   deleteMatches,
@@ -6,11 +6,11 @@ import {
   readDocument,
 } from '../common/documents.js';
 import {deleteSentNotifications} from '../common/sentNotifications.js';
+import {ID_TOKEN_LIFETIME_MS} from '../common/users.js';
 import {deleteUserMedia} from '../media/uploads.js';
 
 // Longer than the timeout of the function that runs a job.
 const RESUME_DELAY_MS = 10 * MINUTE_MS;
-const ID_TOKEN_LIFETIME_MS = HOUR_MS;
 
 const getJobReference = (db, userId) => db.doc(`accountDeletions/${userId}`);
 

@@ -3,6 +3,7 @@ import {formatSenderName} from '../../../shared/sosMessage.js';
 import {DAY_MS} from '../../../shared/time.js';
 import {consumeRateLimit} from '../common/rateLimits.js';
 import {assertNotBlocked, requireUser} from '../common/users.js';
+import {requireActiveUser} from '../moderation/publishing.js';
 import {addPageLink, computeKeyedHash} from './links.js';
 import {expireCode, issueCode} from './verification.js';
 
@@ -18,6 +19,7 @@ export const authorizeInvitation = async (
   {ownerId, contactUserId},
   phoneNumber,
 ) => {
+  await requireActiveUser(context, ownerId);
   if (contactUserId) {
     await assertNotBlocked(context, ownerId, contactUserId);
   }
