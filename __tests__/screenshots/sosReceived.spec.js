@@ -1,4 +1,5 @@
 import {addVerifiedUserContact} from '../../dev/seed/sos.js';
+import {createChannel} from '../support/channels.js';
 import {
   captureLoadingAndError,
   captureScreen,
@@ -13,7 +14,9 @@ import {
 
 test('received alert', async ({backend, openPhone}) => {
   const sender = await createSender(backend, LONG_NAME);
-  const phone = await openPhone(await sender.addUser());
+  const contact = await sender.addUser();
+  await createChannel(contact, {name: 'Stage Crew'});
+  const phone = await openPhone(contact);
   const eventId = await sender.startSos({position: null});
   await captureWithText(phone, `SOS from ${LONG_NAME}`, 'received-no-location');
   await sender.sendPosition(eventId, {...POSITION, accuracyM: 35});
