@@ -111,13 +111,10 @@ const eraseOtherBytes = async (files, {uri, sizeBytes}, retainedRanges) => {
 
 /**
  * Overwrites everything but the audio and video of an MP4 or QuickTime file with
- * padding of the same size, so that sample offsets stay valid. A WebM file is
- * unchanged. Any other file is rejected with `video-unsupported`.
+ * padding of the same size, so that sample offsets stay valid. Any other file is
+ * rejected with `video-unsupported`.
  */
 export const removeVideoMetadata = async (files, file) => {
-  if (file.contentType === 'video/webm') {
-    return;
-  }
   const boxes = await readFileBoxes(files, file);
   const movie = await readMovie(files, file.uri, boxes);
   const retainedRanges = listSampleRanges(movie, boxes);

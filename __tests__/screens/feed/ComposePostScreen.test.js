@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {DomainError} from '../../../functions/shared/errors';
 import {MEGABYTE} from '../../../functions/shared/plans';
 import ComposePostScreen from '../../../src/screens/feed/ComposePostScreen';
 import {selectPublicationJobs} from '../../../src/store/feed/publicationJobs';
@@ -9,14 +10,19 @@ import {emitValue, TEST_USER} from '../../support/testSession';
 const createPhotos = uris =>
   [...uris].map(uri => ({type: 'image', uri, sizeBytes: 1}));
 
-const renderComposer = ({scope = 'status', pickedMedia, deviceState} = {}) =>
+const renderComposer = ({
+  scope = 'status',
+  pickedMedia,
+  pickMedia = async () => pickedMedia,
+  deviceState,
+} = {}) =>
   renderScreen(ComposePostScreen, {
     params: {scope},
     deviceState,
     repositories: {
       users: {subscribeToUser: emitValue({...TEST_USER, rulesAcceptedAt: 1})},
     },
-    services: {pickers: {pickMedia: async () => pickedMedia}},
+    services: {pickers: {pickMedia}},
   });
 
 test('asks for content when the draft is empty', async () => {
@@ -39,9 +45,12 @@ test('refuses a video above the limit of the plan when it is picked', async () =
   expect(await screen.findByText(/allows files up to 25 MB/)).toBeOnTheScreen();
 });
 
-test('refuses a video format that can keep its location tag', async () => {
+test('explains why the picker refused a video', async () => {
   await renderComposer({
-    pickedMedia: [{type: 'video', contentType: 'video/webm', sizeBytes: 1}],
+    pickMedia: () =>
+      Promise.reject(
+        new DomainError('video-unsupported', 'The file has no moov box'),
+      ),
   });
 
   await pressButton('Video');

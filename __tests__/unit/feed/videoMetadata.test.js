@@ -147,10 +147,10 @@ test.each([
 
 const MATROSKA_HEADER = Buffer.from('1a45dfa39f4286810142f78101', 'hex');
 
-test('leaves a WebM file unchanged', async () => {
-  expect(await processFile(MATROSKA_HEADER, 'video/webm')).toEqual(
-    MATROSKA_HEADER,
-  );
+test('refuses a WebM file, whose tags it cannot remove', async () => {
+  await expect(
+    processFile(MATROSKA_HEADER, 'video/webm'),
+  ).rejects.toMatchObject({code: 'video-unsupported'});
 });
 
 test.each([

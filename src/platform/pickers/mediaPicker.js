@@ -17,9 +17,7 @@ const importPhoto = async ({uri}, maxDimension) => ({
 
 const importVideo = async ({uri, type, duration}) => {
   // 3GP and M4V files are MP4 containers.
-  const contentType = ['video/quicktime', 'video/webm'].includes(type)
-    ? type
-    : 'video/mp4';
+  const contentType = type === 'video/quicktime' ? type : 'video/mp4';
   const file = await importFile(uri, {contentType});
   try {
     await removeVideoMetadata({readChunk, writeChunk}, file);

@@ -1,4 +1,3 @@
-import {DomainError} from '../../../functions/shared/errors';
 import {assertFileSize} from '../../../functions/shared/plans';
 import {submitFiles} from '../../storage/submitFiles';
 import {ignoreError} from '../../utils/promises';
@@ -7,15 +6,8 @@ import {selectCurrentUser} from '../auth/userEndpoints';
 export const PUBLICATION_JOB_TYPE = 'publication';
 const MAX_PHOTO_DIMENSION = 1600;
 const MAX_POSTER_DIMENSION = 1080;
-const VIDEO_CONTENT_TYPES = ['video/mp4', 'video/quicktime'];
 
 const prepareVideo = async ({pickers}, video) => {
-  if (!VIDEO_CONTENT_TYPES.includes(video.contentType)) {
-    throw new DomainError(
-      'video-unsupported',
-      `A location tag cannot be removed from contentType "${video.contentType}"`,
-    );
-  }
   const poster = await pickers.createThumbnail(video, MAX_POSTER_DIMENSION);
   return {...video, poster};
 };
