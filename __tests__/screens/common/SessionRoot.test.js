@@ -215,3 +215,47 @@ test('opens the app on a retry after a keychain failure', async () => {
 
   expect(await screen.findByText('Tabs')).toBeOnTheScreen();
 });
+
+const pressNotification = ({device}) =>
+  act(async () => device.emitEvent('notificationPressed', {link: 'sos/setup'}));
+
+test('opens a notification that was pressed while the profile loaded', async () => {
+  const subscribeToUser = jest.fn(emitNothing);
+  await pressNotification(
+    await launchApp({subscribeToUser, delayMs: SOS_BUTTON_DELAY_MS}),
+  );
+
+  await act(async () => subscribeToUser.mock.lastCall[1].onValue(TEST_USER));
+
+  expect(await screen.findByText('SOS setup')).toBeOnTheScreen();
+});
+
+test('opens a notification that was pressed before a retry of the launch', async () => {
+  const phone = createFakeServices();
+  jest
+    .spyOn(phone.services.keychain, 'getSecret')
+    .mockImplementationOnce(rejectCall);
+  await pressNotification(await launchApp({phone}));
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('SOS setup')).toBeOnTheScreen();
+});
+
+test('keeps the screen while the profile listener resubscribes', async () => {
+  const subscribeToUser = jest
+    .fn(emitNothing)
+    .mockImplementationOnce(emitValue(TEST_USER));
+  const phone = await launchApp({subscribeToUser});
+  await pressNotification(phone);
+  await screen.findByText('SOS setup');
+
+  await act(async () =>
+    subscribeToUser.mock.lastCall[1].onError({code: 'unavailable'}),
+  );
+  await act(async () => phone.device.setState({isOnline: false}));
+  await act(async () => phone.device.setState({isOnline: true}));
+
+  expect(subscribeToUser).toHaveBeenCalledTimes(2);
+  expect(screen.getByText('SOS setup')).toBeOnTheScreen();
+});

@@ -1,12 +1,12 @@
 import {useEffect, useState} from 'react';
 import {Linking} from 'react-native';
-import {linkRequested} from '../../store/common/shellSlice';
+import {linkRequested, selectPendingLink} from '../../store/common/shellSlice';
 import {observeSessions} from '../../store/observeSessions';
 import {getLinkPath} from '../../utils/links';
 
 /**
  * Returns the current session, or null while the first one loads. Its
- * restartSession stops it and creates a new one.
+ * restartSession stops it and creates a new one with the same pending link.
  */
 export const useSession = services => {
   const [session, setSession] = useState(null);
@@ -15,12 +15,17 @@ export const useSession = services => {
   const [restartCount, setRestartCount] = useState(0);
 
   useEffect(() => {
-    const restartSession = () => {
+    const restartSession = ({store}) => {
+      setLinkPath(selectPendingLink(store.getState()));
       setSession(null);
       setRestartCount(restartCount + 1);
     };
     return observeSessions(services, {
-      onSession: nextSession => setSession({...nextSession, restartSession}),
+      onSession: nextSession =>
+        setSession({
+          ...nextSession,
+          restartSession: () => restartSession(nextSession),
+        }),
       onError: setError,
     });
   }, [restartCount, services]);

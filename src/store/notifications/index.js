@@ -14,7 +14,8 @@ export default {
   persistedSlices: [{slice: notificationsSlice, schema: notificationsSchema}],
   repositories: {notifications: createNotificationRepository},
   dependencies: {push: createPushService},
-  tasks: [openPressedNotifications, startNotificationDisplay],
+  launchTasks: [openPressedNotifications],
+  tasks: [startNotificationDisplay],
   prepareSignOut: (store, {services}) =>
     services.notifications.cancelAllNotifications(),
 };
