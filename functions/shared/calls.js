@@ -15,6 +15,8 @@ export const startCallSchema = v.union([
   v.object({...callEntries, userId: idSchema}),
 ]);
 
+export const cancelCallSchema = v.object({...callEntries, chatId: idSchema});
+
 export const callIdSchema = v.object({callId: idSchema});
 
 export const declineCallSchema = v.object({

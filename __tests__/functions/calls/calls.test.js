@@ -40,6 +40,46 @@ const createActiveCall = async (userCount, participantCount = userCount) => {
   return call;
 };
 
+describe('cancelling', () => {
+  const createDialer = async () => {
+    const {chatId, users} = await createCallChat(backend);
+    const input = {callId: createUniqueId(), chatId, kind: 'audio'};
+    return {
+      runOperation: name => users[0].call(name, input),
+      dialAgain: () => dialChat(users[0], chatId),
+      readCall: () => backend.readDocument(`calls/${input.callId}`),
+    };
+  };
+  const CLOSED_CALL = {state: 'missed', ringingIds: []};
+
+  test.each([
+    ['startCall', 'cancelCall'],
+    ['cancelCall', 'startCall'],
+  ])('rings nobody after %s and then %s', async (firstName, secondName) => {
+    const {runOperation, readCall} = await createDialer();
+
+    await runOperation(firstName);
+    await runOperation(secondName);
+
+    expect(await readCall()).toMatchObject(CLOSED_CALL);
+  });
+
+  test('rings nobody after a concurrent startCall and cancelCall', async () => {
+    const {runOperation, readCall} = await createDialer();
+
+    await Promise.all(['startCall', 'cancelCall'].map(runOperation));
+
+    expect(await readCall()).toMatchObject(CLOSED_CALL);
+  });
+
+  test('rings for the next call in the chat', async () => {
+    const {runOperation, dialAgain} = await createDialer();
+    await runOperation('cancelCall');
+
+    expect(await dialAgain()).toMatchObject({state: 'ringing'});
+  });
+});
+
 describe('starting', () => {
   test('connects two users who dial each other at once', async () => {
     const {chatId, users} = await createCallChat(backend);

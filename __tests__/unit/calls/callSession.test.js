@@ -2,7 +2,12 @@ import {
   CALL_HEARTBEAT_TIMEOUT_MS,
   RING_TIMEOUT_MS,
 } from '../../../functions/shared/calls';
-import {startCall, stopCall} from '../../../src/store/calls/callThunks';
+import {DomainError} from '../../../functions/shared/errors';
+import {
+  answerCall,
+  startCall,
+  stopCall,
+} from '../../../src/store/calls/callThunks';
 import {selectAudioFocusHolders} from '../../../src/store/common/audioFocusSlice';
 import {foregroundChanged} from '../../../src/store/common/shellSlice';
 import {
@@ -54,6 +59,86 @@ describe('while dialing', () => {
     await phone.dispatch(startCall({chatId: 'chat', kind: 'audio'}));
 
     expect(phone.getSession().id).toBe(id);
+  });
+});
+
+describe('after a failed request', () => {
+  const FAILURE_DELAY_MS = 1000;
+
+  const failOperation = ({call, callOperation}, operationName, code) =>
+    callOperation.mockImplementation(async name => {
+      if (name !== operationName) {
+        return call;
+      }
+      await new Promise(resolve => setTimeout(resolve, FAILURE_DELAY_MS));
+      throw new DomainError(code, 'Injected failure');
+    });
+
+  const createFailingPhone = async (code, options) => {
+    const phone = await createPhone(options);
+    failOperation(phone, 'startCall', code);
+    await phone.dispatch(startCall({chatId: 'chat', kind: 'audio'}));
+    return phone;
+  };
+
+  test('cancels a call whose start timed out', async () => {
+    const phone = await createFailingPhone('timeout');
+
+    await advanceTime(FAILURE_DELAY_MS);
+
+    expect(phone.getInputs('cancelCall')).toEqual([
+      {callId: phone.getSession().id, chatId: 'chat', kind: 'audio'},
+    ]);
+  });
+
+  test('cancels a call on reconnection if the network failed during its start', async () => {
+    const phone = await createFailingPhone('unavailable');
+    await phone.setDevice({isOnline: false});
+    await advanceTime(FAILURE_DELAY_MS);
+
+    await phone.setDevice({isOnline: true});
+
+    expect(phone.getInputs('cancelCall')).toHaveLength(1);
+  });
+
+  test('cancels a call before it starts the next one, which would join it', async () => {
+    const phone = await createFailingPhone('timeout');
+    await phone.dispatch(stopCall());
+    await phone.dispatch(startCall({chatId: 'chat', kind: 'audio'}));
+
+    await advanceTime(FAILURE_DELAY_MS);
+
+    const names = phone.callOperation.mock.calls.map(([name]) => name);
+    expect(names.filter(name => name.endsWith('Call'))).toEqual([
+      'startCall',
+      'cancelCall',
+      'startCall',
+    ]);
+  });
+
+  test.each([
+    ['the server refused', 'not-allowed', []],
+    ['was never requested', 'timeout', ['microphone']],
+  ])('does not cancel a call that %s', async (_, code, deniedPermissions) => {
+    const deviceState = {deniedPermissions};
+    const phone = await createFailingPhone(code, {deviceState});
+
+    await advanceTime(FAILURE_DELAY_MS);
+
+    expect(phone.getInputs('cancelCall')).toEqual([]);
+  });
+
+  test('declines and leaves on reconnection if the network failed during the answer', async () => {
+    const phone = await createRingingPhone();
+    failOperation(phone, 'answerCall', 'unavailable');
+    await phone.dispatch(answerCall('audio'));
+    await phone.setDevice({isOnline: false});
+    await advanceTime(FAILURE_DELAY_MS);
+
+    await phone.setDevice({isOnline: true});
+
+    expect(phone.getInputs('declineCall')).toHaveLength(1);
+    expect(phone.getInputs('leaveCall')).toEqual([{callId: 'call'}]);
   });
 });
 

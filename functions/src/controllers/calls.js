@@ -1,11 +1,13 @@
 import {
   callIdSchema,
+  cancelCallSchema,
   declineCallSchema,
   startCallSchema,
 } from '../../shared/calls.js';
 import {MINUTE_MS} from '../../shared/time.js';
 import {
   answerCall,
+  cancelCall,
   closeExpiredCalls,
   declineCall,
   deleteUserData,
@@ -14,12 +16,19 @@ import {
   startCall,
 } from '../domain/calls/calls.js';
 
+const DIAL_RATE_LIMIT = {maxCount: 30, windowMs: 5 * MINUTE_MS};
+
 export default {
   operations: {
     startCall: {
       schema: startCallSchema,
       handler: startCall,
-      rateLimit: {maxCount: 30, windowMs: 5 * MINUTE_MS},
+      rateLimit: DIAL_RATE_LIMIT,
+    },
+    cancelCall: {
+      schema: cancelCallSchema,
+      handler: cancelCall,
+      rateLimit: DIAL_RATE_LIMIT,
     },
     answerCall: {schema: callIdSchema, handler: answerCall},
     declineCall: {schema: declineCallSchema, handler: declineCall},

@@ -11,8 +11,8 @@ import {selectIsOnline} from '../common/shellSlice';
 import {getCall} from './callEndpoints';
 import {
   callUpdated,
-  deferredRequestChanged,
-  selectDeferredRequest,
+  deferredRequestsCleared,
+  selectDeferredRequests,
   selectSessionInPhase,
 } from './callSlice';
 import {sendStopRequest, stopCall} from './callThunks';
@@ -77,9 +77,10 @@ export const sendCallHeartbeats = (store, extra) =>
 export const sendDeferredRequests = store =>
   observeEffect(
     store,
-    state => selectIsOnline(state) && selectDeferredRequest(state),
-    request => {
-      store.dispatch(deferredRequestChanged(null));
-      store.dispatch(sendStopRequest(request));
+    state => selectIsOnline(state) && selectDeferredRequests(state).length > 0,
+    () => {
+      const requests = selectDeferredRequests(store.getState());
+      store.dispatch(deferredRequestsCleared());
+      requests.forEach(request => store.dispatch(sendStopRequest(request)));
     },
   );

@@ -32,8 +32,8 @@ const callSlice = createSlice({
     session: null,
     // A handled call never rings again, even if declining it failed.
     handledCallIds: [],
-    // A hang-up or decline, `{name, input}`, that waits for a network.
-    deferredRequest: null,
+    // The requests, `{name, input}`, that stop a call and wait for a network.
+    deferredRequests: [],
   },
   reducers: {
     callDialed: (state, {payload: {id, target}}) => {
@@ -85,8 +85,11 @@ const callSlice = createSlice({
         ? {...state.session, phase: 'ended', error}
         : null;
     },
-    deferredRequestChanged: (state, {payload: request}) => {
-      state.deferredRequest = request;
+    requestDeferred: (state, {payload: request}) => {
+      state.deferredRequests.push(request);
+    },
+    deferredRequestsCleared: state => {
+      state.deferredRequests = [];
     },
     endedCallDismissed: state => {
       if (state.session?.phase === 'ended') {
@@ -112,7 +115,8 @@ export const {
   callJoined,
   callUpdated,
   callStopped,
-  deferredRequestChanged,
+  requestDeferred,
+  deferredRequestsCleared,
   endedCallDismissed,
   videoChanged,
   speakerChanged,
@@ -120,7 +124,7 @@ export const {
 
 export const selectCallSession = state => state.call.session;
 export const selectHandledCallIds = state => state.call.handledCallIds;
-export const selectDeferredRequest = state => state.call.deferredRequest;
+export const selectDeferredRequests = state => state.call.deferredRequests;
 
 /** Returns the session if it is in one of phases, and otherwise null. */
 export const selectSessionInPhase = (state, ...phases) =>

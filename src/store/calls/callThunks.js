@@ -1,6 +1,6 @@
 import {getDirectChatId} from '../../../functions/shared/chats';
 import {DomainError} from '../../../functions/shared/errors';
-import {serializeError} from '../../utils/errors';
+import {isTransientError, serializeError} from '../../utils/errors';
 import {createId} from '../../utils/ids';
 import {ignoreError} from '../../utils/promises';
 import {requirePermission} from '../common/permissionsSlice';
@@ -11,7 +11,7 @@ import {
   callDialed,
   callJoined,
   callStopped,
-  deferredRequestChanged,
+  requestDeferred,
   selectOngoingSession,
   selectOpenSession,
   selectSessionInPhase,
@@ -39,15 +39,18 @@ const sendRequest =
 export const sendBusy = callId =>
   sendRequest(createDeclineRequest(callId, true));
 
-const sendLeave = callId => sendRequest(createLeaveRequest(callId));
-
 /** Offline, request is deferred until the phone reconnects. */
+const sendOrDeferRequest = request => (dispatch, getState) =>
+  dispatch(
+    selectIsOnline(getState())
+      ? sendRequest(request)
+      : requestDeferred(request),
+  );
+
 export const sendStopRequest =
   request =>
   (dispatch, getState, {runCallRequest}) =>
-    selectIsOnline(getState())
-      ? runCallRequest(() => dispatch(sendRequest(request)))
-      : dispatch(deferredRequestChanged(request));
+    runCallRequest(() => dispatch(sendOrDeferRequest(request)));
 
 /** Declines, cancels or leaves the current call. error is why it failed. */
 export const stopCall =
@@ -67,12 +70,17 @@ export const stopCall =
     }
   };
 
-/** Opens the devices while the server runs operationName for the session. */
+/**
+ * Opens the devices while the server runs operationName for the session.
+ * rollbackRequest follows a transient failure, since the server can have applied
+ * the operation, or can still apply it.
+ */
 const joinCall =
-  operationName =>
+  (operationName, rollbackRequest) =>
   async (dispatch, getState, {callMedia, runCallRequest}) => {
     const {id, target} = selectOngoingSession(getState());
     const isCurrent = () => selectOngoingSession(getState())?.id === id;
+    let isRequestSent = false;
 
     const requestJoin = async () => {
       assertOnline(getState());
@@ -86,28 +94,35 @@ const joinCall =
       callMedia
         .updateCapture({isMicrophoneOn: true, isCameraOn})
         .catch(error => dispatch(errorReported(error)));
+      isRequestSent = true;
       const call = await dispatch(
         callOperation(operationName, {...target, callId: id}),
       );
-      await dispatch(isCurrent() ? callJoined(call) : sendLeave(call.id));
+      await dispatch(
+        isCurrent()
+          ? callJoined(call)
+          : sendOrDeferRequest(createLeaveRequest(call.id)),
+      );
     };
 
-    try {
-      await runCallRequest(requestJoin);
-    } catch (error) {
+    const handleFailure = async error => {
       if (isCurrent()) {
         dispatch(stopCall(error));
       }
-      // The server can have applied a request whose response was lost.
-      dispatch(sendLeave(id));
-    }
+      if (isRequestSent && isTransientError(error)) {
+        await dispatch(sendOrDeferRequest(rollbackRequest));
+      }
+    };
+
+    await runCallRequest(() => requestJoin().catch(handleFailure));
   };
 
 /** A kind of `audio` answers a video call with the camera off. */
 export const answerCall = kind => async (dispatch, getState) => {
-  if (selectSessionInPhase(getState(), 'incoming')) {
+  const session = selectSessionInPhase(getState(), 'incoming');
+  if (session) {
     dispatch(callAnswered(kind));
-    await dispatch(joinCall('answerCall'));
+    await dispatch(joinCall('answerCall', createLeaveRequest(session.id)));
   }
 };
 
@@ -120,8 +135,10 @@ export const startCall =
     const session = selectOpenSession(getState());
 
     if (!session) {
-      dispatch(callDialed({id: createId(), target}));
-      await dispatch(joinCall('startCall'));
+      const callId = createId();
+      const input = {callId, chatId: getChatId(target), kind: target.kind};
+      dispatch(callDialed({id: callId, target}));
+      await dispatch(joinCall('startCall', {name: 'cancelCall', input}));
     } else if (getChatId(session.target) !== getChatId(target)) {
       const message = `Session "${session.id}" has phase "${session.phase}"`;
       dispatch(errorReported(new DomainError('call-in-progress', message)));

@@ -15,6 +15,7 @@ import {
 } from './callDocuments.js';
 import {
   addParticipant,
+  createCancelledCall,
   createRingingCall,
   recordBusy,
   recordDecline,
@@ -114,6 +115,22 @@ export const leaveCall = (context, userId, {callId}) =>
   updateCallAsMember(context, userId, callId, (call, nowMs) =>
     removeParticipants(call, [userId], nowMs),
   );
+
+/**
+ * Reverts a startCall whose result the caller does not know. If that request is
+ * still pending, it finds callId closed and rings nobody.
+ */
+export const cancelCall = (context, userId, {callId, chatId, kind}) =>
+  retryOnConflict(async () => {
+    const reference = getCallReference(context, callId);
+    if ((await reference.get()).exists) {
+      return leaveCall(context, userId, {callId});
+    }
+    const details = {chatId, kind, callerId: userId};
+    const call = createCancelledCall(details, context.clock.now());
+    await reference.create(serializeCall(call));
+    return {...call, id: callId};
+  });
 
 /** Closes the calls that no phone is left to close. */
 export const closeExpiredCalls = context =>

@@ -60,6 +60,12 @@ export const createRingingCall = (
   endedAt: null,
 });
 
+/** Returns a closed call that has rung nobody. */
+export const createCancelledCall = ({chatId, kind, callerId}, nowMs) => {
+  const details = {chat: {id: chatId}, kind, callerId, calleeIds: []};
+  return closeCall(createRingingCall(details, nowMs), 'missed', nowMs);
+};
+
 export const recordHeartbeat = (call, userId, nowMs) =>
   call.participantIds.includes(userId)
     ? {
