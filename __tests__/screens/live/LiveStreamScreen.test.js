@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {DomainError} from '../../../functions/shared/errors';
 import {callDialed} from '../../../src/store/calls/callSlice';
 import {foregroundChanged} from '../../../src/store/common/shellSlice';
@@ -34,9 +35,29 @@ describe('the host’s camera', () => {
 
     await renderStream({deviceState});
 
-    expect(await screen.findByText(/^Allow camera access/)).toBeOnTheScreen();
+    expect(await screen.findByText('No camera access')).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Resume stream'})).toBeDisabled();
   });
+});
+
+describe('the preview', () => {
+  const defaultWindow = Dimensions.get('window');
+
+  afterAll(() => Dimensions.set({window: defaultWindow}));
+
+  test.each([
+    [568, 'Shares your location (±100 m)'],
+    [844, /^Your audience gets your location/],
+  ])(
+    'discloses the location in a window of height %i',
+    async (height, text) => {
+      Dimensions.set({window: {width: 320, height, scale: 1, fontScale: 1}});
+
+      await renderStream({stream: {location: {lat: 47.606, lng: -122.332}}});
+
+      expect(await screen.findByText(text)).toBeOnTheScreen();
+    },
+  );
 });
 
 test.each([

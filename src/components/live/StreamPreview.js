@@ -4,11 +4,11 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {useUserId} from '../../hooks/auth/useUser';
 import {useMediaState} from '../../hooks/calls/useMediaSession';
 import {useOperation} from '../../hooks/common/useAction';
+import {useIsShortWindow} from '../../hooks/common/useIsShortWindow';
 import {usePermission} from '../../hooks/common/usePermission';
 import {useCommunity} from '../../hooks/communities/useCommunities';
 import {useLocateDevice} from '../../hooks/neighborhood/useCoarseLocation';
 import {spacing} from '../../theme/tokens';
-import {getErrorMessage} from '../../utils/errorMessages';
 import {AUDIENCES} from '../../utils/streamLabels';
 import CaptureControls from '../calls/CaptureControls';
 import VideoTile from '../calls/VideoTile';
@@ -19,6 +19,8 @@ import Button from '../common/Button';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
 
+const LOCATION_ICON = 'map-marker-radius-outline';
+
 /** Shows the camera, and then starts stream or creates one from details. */
 const StreamPreview = ({
   streamId,
@@ -28,6 +30,7 @@ const StreamPreview = ({
   onStarted,
 }) => {
   const userId = useUserId();
+  const isShortWindow = useIsShortWindow();
   const capture = useMediaState(mediaSession, 'capture');
   const permissions = {
     camera: usePermission('camera'),
@@ -49,6 +52,20 @@ const StreamPreview = ({
     name => permissions[name].status === 'denied',
   );
 
+  const locationNotice = isShortWindow ? (
+    <Badge
+      icon={LOCATION_ICON}
+      text="Shares your location (±100 m)"
+      fill="scrim"
+      style={styles.locationBadge}
+    />
+  ) : (
+    <Banner
+      icon={LOCATION_ICON}
+      message="Your audience gets your location to within about 100 m, and people nearby see your stream first."
+    />
+  );
+
   const notices = (
     <ScrollView
       alwaysBounceVertical={false}
@@ -57,20 +74,12 @@ const StreamPreview = ({
       {permission && (
         <Banner
           tone="warning"
-          message={getErrorMessage({
-            code: 'permission-denied',
-            details: {permission},
-          })}
+          message={`No ${permission} access`}
           actionLabel="Settings"
           onAction={permissions[permission].openSettings}
         />
       )}
-      {location && (
-        <Banner
-          icon="map-marker-radius-outline"
-          message="Your audience gets your location to within about 100 m, and people nearby see your stream first."
-        />
-      )}
+      {location && locationNotice}
     </ScrollView>
   );
 
@@ -126,6 +135,7 @@ const styles = StyleSheet.create({
   tile: {flex: 1, marginHorizontal: spacing.lg},
   notices: {flexGrow: 0},
   noticesContent: {gap: spacing.sm, padding: spacing.sm},
+  locationBadge: {alignSelf: 'center'},
   badge: {alignSelf: 'center', marginTop: spacing.sm},
 });
 
