@@ -13,8 +13,8 @@ import {subscribeToQuery} from './common/listeners';
 import {fetchDocument} from './common/reads';
 
 export const createClipRepository = ({db, userId}) => {
-  const getOwnReference = (channelId, collectionName) =>
-    doc(db, 'channels', channelId, collectionName, userId);
+  const getCursorReference = channelId =>
+    doc(db, 'channels', channelId, 'cursors', userId);
 
   const subscribeToClipsAfter = (channelId, afterMs, observer) =>
     subscribeToQuery(
@@ -27,14 +27,16 @@ export const createClipRepository = ({db, userId}) => {
       observer,
     );
 
-  const fetchCursor = async channelId => {
-    const fetchOwn = name => fetchDocument(getOwnReference(channelId, name));
-    return (
-      (await fetchOwn('cursors'))?.heardThroughAt ??
-      (await fetchOwn('members'))?.joinedAt ??
-      0
-    );
+  // The session listens to this document, so reading it sends no request.
+  const fetchJoinTime = async channelId => {
+    const list = await fetchDocument(doc(db, 'channelLists', userId));
+    return list?.entries.find(entry => entry.channelId === channelId)?.joinedAt;
   };
+
+  const fetchCursor = async channelId =>
+    (await fetchDocument(getCursorReference(channelId)))?.heardThroughAt ??
+    (await fetchJoinTime(channelId)) ??
+    0;
 
   return {
     /** Emits the latest clips, newest first. */
@@ -61,7 +63,7 @@ export const createClipRepository = ({db, userId}) => {
 
     writeCursor: (channelId, heardThroughMs) =>
       awaitRequest(
-        setDoc(getOwnReference(channelId, 'cursors'), {
+        setDoc(getCursorReference(channelId), {
           heardThroughAt: new Date(heardThroughMs),
         }),
       ),
