@@ -1,4 +1,6 @@
+import {StyleSheet} from 'react-native';
 import {hasRole} from '../../../functions/shared/channels';
+import {spacing} from '../../theme/tokens';
 import EmptyState from '../common/EmptyState';
 import ErrorState from '../common/ErrorState';
 import Screen from '../common/Screen';
@@ -8,12 +10,14 @@ import ChannelUnavailable from './ChannelUnavailable';
 
 /**
  * A screen about one channel. source is the result of useChannelWithRole, and
- * renderContent runs only for a user who has minimumRole.
+ * renderContent runs only for a user who has minimumRole. cardHeight makes the
+ * skeleton show cards.
  */
 const ChannelFrame = ({
   source: {channel, role, error, retry},
   title,
   minimumRole = 'member',
+  cardHeight,
   headerAction,
   footer,
   renderContent,
@@ -26,7 +30,7 @@ const ChannelFrame = ({
       return error ? (
         <ErrorState error={error} onRetry={retry} />
       ) : (
-        <Skeleton />
+        <Skeleton cardHeight={cardHeight} style={cardHeight && styles.cards} />
       );
     }
     return hasRole(role, minimumRole) ? (
@@ -51,5 +55,9 @@ const ChannelFrame = ({
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  cards: {flex: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm},
+});
 
 export default ChannelFrame;

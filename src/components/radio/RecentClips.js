@@ -43,7 +43,11 @@ const RecentClips = ({channelId, rowCount}) => {
         .map(item => <ClipListItem key={item.id} item={item} nowMs={nowMs} />);
     }
     return isLoading ? (
-      <Skeleton rowCount={rowCount} style={styles.skeleton} />
+      <Skeleton
+        rowCount={rowCount}
+        cardHeight={CLIP_ROW_HEIGHT - spacing.md}
+        style={styles.skeleton}
+      />
     ) : (
       <View style={styles.message}>
         {rowCount > 1 && (
@@ -108,7 +112,7 @@ const styles = StyleSheet.create({
   },
   title: {flexShrink: 1},
   rows: {marginTop: -spacing.xs, marginBottom: spacing.sm},
-  skeleton: {gap: 0, marginTop: -spacing.xs},
+  skeleton: {flex: 1, justifyContent: 'center', paddingHorizontal: spacing.lg},
   message: {
     flex: 1,
     alignItems: 'center',

@@ -55,6 +55,7 @@ const ChannelInviteScreen = ({navigation, route}) => {
     <ChannelFrame
       source={source}
       title="Invite people"
+      cardHeight={176}
       footer={<Button label="Done" onPress={navigation.goBack} />}
       renderContent={renderContent}
     />

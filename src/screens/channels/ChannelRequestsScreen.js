@@ -7,6 +7,8 @@ import {useChannelWithRole} from '../../hooks/channels/useChannelWithRole';
 import {useSuppressNotifications} from '../../hooks/notifications/useSuppressNotifications';
 import {ROUTES} from '../../navigation/routes';
 
+const CARD_HEIGHT = 138;
+
 const ChannelRequestsScreen = ({navigation, route}) => {
   const {channelId} = route.params;
   useSuppressNotifications(`channels/${channelId}/requests`);
@@ -18,10 +20,11 @@ const ChannelRequestsScreen = ({navigation, route}) => {
       source={source}
       title="Requests to join"
       minimumRole="admin"
+      cardHeight={CARD_HEIGHT}
       renderContent={() => (
         <DataList
           source={requests}
-          cardHeight={138}
+          cardHeight={CARD_HEIGHT}
           renderItem={({item}) => <JoinRequestCard request={item} />}
           emptyState={
             <EmptyState

@@ -84,6 +84,7 @@ const ChannelSettingsScreen = ({navigation, route}) => {
       <ChannelFrame
         source={source}
         title="Channel settings"
+        cardHeight={122}
         renderContent={renderContent}
       />
       {dialogProps && (
