@@ -18,6 +18,7 @@ export const CREW = {
   name: 'Crew',
   type: 'private',
   inviteCode: 'K7M2QX9P',
+  memberCount: 3,
   videoEnabled: true,
 };
 export const GATE = {
@@ -25,6 +26,7 @@ export const GATE = {
   name: 'Gate',
   type: 'private',
   inviteCode: 'PWCW48XM',
+  memberCount: 1,
   videoEnabled: false,
 };
 

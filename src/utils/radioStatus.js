@@ -30,6 +30,10 @@ const describeAudience = ({isMuted, linkCount, onlineCount}) => {
   if (linkCount > 0) {
     return `${formatCount(linkCount, 'person', 'people')} will hear you live`;
   }
+  // onlineCount includes this user, so 0 means that presence has not loaded.
+  if (onlineCount === 0) {
+    return 'Checking who’s online…';
+  }
   return onlineCount > 1
     ? 'Not live. You hear each other as clips.'
     : 'Nobody else is online. Leave a clip.';

@@ -47,6 +47,30 @@ test('disables the talk button while offline', async () => {
   expect(getButton('Offline')).toBeDisabled();
 });
 
+test.each([
+  [0, '3 members'],
+  [2, '2 online'],
+])(
+  'shows onlineCount %i as "%s" in the header',
+  async (onlineCount, expectedText) => {
+    await renderChannel({state: {onlineCount}});
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+test.each([
+  [0, 'Checking who’s online…'],
+  [1, 'Nobody else is online. Leave a clip.'],
+])(
+  'describes the audience for onlineCount %i as "%s"',
+  async (onlineCount, expectedText) => {
+    await renderChannel({state: {onlineCount}});
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
 test('points to Settings without the microphone', async () => {
   const {device} = await renderChannel({
     deviceState: {deniedPermissions: ['microphone']},

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useOnlineCount} from '../../hooks/radio/useChannelRadio';
 import {useRadioControls} from '../../hooks/radio/useRadioControls';
 import {ROUTES} from '../../navigation/routes';
+import {formatCount} from '../../utils/format';
 import ActionSheet from '../common/ActionSheet';
 import IconButton from '../common/IconButton';
 import ScreenHeader from '../common/ScreenHeader';
@@ -20,7 +21,11 @@ const ChannelHeader = ({channel, onOpenSound}) => {
     <ScreenHeader
       title={channel.name}
       subtitle={channel.org}
-      status={onlineCount > 0 && `${onlineCount} online`}>
+      status={
+        onlineCount > 0
+          ? `${onlineCount} online`
+          : formatCount(channel.memberCount, 'member')
+      }>
       <IconButton
         icon="account-plus-outline"
         label="Invite people"
