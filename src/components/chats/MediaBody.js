@@ -6,6 +6,7 @@ import {ROUTES} from '../../navigation/routes';
 import {radii, spacing} from '../../theme/tokens';
 import {getAttachments} from '../../utils/chatAttachments';
 import {formatDuration} from '../../utils/format';
+import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import SpringPressable from '../common/SpringPressable';
 import MessageTime from './MessageTime';
@@ -52,6 +53,11 @@ const MediaBody = ({message, content, status, isRequest, onSelect}) => {
               size={28}
               color="onFill"
             />
+            {isRequest && (
+              <AppText variant="label" color="onFill" style={styles.hint}>
+                Tap to view
+              </AppText>
+            )}
           </View>
         )}
       </SpringPressable>
@@ -77,10 +83,13 @@ const createStyles = colors =>
       backgroundColor: colors.skeleton,
     },
     iconBackground: {
+      flexDirection: 'row',
+      alignItems: 'center',
       padding: spacing.md,
       borderRadius: radii.full,
       backgroundColor: colors.scrim,
     },
+    hint: {paddingHorizontal: spacing.sm},
     time: {
       position: 'absolute',
       right: spacing.sm,
