@@ -56,7 +56,7 @@ const GroupMemberActions = ({chat, memberId, onDismiss}) => {
       <ConfirmDialog
         isVisible={isConfirming}
         title={`Remove ${displayName}?`}
-        message="They won’t be able to read this group any more."
+        message="They won’t be able to read this group anymore."
         confirmLabel="Remove"
         isPending={isRemoving}
         onConfirm={() => removeMember(memberParams)}

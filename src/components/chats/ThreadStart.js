@@ -45,7 +45,7 @@ const ThreadStart = ({
         <EmptyState
           icon="message-text-lock-outline"
           title="Say hello"
-          message={ENCRYPTION_NOTE}
+          message={`${ENCRYPTION_NOTE}.`}
         />
       );
     }

@@ -13,7 +13,7 @@ const REMOVAL_TEXT = {
 const SUSPENSION_TEXT = {
   verb: 'Suspend',
   message:
-    'They can no longer sign in, and leave all public channels and communities. Their name, photo, posts, comments, stories, streams and professional profile are deleted for good.',
+    'They leave all public channels and communities, and can’t sign in. Their name, photo, posts, comments, stories, streams and professional profile are deleted for good.',
 };
 
 const CaseActions = ({moderationCase, onResolved}) => {
