@@ -12,6 +12,8 @@ import MessageField from './MessageField';
 import MessageQuote from './MessageQuote';
 import VoiceNoteField from './VoiceNoteField';
 
+const BUTTON_SIZE = 50;
+
 const Composer = ({range, replyToId, onCancelReply, onSent}) => {
   const styles = useThemedStyles(createStyles);
   const destination = {chatId: range.chatId, replyToId};
@@ -47,6 +49,7 @@ const Composer = ({range, replyToId, onCancelReply, onSent}) => {
           <IconButton
             icon="close"
             label="Cancel reply"
+            size={BUTTON_SIZE}
             onPress={onCancelReply}
           />
         </View>
@@ -67,7 +70,7 @@ const Composer = ({range, replyToId, onCancelReply, onSent}) => {
         <IconButton
           icon="send"
           variant="primary"
-          size={50}
+          size={BUTTON_SIZE}
           {...getButtonProps()}
         />
       </View>

@@ -38,7 +38,7 @@ const DirectChatOptions = ({chat}) => {
       </Section>
       <Section>
         <ListItem
-          icon="cancel"
+          icon="account-cancel-outline"
           title={isBlocked ? 'Unblock' : 'Block'}
           isDestructive={!isBlocked}
           onPress={() =>

@@ -79,7 +79,11 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     marginRight: spacing.sm,
   },
-  failure: {marginTop: spacing.xs, textAlign: 'right'},
+  failure: {
+    marginTop: spacing.xs,
+    marginBottom: spacing.sm,
+    textAlign: 'right',
+  },
 });
 
 export default memo(MessageRow);

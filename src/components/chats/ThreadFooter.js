@@ -26,7 +26,7 @@ const ThreadFooter = ({chat, ...composerProps}) => {
     if (isPeerBlocked) {
       return (
         <Banner
-          icon="cancel"
+          icon="account-cancel-outline"
           message="You blocked this person."
           actionLabel="Unblock"
           onAction={() => unblockUser({userId: peer.id})}

@@ -8,7 +8,11 @@ import Icon from '../common/Icon';
 const ThreadPill = ({icon, text, fill = 'surface', color = 'text'}) => (
   <View style={[styles.pill, {backgroundColor: useColors()[fill]}]}>
     {icon && <Icon name={icon} size={15} color={color} />}
-    <AppText variant="caption" color={color} isCentered style={styles.text}>
+    <AppText
+      variant="caption"
+      color={color}
+      isCentered={!icon}
+      style={styles.text}>
       {text}
     </AppText>
   </View>
