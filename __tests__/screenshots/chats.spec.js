@@ -46,6 +46,7 @@ test('list, threads and details', async ({backend, openPhone}) => {
   await captureWithText(phone, 'Mark as verified', 'safety-code');
 
   await pressButtons(phone, 'Back', 'Back', 'Back', /^Stage crew/);
+  await phone.getButton('Open photo').locator('img').waitFor();
   await captureWithText(phone, 'Lights are up', 'group');
   await pressButtons(phone, 'Open photo');
   await phone.page.locator('[aria-label="Photo"]').waitFor();
