@@ -1,16 +1,16 @@
-import Card from '../common/Card';
+import Section from '../common/Section';
 import SwitchListItem from '../common/SwitchListItem';
 
 const SensitiveSwitch = ({value, onChange}) => (
-  <Card isPadded={false}>
+  <Section>
     <SwitchListItem
       icon="eye-off-outline"
       title="Mark as sensitive"
-      subtitle="Blurred until someone taps it"
+      subtitle="Hidden until someone taps it"
       value={value}
       onChange={onChange}
     />
-  </Card>
+  </Section>
 );
 
 export default SensitiveSwitch;
