@@ -25,7 +25,8 @@ const StreamComposer = ({streamId, isChatEnabled}) => {
       {composer.errorMessage && (
         <Footnote color="dangerText">{composer.errorMessage}</Footnote>
       )}
-      <View style={styles.field}>
+      <View
+        style={[styles.field, composer.errorMessage && styles.invalidField]}>
         <AppTextInput
           aria-label="Chat message"
           placeholder="Say something…"
@@ -59,6 +60,7 @@ const createStyles = colors =>
       borderColor: colors.outline,
       backgroundColor: colors.surface,
     },
+    invalidField: {borderColor: colors.dangerText},
   });
 
 export default memo(StreamComposer);
