@@ -1,8 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
+import {StyleSheet} from 'react-native';
 import {MAX_VIEWER_COUNT} from '../../../functions/shared/live';
 import {useUser, useUserId} from '../../hooks/auth/useUser';
 import {ROUTES} from '../../navigation/routes';
+import {spacing} from '../../theme/tokens';
 import {formatDistance} from '../../utils/distance';
 import {getScheduleLabel} from '../../utils/streamLabels';
 import AppText from '../common/AppText';
@@ -34,6 +36,7 @@ const StreamCard = ({stream, distanceKm, nowMs}) => {
       label={`Edit ${stream.title}`}
       color="accent"
       onPress={() => navigation.navigate(ROUTES.STREAM_EDITOR, {streamId})}
+      style={styles.editButton}
     />
   );
 
@@ -62,5 +65,7 @@ const StreamCard = ({stream, distanceKm, nowMs}) => {
     </LinkCard>
   );
 };
+
+const styles = StyleSheet.create({editButton: {marginHorizontal: -spacing.md}});
 
 export default memo(StreamCard);
