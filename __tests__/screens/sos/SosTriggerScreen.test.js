@@ -7,6 +7,7 @@ import {
 import SosTriggerScreen from '../../../src/screens/sos/SosTriggerScreen';
 import {writePhoneNumber} from '../../../src/storage/phoneNumbers';
 import {selectSosPhase} from '../../../src/store/sos/sosSlice';
+import {darkColors} from '../../../src/theme/tokens';
 import {renderScreen} from '../../support/renderScreen';
 import {emitValue} from '../../support/testSession';
 
@@ -197,3 +198,21 @@ test('offers the SMS composer for an "I’m safe" that cannot be sent', async ()
     {text: 'I am safe and have ended my SOS.'},
   ]);
 });
+
+test.each([
+  [40, 'dangerText'],
+  [120, 'text'],
+])(
+  'with %i dp for the rings, the title of an active alert has the color %s',
+  async (height, expectedColor) => {
+    await renderActiveAlert([]);
+
+    await fireEventAsync(screen.getByTestId('sos-rings-area'), 'layout', {
+      nativeEvent: {layout: {height}},
+    });
+
+    expect(screen.getByText('Your SOS is active')).toHaveStyle({
+      color: darkColors[expectedColor],
+    });
+  },
+);

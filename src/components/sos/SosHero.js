@@ -19,6 +19,7 @@ const SosHero = ({color, icon, label, title, message}) => {
     // Without rings, the offset aligns the title with the back button.
     <View style={[styles.hero, !hasRings && {top: -size}]}>
       <View
+        testID="sos-rings-area"
         style={styles.ringsArea}
         onLayout={({nativeEvent}) => setSize(nativeEvent.layout.height)}>
         {hasRings && (
@@ -47,8 +48,9 @@ const SosHero = ({color, icon, label, title, message}) => {
         role="heading"
         aria-live="polite"
         variant={isShortWindow ? 'heading' : 'title'}
+        color={!hasRings && color === 'danger' ? 'dangerText' : 'text'}
         isCentered
-        style={styles.title}>
+        style={[styles.title, !hasRings && styles.titleBesideBackButton]}>
         {title}
       </AppText>
       <AppText color="secondaryText" isCentered>
@@ -62,11 +64,8 @@ const styles = StyleSheet.create({
   hero: {flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.xs},
   ringsArea: {flexGrow: 1, maxHeight: MAX_RINGS_SIZE},
   rings: {position: 'absolute', alignSelf: 'center'},
-  title: {
-    marginTop: spacing.sm,
-    marginBottom: spacing.xs,
-    marginHorizontal: MIN_TOUCH_SIZE - spacing.sm,
-  },
+  title: {marginTop: spacing.sm, marginBottom: spacing.xs},
+  titleBesideBackButton: {marginHorizontal: MIN_TOUCH_SIZE - spacing.sm},
 });
 
 export default SosHero;
