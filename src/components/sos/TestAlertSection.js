@@ -6,6 +6,7 @@ import {
 } from '../../hooks/sos/useSosAlert';
 import {formatRelativeTime} from '../../utils/format';
 import {createId} from '../../utils/ids';
+import Icon from '../common/Icon';
 import ListItem from '../common/ListItem';
 import Section from '../common/Section';
 import Spinner from '../common/Spinner';
@@ -27,7 +28,13 @@ const TestAlertSection = () => {
         title="Send a test alert"
         aria-label="Send a test alert"
         subtitle="Marked as a test, without your location."
-        trailing={isSending && <Spinner label="Sending" />}
+        trailing={
+          isSending ? (
+            <Spinner label="Sending" />
+          ) : (
+            <Icon name="send-outline" color="accent" />
+          )
+        }
         onPress={() => sendTestAlert(createId())}
       />
       {deliveries?.map(delivery => (
