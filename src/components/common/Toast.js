@@ -38,7 +38,8 @@ const createStyles = colors =>
       borderWidth: 1,
       borderColor: colors.controlOutline,
       backgroundColor: colors.control,
-      boxShadow: `0 6px 20px ${colors.shadow}`,
+      // ToastHost clips a shadow that extends upward by more than marginTop.
+      boxShadow: `0 8px 16px -4px ${colors.shadow}`,
     },
   });
 
