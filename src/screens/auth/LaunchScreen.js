@@ -21,6 +21,7 @@ const LaunchScreen = ({error, onRetry}) => {
           <Button
             label="Sign out"
             variant="text"
+            isCompact
             onPress={() => setIsConfirming(true)}
           />
         </>

@@ -23,7 +23,7 @@ const AboutScreen = () => {
       role="link"
       icon={icon}
       title={title}
-      trailing={<Icon name="open-in-new" size={20} color="secondaryText" />}
+      trailing={<Icon name="open-in-new" color="secondaryText" />}
       onPress={() => sharing.openUrl(url).catch(showError)}
     />
   );

@@ -17,7 +17,7 @@ const TALK_MODE_OPTIONS = [
     value: 'hold',
     icon: 'gesture-tap-hold',
     title: 'Hold to talk',
-    subtitle: 'Let go to finish',
+    subtitle: 'Let go to finish.',
   },
   {
     value: 'tap',
@@ -51,7 +51,7 @@ const PreferencesScreen = () => {
           <SwitchListItem
             icon="hand-back-left-outline"
             title="Left-handed"
-            subtitle="Mirrors the SOS button and the channel bar"
+            subtitle="Mirrors the SOS button and the channel bar."
             value={settings.isLeftHanded}
             onChange={isLeftHanded => updateSettings({isLeftHanded})}
           />
