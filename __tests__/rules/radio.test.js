@@ -11,6 +11,7 @@ const {getClient} = setUpRulesSuite('radio.rules', {
   'channels/crew/grants/first': {speakerId: 'owner'},
   'channels/crew/voiceClips/first': {speakerId: 'owner'},
   'presence/owner': {channelIds: ['crew'], heartbeatAt: new Date(0)},
+  'recountJobs/job': {channelIds: ['crew']},
 });
 
 const MEMBERS_ONLY = [
@@ -69,6 +70,7 @@ describe.each([
 
 describe.each([
   'presence/owner',
+  'recountJobs/job',
   'channels/crew/locks/floor',
   'channels/crew/listeners/owner',
   'channels/crew/grants/first',

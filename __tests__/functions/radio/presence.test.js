@@ -9,6 +9,7 @@ import {
   deleteStalePresence,
   updatePresence,
 } from '../../../functions/src/domain/radio/presence.js';
+import {runPendingRecountJobs} from '../../../functions/src/domain/radio/presenceSummary.js';
 import {createIsolatedBackend} from '../../support/backend.js';
 import {
   createChannel,
@@ -117,6 +118,31 @@ test('removes only the members whose heartbeat has timed out', async () => {
 
   await expectOnline(channelId, [owner]);
   expect(await backend.readDocument(`presence/${member.userId}`)).toBeNull();
+});
+
+test('completes a recount that failed after a member went offline', async () => {
+  const {channelId, owner, member} = await createOnlineChannel();
+  const [presenceBatch, summaryBatch] = [1, 2].map(() => backend.db.batch());
+  jest
+    .spyOn(summaryBatch, 'commit')
+    .mockRejectedValue(new Error('Unavailable'));
+  jest
+    .spyOn(backend.db, 'batch')
+    .mockReturnValueOnce(presenceBatch)
+    .mockReturnValueOnce(summaryBatch);
+  await expect(
+    updatePresence(backend.context, member.userId, {channelIds: []}),
+  ).rejects.toThrow('Unavailable');
+
+  await runPendingRecountJobs(backend.context);
+
+  await expectOnline(channelId, [owner]);
+});
+
+test('leaves no job after a successful recount', async () => {
+  await createOnlineChannel();
+
+  expect(await backend.readCollection('recountJobs')).toEqual([]);
 });
 
 test('deletes only stale signals', async () => {

@@ -12,6 +12,7 @@ import {
 import {createClip} from '../domain/radio/clips.js';
 import {updateFloor} from '../domain/radio/floor.js';
 import {deleteStalePresence, updatePresence} from '../domain/radio/presence.js';
+import {runPendingRecountJobs} from '../domain/radio/presenceSummary.js';
 import {createCallable} from './createCallable.js';
 
 export const floorOperations = {
@@ -31,6 +32,10 @@ export default {
     deleteStalePresence: {
       schedule: 'every 1 minutes',
       handler: deleteStalePresence,
+    },
+    runPendingRecountJobs: {
+      schedule: 'every 1 minutes',
+      handler: runPendingRecountJobs,
     },
     deleteStaleSignals: {
       schedule: 'every 10 minutes',

@@ -2,7 +2,8 @@ import {DAY_MS, MINUTE_MS} from '../../../shared/time.js';
 import {deleteMatches, forEachSnapshot} from '../common/documents.js';
 import {deleteMedia} from '../media/uploads.js';
 import {updateFloor} from './floor.js';
-import {refreshSummary, updatePresence} from './presence.js';
+import {updatePresence} from './presence.js';
+import {refreshSummary} from './presenceSummary.js';
 
 export const CLIP_RETENTION_MS = 30 * DAY_MS;
 export const SIGNAL_RETENTION_MS = 10 * MINUTE_MS;

@@ -1,45 +1,12 @@
-import {
-  MAX_LIVE_MEMBER_COUNT,
-  PRESENCE_TIMEOUT_MS,
-} from '../../../shared/radio.js';
+import {PRESENCE_TIMEOUT_MS} from '../../../shared/radio.js';
 import {getChannelListReference} from '../channels/references.js';
-import {tryCommitBatch} from '../common/batches.js';
 import {
   readWithPrecondition,
   retryOnConflict,
 } from '../common/compareAndSet.js';
 import {forEachSnapshot} from '../common/documents.js';
 import {appendCompareAndSet, appendPrecondition} from './compareAndSet.js';
-
-const writeSummary = async ({db}, channelId) => {
-  const snapshot = await db.doc(`channels/${channelId}/state/presence`).get();
-  const listeners = db.collection(`channels/${channelId}/listeners`);
-  const {docs} = await listeners
-    .orderBy('onlineAt')
-    .limit(MAX_LIVE_MEMBER_COUNT)
-    .get();
-  // A deleted channel has neither, and must not regain a summary.
-  if (!snapshot.exists && docs.length === 0) {
-    return true;
-  }
-  const batch = appendCompareAndSet(db.batch(), snapshot, {
-    liveMemberIds: docs.map(({id}) => id),
-    onlineCount:
-      docs.length < MAX_LIVE_MEMBER_COUNT
-        ? docs.length
-        : (await listeners.count().get()).data().count,
-    // A write of equal fields would not invalidate a concurrent, older count.
-    revision: (snapshot.get('revision') ?? 0) + 1,
-  });
-  return tryCommitBatch(batch);
-};
-
-/**
- * Recounts a channel's listeners. Two attempts suffice: the winner of a second
- * conflict started counting after this call began.
- */
-export const refreshSummary = async (context, channelId) =>
-  (await writeSummary(context, channelId)) || writeSummary(context, channelId);
+import {runRecountJob} from './presenceSummary.js';
 
 /** Returns `{id, reference, isOnline}` for each channel that userId enters or leaves. */
 const findChanges = async (db, userId, onlineIds, previousIds) => {
@@ -57,11 +24,15 @@ const findChanges = async (db, userId, onlineIds, previousIds) => {
     .filter(({isOnline}, index) => listeners[index].exists !== isOnline);
 };
 
-/** Returns the result of findChanges. Throws after a concurrent change. */
+/**
+ * Returns the ids of the changed channels, which it also writes to jobReference.
+ * Throws after a concurrent change.
+ */
 const writePresence = async (
   context,
   userId,
   {channelIds, staleBeforeMs = Infinity},
+  jobReference,
 ) => {
   const {db, clock} = context;
   const listReference = getChannelListReference(context, userId);
@@ -95,8 +66,12 @@ const writePresence = async (
   if (changes.some(({isOnline}) => isOnline)) {
     appendPrecondition(batch, listReference, list.precondition);
   }
+  const changedIds = changes.map(({id}) => id);
+  if (changedIds.length > 0) {
+    batch.set(jobReference, {channelIds: changedIds});
+  }
   await batch.commit();
-  return changes;
+  return changedIds;
 };
 
 /**
@@ -104,10 +79,13 @@ const writePresence = async (
  * of. With input.staleBeforeMs, it does nothing if a later heartbeat has arrived.
  */
 export const updatePresence = async (context, userId, input) => {
-  const changes = await retryOnConflict(() =>
-    writePresence(context, userId, input),
+  const jobReference = context.db.collection('recountJobs').doc();
+  const changedIds = await retryOnConflict(() =>
+    writePresence(context, userId, input, jobReference),
   );
-  await Promise.all(changes.map(({id}) => refreshSummary(context, id)));
+  if (changedIds.length > 0) {
+    await runRecountJob(context, jobReference, changedIds);
+  }
 };
 
 export const deleteStalePresence = context => {
