@@ -5,5 +5,6 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupServerJest.js'],
   transform: {},
   testTimeout: 120000,
-  maxWorkers: 2,
+  // A worker spends much of its time waiting for the emulator.
+  maxWorkers: 4,
 };
