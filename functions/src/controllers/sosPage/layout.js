@@ -24,7 +24,7 @@ main {
 h1 { font-size: clamp(20px, 3.5vh, 28px); line-height: 1.2; }
 p, summary, footer { color: var(--secondary); }
 label { margin-top: 8px; font-size: 14px; font-weight: 600; }
-footer { font-size: 13px; }
+footer { padding-top: 16px; font-size: 13px; }
 summary {
   display: block; padding: 13px; cursor: pointer;
   text-decoration: underline; text-underline-offset: 4px;
