@@ -124,8 +124,7 @@ test('stream form and preview', async ({backend, openPhone}) => {
   await phone.getByRole('switch', 'Schedule for later').click();
   await chooseStartTime(phone, '2020-01-31T19:30');
   await phone.getButton('Schedule stream').click();
-  await phone.getToast().waitFor();
-  await captureScreen(phone, 'live/form-past-time');
+  await captureText(phone, /^That time has passed/, 'form-past-time');
 });
 
 test('broadcast and player', async ({backend, openPhone}) => {

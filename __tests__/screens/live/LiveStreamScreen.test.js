@@ -63,6 +63,7 @@ describe('the preview', () => {
 test.each([
   ['stream-full', 'This stream is full', 'Try again'],
   ['unavailable', /can’t be reached/, 'Try again'],
+  ['stream-viewer-removed', 'You can’t watch anymore', 'Done'],
   ['stream-viewer-removed', /^The host removed you/, 'Done'],
 ])('explains the refusal %s to a viewer', async (refusalCode, text, name) => {
   await renderStream({

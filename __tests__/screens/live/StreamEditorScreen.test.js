@@ -4,6 +4,25 @@ import {renderScreen} from '../../support/renderScreen';
 import {pressControl, renderStream} from '../../support/renderStream';
 import {emitValue, TEST_USER} from '../../support/testSession';
 
+const submitSchedule = async callOperation => {
+  const session = await renderScreen(StreamEditorScreen, {
+    repositories: {
+      callOperation,
+      users: {
+        subscribeToUser: emitValue({
+          ...TEST_USER,
+          plan: 'plus',
+          rulesAcceptedAt: 1,
+        }),
+      },
+    },
+  });
+  await fireEventAsync.changeText(screen.getByLabelText('Title'), 'Parade');
+  await pressControl('switch', /Schedule for later/);
+  await pressControl('button', 'Schedule stream');
+  return session;
+};
+
 test('requires a title', async () => {
   await renderScreen(StreamEditorScreen);
 
@@ -37,21 +56,7 @@ test.each([
       .fn()
       .mockRejectedValueOnce({code: 'timeout'})
       .mockImplementationOnce(cancelStream);
-    const {navigations} = await renderScreen(StreamEditorScreen, {
-      repositories: {
-        callOperation,
-        users: {
-          subscribeToUser: emitValue({
-            ...TEST_USER,
-            plan: 'plus',
-            rulesAcceptedAt: 1,
-          }),
-        },
-      },
-    });
-    await fireEventAsync.changeText(screen.getByLabelText('Title'), 'Parade');
-    await pressControl('switch', /Schedule for later/);
-    await pressControl('button', 'Schedule stream');
+    const {navigations} = await submitSchedule(callOperation);
     await pressControl('switch', /Schedule for later/);
 
     await pressControl('button', 'Preview camera');
@@ -63,3 +68,9 @@ test.each([
     expect(secondCall.slice(0, 2)).toEqual(['cancelStream', {streamId}]);
   },
 );
+
+test('shows a refused start time once, without a toast', async () => {
+  await submitSchedule(() => Promise.reject({code: 'stream-time-past'}));
+
+  expect(await screen.findAllByText(/^That time has passed/)).toHaveLength(1);
+});

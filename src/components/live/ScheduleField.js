@@ -23,7 +23,7 @@ const UPGRADE_ERROR = {
 const getDefaultStartTime = nowMs => Math.round(nowMs / HOUR_MS + 1) * HOUR_MS;
 
 /** isOptional adds the switch between starting now and scheduling. */
-const ScheduleField = ({control, isOptional}) => {
+const ScheduleField = ({control, isOptional, onErrorLayout}) => {
   const {DateTimePicker} = useServices().views;
   const {showError} = useToast();
   const nowMs = useServerTime();
@@ -70,6 +70,7 @@ const ScheduleField = ({control, isOptional}) => {
               tone="error"
               aria-live="polite"
               message={fieldState.error.message}
+              onLayout={onErrorLayout}
               style={styles.error}
             />
           )}

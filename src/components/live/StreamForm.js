@@ -1,4 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
+import {useRef} from 'react';
 import {streamFormSchema} from '../../../functions/shared/live';
 import {useSchemaForm} from '../../hooks/common/useSchemaForm';
 import {useStreamSubmission} from '../../hooks/live/useStreamSubmission';
@@ -27,13 +28,15 @@ const getDefaultValues = ({
 /** Edits a scheduled stream, or creates one if stream is undefined. */
 const StreamForm = ({stream}) => {
   const isFocused = useIsFocused();
+  const scrollRef = useRef(null);
   const rulesGate = useRulesGate();
   const form = useSchemaForm(streamFormSchema, getDefaultValues(stream));
   const [submitDetails, isSaving] = useStreamSubmission(stream, error => {
-    // The toast shows too, because the field can be scrolled out of view.
-    if (TIME_ERROR_CODES.includes(error.code)) {
+    const isTimeError = TIME_ERROR_CODES.includes(error.code);
+    if (isTimeError) {
       form.setError('scheduledAt', {message: getErrorMessage(error)});
     }
+    return isTimeError;
   });
   const isImmediate = form.watch('scheduledAt') === null;
   const saveLabel = stream ? 'Save changes' : 'Schedule stream';
@@ -52,7 +55,7 @@ const StreamForm = ({stream}) => {
           onPress={handleSubmit}
         />
       }>
-      <FormContent isSaving={isSaving}>
+      <FormContent ref={scrollRef} isSaving={isSaving}>
         <FormField
           control={form.control}
           name="title"
@@ -61,7 +64,13 @@ const StreamForm = ({stream}) => {
           returnKeyType="done"
         />
         <AudienceField control={form.control} />
-        <ScheduleField control={form.control} isOptional={!stream} />
+        <ScheduleField
+          control={form.control}
+          isOptional={!stream}
+          onErrorLayout={() =>
+            scrollRef.current?.scrollToEnd({animated: false})
+          }
+        />
       </FormContent>
       <CommunityRulesSheet gate={rulesGate} />
       <DiscardChangesDialog

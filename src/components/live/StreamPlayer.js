@@ -15,6 +15,11 @@ const FINAL_ERROR_CODES = [
   'stream-viewer-removed',
 ];
 
+const ERROR_TITLES = {
+  'stream-full': 'This stream is full',
+  'stream-viewer-removed': 'You can’t watch anymore',
+};
+
 const StreamPlayer = ({stream}) => {
   const {displayName} = useUser(stream.hostId);
   const {mediaSession, isInCall, error, retry} = usePlayback(stream);
@@ -25,7 +30,7 @@ const StreamPlayer = ({stream}) => {
     return (
       <StreamNotice
         icon={isFull ? 'account-multiple-outline' : 'broadcast-off'}
-        title={isFull && 'This stream is full'}
+        title={ERROR_TITLES[error.code]}
         message={getErrorMessage(error)}
         {...(canRetry && {actionLabel: 'Try again', onAction: retry})}
       />
