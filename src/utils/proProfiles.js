@@ -16,10 +16,13 @@ export const CATEGORY_ICONS = {
   other: 'shape-outline',
 };
 
-/** Returns the category, and the distance from center if both are located. */
-export const formatProProfileSummary = (profile, center) => {
+/**
+ * Returns the category, and the distance from center if both are located and
+ * profile does not belong to currentUserId.
+ */
+export const formatProProfileSummary = (profile, center, currentUserId) => {
   const category = CATEGORY_LABELS[profile.category];
-  return center && profile.lat !== null
+  return center && profile.lat !== null && profile.userId !== currentUserId
     ? `${category} · ${formatDistance(getDistanceKm(center, profile))}`
     : category;
 };

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useUser} from '../../hooks/auth/useUser';
+import {useUser, useUserId} from '../../hooks/auth/useUser';
 import {ROUTES} from '../../navigation/routes';
 import {spacing} from '../../theme/tokens';
 import {formatProProfileSummary} from '../../utils/proProfiles';
@@ -13,6 +13,7 @@ import SkillList from './SkillList';
 const ProProfileCard = ({profile, center}) => {
   const navigation = useNavigation();
   const {userId, headline, skills} = profile;
+  const currentUserId = useUserId();
   const {displayName} = useUser(userId);
 
   return (
@@ -26,7 +27,7 @@ const ProProfileCard = ({profile, center}) => {
             {displayName || profile.searchName}
           </AppText>
           <AppText variant="metadata" color="secondaryText">
-            {formatProProfileSummary(profile, center)}
+            {formatProProfileSummary(profile, center, currentUserId)}
           </AppText>
         </View>
       </View>

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {useUser} from '../../hooks/auth/useUser';
+import {useUser, useUserId} from '../../hooks/auth/useUser';
 import {useArea} from '../../hooks/neighborhood/useArea';
 import {spacing} from '../../theme/tokens';
 import {CATEGORY_ICONS, formatProProfileSummary} from '../../utils/proProfiles';
@@ -12,6 +12,7 @@ import UserAvatar from '../common/UserAvatar';
 import SkillList from './SkillList';
 
 const ProProfileDetails = ({profile}) => {
+  const currentUserId = useUserId();
   const {displayName} = useUser(profile.userId);
   const {center} = useArea();
   return (
@@ -23,7 +24,7 @@ const ProProfileDetails = ({profile}) => {
         </AppText>
         <AppText isCentered>{profile.headline}</AppText>
         <Footnote icon={CATEGORY_ICONS[profile.category]}>
-          {formatProProfileSummary(profile, center)}
+          {formatProProfileSummary(profile, center, currentUserId)}
         </Footnote>
       </View>
       {profile.skills.length > 0 && (
