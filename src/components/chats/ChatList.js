@@ -1,7 +1,10 @@
 import {useEffect} from 'react';
+import {StyleSheet} from 'react-native';
 import {useToday} from '../../hooks/chats/useToday';
+import {spacing} from '../../theme/tokens';
 import DataList from '../common/DataList';
-import ChatListRow from './ChatListRow';
+import Skeleton from '../common/Skeleton';
+import ChatListRow, {ROW_AVATAR_SIZE} from './ChatListRow';
 
 const SCREEN_ROW_COUNT = 10;
 
@@ -32,9 +35,16 @@ const ChatList = ({
         isLoading: source.isLoading || source.isLoadingMore,
       }}
       renderItem={({item}) => <ChatListRow {...item} todayMs={todayMs} />}
+      skeleton={
+        <Skeleton avatarSize={ROW_AVATAR_SIZE} style={styles.skeleton} />
+      }
       {...props}
     />
   );
 };
+
+const styles = StyleSheet.create({
+  skeleton: {gap: spacing.sm, paddingTop: spacing.xs},
+});
 
 export default ChatList;

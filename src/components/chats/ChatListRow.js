@@ -13,6 +13,8 @@ import ChatAvatar from './ChatAvatar';
 import SummaryLine from './SummaryLine';
 import UnreadCountBadge from './UnreadCountBadge';
 
+export const ROW_AVATAR_SIZE = 52;
+
 const ChatListRow = ({chat, readAt, isUnread, isMuted, todayMs}) => {
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
@@ -25,7 +27,7 @@ const ChatListRow = ({chat, readAt, isUnread, isMuted, todayMs}) => {
       role="button"
       onPress={() => navigation.navigate(ROUTES.CHAT, {chatId: chat.id})}
       style={({pressed}) => [styles.row, pressed && styles.pressed]}>
-      <ChatAvatar chat={chat} size={52} />
+      <ChatAvatar chat={chat} size={ROW_AVATAR_SIZE} />
       <View style={styles.lines}>
         <View style={styles.line}>
           <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>

@@ -8,7 +8,7 @@ import Icon from './Icon';
 import IconButton from './IconButton';
 
 // In a narrower window, the action goes below a longer text.
-const MIN_INLINE_WINDOW_WIDTH = 310;
+const MIN_INLINE_WINDOW_WIDTH = 360;
 const MAX_INLINE_TEXT_LENGTH = 48;
 
 const TONES = {

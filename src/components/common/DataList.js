@@ -22,6 +22,7 @@ const DataList = ({
   source,
   emptyState,
   cardHeight,
+  skeleton = <Skeleton cardHeight={cardHeight} />,
   contentContainerStyle,
   ...props
 }) => {
@@ -34,7 +35,7 @@ const DataList = ({
 
   const renderPlaceholder = () => {
     if (isLoading) {
-      return <Skeleton cardHeight={cardHeight} />;
+      return skeleton;
     }
     return (
       <View style={[styles.content, cardHeight && styles.fullWidth]}>

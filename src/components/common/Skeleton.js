@@ -8,7 +8,13 @@ import {radii, spacing} from '../../theme/tokens';
  * Pulsing placeholders: avatar rows, or cards if cardHeight is given. cardStyles
  * holds a further style for each card.
  */
-const Skeleton = ({rowCount = 5, cardHeight, cardStyles = [], style}) => {
+const Skeleton = ({
+  rowCount = 5,
+  avatarSize = 44,
+  cardHeight,
+  cardStyles = [],
+  style,
+}) => {
   const styles = useThemedStyles(createStyles);
   const isReducedMotion = useReducedMotion();
   const [opacity] = useState(() => new Animated.Value(1));
@@ -46,7 +52,9 @@ const Skeleton = ({rowCount = 5, cardHeight, cardStyles = [], style}) => {
           />
         ) : (
           <View key={index} style={styles.row}>
-            <View style={[styles.shape, styles.avatar]} />
+            <View
+              style={[styles.shape, {width: avatarSize, height: avatarSize}]}
+            />
             <View style={styles.lines}>
               <View style={[styles.shape, styles.titleLine]} />
               <View style={[styles.shape, styles.subtitleLine]} />
@@ -72,7 +80,6 @@ const createStyles = colors =>
     },
     lines: {flex: 1, gap: spacing.sm},
     shape: {borderRadius: radii.full, backgroundColor: colors.skeleton},
-    avatar: {width: 44, height: 44},
     titleLine: {width: '45%', height: 14},
     subtitleLine: {width: '75%', height: 10},
   });

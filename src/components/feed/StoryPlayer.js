@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {Image, StyleSheet} from 'react-native';
 import {useIsScreenVisible} from '../../hooks/feed/useIsScreenVisible';
 import {animateProgress, useStoryTimer} from '../../hooks/feed/useStoryTimer';
 import FullMedia from './FullMedia';
+import StoryBackdrop from './StoryBackdrop';
 
 const VIDEO_PROGRESS_INTERVAL_MS = 250;
 
@@ -26,11 +26,7 @@ const StoryPlayer = ({item, progress, isPaused, onEnd}) => {
 
   return (
     <>
-      <Image
-        source={{uri: item.blurredUri}}
-        resizeMode="stretch"
-        style={[StyleSheet.absoluteFill, styles.backdrop]}
-      />
+      <StoryBackdrop uri={item.blurredUri} />
       <FullMedia
         type={item.type}
         uri={item.url}
@@ -42,7 +38,5 @@ const StoryPlayer = ({item, progress, isPaused, onEnd}) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({backdrop: {opacity: 0.4}});
 
 export default StoryPlayer;

@@ -9,7 +9,7 @@ const PagePlaceholder = ({error, onRetry}) =>
     <ErrorState error={error} onRetry={onRetry} />
   ) : (
     <>
-      <Skeleton rowCount={1} />
+      <Skeleton rowCount={1} avatarSize={64} />
       <View aria-hidden style={styles.cards}>
         <Skeleton rowCount={1} cardHeight={48} />
         <Skeleton rowCount={1} cardHeight={280} />

@@ -11,7 +11,7 @@ import UserAvatar from '../common/UserAvatar';
 import FollowButton from './FollowButton';
 import ProfileCounts from './ProfileCounts';
 
-const ProfileSummary = ({user: {id: userId, displayName, handle}}) => {
+const ProfileSummary = ({user: {id: userId, displayName}}) => {
   const navigation = useNavigation();
   const currentUserId = useUserId();
   const isFollower = useIsFollowing(userId, currentUserId);
@@ -22,9 +22,6 @@ const ProfileSummary = ({user: {id: userId, displayName, handle}}) => {
         <UserAvatar userId={userId} size={64} />
         <View style={styles.names}>
           <AppText variant="heading">{displayName}</AppText>
-          <AppText color="secondaryText" numberOfLines={1}>
-            @{handle}
-          </AppText>
           {isFollower && (
             <Badge
               text="Follows you"

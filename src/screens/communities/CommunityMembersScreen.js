@@ -20,15 +20,19 @@ const CommunityMembersScreen = ({route}) => {
 
   return (
     <Screen
-      header={<ScreenHeader title="Members" subtitle={community?.name} />}>
-      {isOwner && (
-        <ChipBar
-          label="List"
-          options={LIST_OPTIONS}
-          value={listName}
-          onChange={setListName}
-        />
-      )}
+      header={
+        <>
+          <ScreenHeader title="Members" subtitle={community?.name} />
+          {isOwner && (
+            <ChipBar
+              label="List"
+              options={LIST_OPTIONS}
+              value={listName}
+              onChange={setListName}
+            />
+          )}
+        </>
+      }>
       {listName === 'members' ? (
         <CommunityMemberList communityId={communityId} isOwner={isOwner} />
       ) : (

@@ -5,6 +5,7 @@ import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import FullMedia from '../../components/feed/FullMedia';
 import SensitiveSwitch from '../../components/feed/SensitiveSwitch';
+import StoryBackdrop from '../../components/feed/StoryBackdrop';
 import CommunityRulesSheet from '../../components/moderation/CommunityRulesSheet';
 import {useThemedStyles} from '../../hooks/common/useThemedStyles';
 import {useStorySubmission} from '../../hooks/feed/usePublishing';
@@ -14,6 +15,7 @@ import {radii, spacing} from '../../theme/tokens';
 const ComposeStoryScreen = ({route}) => {
   const styles = useThemedStyles(createStyles);
   const {media} = route.params;
+  const [{type, uri}] = media;
   const [isSensitive, setIsSensitive] = useState(false);
   const {submitDraft, isSubmitting, rulesGate} = useStorySubmission();
 
@@ -36,7 +38,8 @@ const ComposeStoryScreen = ({route}) => {
         </>
       }>
       <View style={styles.preview}>
-        <FullMedia type={media[0].type} uri={media[0].uri} hasControls />
+        {type === 'image' && <StoryBackdrop uri={uri} blurRadius={24} />}
+        <FullMedia type={type} uri={uri} hasControls />
       </View>
       <CommunityRulesSheet gate={rulesGate} />
     </Screen>

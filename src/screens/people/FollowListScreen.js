@@ -28,14 +28,16 @@ const FollowListScreen = ({navigation, route}) => {
   return (
     <Screen
       header={
-        <ScreenHeader title={displayName} subtitle={handle && `@${handle}`} />
+        <>
+          <ScreenHeader title={displayName} subtitle={handle && `@${handle}`} />
+          <ChipBar
+            label="List"
+            options={KIND_OPTIONS}
+            value={kind}
+            onChange={value => navigation.setParams({kind: value})}
+          />
+        </>
       }>
-      <ChipBar
-        label="List"
-        options={KIND_OPTIONS}
-        value={kind}
-        onChange={value => navigation.setParams({kind: value})}
-      />
       <DataList
         key={kind}
         source={list}
