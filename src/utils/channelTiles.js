@@ -30,6 +30,9 @@ const getStatus = state => {
       text: `${getFirstName(state.speakerName) || 'Someone'} is talking`,
     };
   }
+  if (!state.isConnected) {
+    return {...SILENT_COLORS, icon: 'cloud-off-outline', text: 'Connecting'};
+  }
   return {icon: 'headphones', iconColor: 'receiving', text: 'Listening'};
 };
 
@@ -38,7 +41,7 @@ export const describeChannelTile = (channel, state) => {
   const {name, type, org, inviteCode, memberCount} = channel;
   const status = getStatus(state);
   const headcount =
-    state.isRadioOn && state.isOnline
+    state.isRadioOn && state.isConnected
       ? `${state.onlineCount} online`
       : formatCount(memberCount, 'member');
   const isPrivate = type === 'private';

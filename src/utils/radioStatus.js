@@ -39,6 +39,12 @@ const describeAudience = ({isMuted, linkCount, onlineCount}) => {
     : 'Nobody else is online. Leave a clip.';
 };
 
+// While a listener is failing, the floor and the audience are unknown.
+const describeIdleChannel = facts =>
+  facts.isConnected
+    ? {title: 'Channel is clear', detail: describeAudience(facts)}
+    : {title: 'Reconnecting…', detail: 'You can still try to talk'};
+
 /**
  * Returns `{title, detail, color}` for the result of selectStatusFacts with
  * speakerName. color names a color token.
@@ -67,8 +73,7 @@ export const describeRadioStatus = facts => {
     };
   }
   return {
-    title: 'Channel is clear',
-    detail: describeAudience(facts),
+    ...describeIdleChannel(facts),
     color: 'text',
     ...OBSTACLE_TEXTS[talkState],
   };

@@ -3,6 +3,7 @@ import {DomainError} from '../../../functions/shared/errors';
 import ClipRow from '../../../src/components/radio/ClipRow';
 import RosterMember from '../../../src/components/radio/RosterMember';
 import ChannelScreen from '../../../src/screens/radio/ChannelScreen';
+import {listenerFailureChanged} from '../../../src/store/common/shellSlice';
 import {createClip, createFloor} from '../../support/radioFakes';
 import {createRadioFixture, IDLE_STATE} from '../../support/radioSession';
 import {renderScreen} from '../../support/renderScreen';
@@ -45,6 +46,33 @@ test('disables the talk button while offline', async () => {
   await renderChannel({deviceState: {isOnline: false}});
 
   expect(getButton('Offline')).toBeDisabled();
+});
+
+describe.each([
+  ['free', null],
+  ['held', createFloor('maya')],
+])('after a listener fails with a %s floor', (_, floor) => {
+  const renderDisconnectedChannel = async () => {
+    const {store} = await renderChannel({state: {floor, onlineCount: 2}});
+    await act(async () => {
+      store.dispatch(listenerFailureChanged({key: 'state', hasFailed: true}));
+    });
+  };
+
+  test('reports neither the floor nor the online count', async () => {
+    await renderDisconnectedChannel();
+
+    expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+    expect(
+      screen.queryByText(/Channel is clear|is talking|2 online/),
+    ).toBeNull();
+  });
+
+  test('keeps the talk button enabled', async () => {
+    await renderDisconnectedChannel();
+
+    expect(getButton('Hold to talk')).toBeEnabled();
+  });
 });
 
 test.each([

@@ -7,7 +7,13 @@ const CHANNEL = {
   inviteCode: 'K7M2QX9P',
   memberCount: 6,
 };
-const STATE = {isRadioOn: true, isOnline: true, onlineCount: 3, unreadCount: 0};
+const STATE = {
+  isRadioOn: true,
+  isOnline: true,
+  isConnected: true,
+  onlineCount: 3,
+  unreadCount: 0,
+};
 const SPEAKER = {speakerId: 'maya', speakerName: 'Maya Okafor'};
 
 const describeTile = changes =>
@@ -18,13 +24,14 @@ test.each([
   ['Maya is talking', SPEAKER],
   ['You’re on air', {...SPEAKER, isTransmitting: true}],
   ['Muted', {...SPEAKER, isMuted: true}],
+  ['Connecting', {isConnected: false}],
   ['Offline', {...SPEAKER, isOnline: false}],
   ['Radio off', {...SPEAKER, isRadioOn: false}],
 ])('reports the status "%s"', (expected, changes) => {
   expect(describeTile(changes).status.text).toBe(expected);
 });
 
-test.each([{isOnline: false}, {isRadioOn: false}])(
+test.each([{isConnected: false}, {isRadioOn: false}])(
   'replaces the unknown online count with the member count for %j',
   changes => {
     expect(describeTile(changes).headcount).toBe('6 members');

@@ -17,11 +17,11 @@ const MIN_WIDTH_FOR_INLINE_DETAILS = 168;
 const ChannelTile = ({channel, width, onOpen}) => {
   const styles = useThemedStyles(createStyles);
   const radio = useChannelRadio(channel.id);
-  const {isOnline} = useConnectivity();
+  const connectivity = useConnectivity();
   const speakerName = useUser(radio.speakerId).displayName;
   const {status, detail, headcount, label} = describeChannelTile(channel, {
     ...radio,
-    isOnline,
+    ...connectivity,
     speakerName,
   });
 

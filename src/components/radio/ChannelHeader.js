@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
+import {useConnectivity} from '../../hooks/common/useConnectivity';
 import {useOnlineCount} from '../../hooks/radio/useChannelRadio';
 import {useRadioControls} from '../../hooks/radio/useRadioControls';
 import {ROUTES} from '../../navigation/routes';
@@ -11,6 +12,7 @@ import ScreenHeader from '../common/ScreenHeader';
 const ChannelHeader = ({channel, onOpenSound}) => {
   const navigation = useNavigation();
   const onlineCount = useOnlineCount(channel.id);
+  const {isConnected} = useConnectivity();
   const {isRadioOn, setRadioOn} = useRadioControls();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
@@ -22,7 +24,7 @@ const ChannelHeader = ({channel, onOpenSound}) => {
       title={channel.name}
       subtitle={channel.org}
       status={
-        onlineCount > 0
+        isConnected && onlineCount > 0
           ? `${onlineCount} online`
           : formatCount(channel.memberCount, 'member')
       }>

@@ -5,7 +5,11 @@ import {
 } from '../channels/channelEndpoints';
 import {selectAudioFocusHolders} from '../common/audioFocusSlice';
 import {selectPermission} from '../common/permissionsSlice';
-import {selectIsOnline, selectUserId} from '../common/shellSlice';
+import {
+  selectIsConnected,
+  selectIsOnline,
+  selectUserId,
+} from '../common/shellSlice';
 import {selectActivity} from './activitySlice';
 import {selectHeardIds} from './heardSlice';
 import {getChannelState} from './radioEndpoints';
@@ -95,6 +99,10 @@ export const selectSpeakerId = (state, channelId) => {
   }
   if (reception?.channelId === channelId) {
     return reception.speakerId;
+  }
+  // A failing listener would not report the release of the floor.
+  if (!selectIsConnected(state)) {
+    return null;
   }
   const {floor} = selectChannelState(state, channelId);
   const isRevealed = revealedTransmissionIds.includes(floor?.transmissionId);

@@ -1,4 +1,5 @@
 import {selectChannel} from '../channels/channelEndpoints';
+import {selectIsConnected} from '../common/shellSlice';
 import {selectBlockedUserIds} from '../moderation/blockSelectors';
 import {selectActivity} from './activitySlice';
 import {selectUnreadClips} from './clipSelectors';
@@ -16,6 +17,7 @@ export const selectStatusFacts = (state, channelId) => {
   const isBlocked = selectBlockedUserIds(state).has(speech?.speakerId);
   return {
     talkState: selectTalkState(state, channelId),
+    isConnected: selectIsConnected(state),
     delivery: speech?.delivery,
     speakerId: isBlocked ? undefined : speech?.speakerId,
     otherChannelName: isElsewhere
