@@ -22,6 +22,13 @@ import {
   test,
 } from '../support/screenshots.js';
 
+// The offset depends on the viewport, so the scroll must end before a resize.
+const openAtFirstUnread = async (phone, chatName) => {
+  await phone.page.setViewportSize({width: 320, height: 520});
+  await pressButtons(phone, chatName);
+  await phone.getButton('Scroll to the latest message').waitFor();
+};
+
 test('list, threads and details', async ({backend, openPhone}) => {
   const {alex} = await seedDemoChats(backend);
   const stranger = await createChatUser(backend, 'Noor Haddad');
@@ -45,7 +52,8 @@ test('list, threads and details', async ({backend, openPhone}) => {
   await pressButtons(phone, 'Safety code');
   await captureWithText(phone, 'Mark as verified', 'safety-code');
 
-  await pressButtons(phone, 'Back', 'Back', 'Back', /^Stage crew/);
+  await pressButtons(phone, 'Back', 'Back', 'Back');
+  await openAtFirstUnread(phone, /^Stage crew/);
   await phone.getButton('Open photo').locator('img').waitFor();
   await captureWithText(phone, 'Lights are up', 'group');
   await pressButtons(phone, 'Open photo');
@@ -54,7 +62,7 @@ test('list, threads and details', async ({backend, openPhone}) => {
 
   await pressButtons(phone, 'Back', 'Back', /^Message requests/);
   await captureWithText(phone, /hiring/, 'requests');
-  await pressButtons(phone, /^Noor/);
+  await openAtFirstUnread(phone, /^Noor/);
   await phone.getButton('Open photo').waitFor();
   await captureScreen(phone, 'chats/request');
   await pressButtons(phone, 'Block');

@@ -7,7 +7,8 @@ import {
 
 const LOADING_RESULT = {noticeCode: 'loading'};
 
-const getKnownResult = message => {
+/** Returns the result of useMessageContent if it needs no further decryption. */
+export const getKnownResult = message => {
   if (message?.type === 'encrypted') {
     return getDecryptionResult(message);
   }

@@ -1,9 +1,10 @@
 import {useCallback, useEffect, useLayoutEffect, useRef} from 'react';
 import {MAX_PRELOADED_COUNT} from './useFirstUnreadId';
-import {useMessageContent} from './useMessageContent';
+import {getKnownResult, useMessageContent} from './useMessageContent';
 
 const LAYOUT_DELAY_MS = 100;
 const MAX_ATTEMPT_COUNT = 50;
+const MAX_VISIBLE_ROW_COUNT = 16;
 
 /**
  * Opens the inverted list of a thread at firstUnreadId. Returns scrollToMessage,
@@ -42,9 +43,14 @@ export const useThreadScroll = (listRef, chatId, {messages, firstUnreadId}) => {
     [cancelScroll, listRef],
   );
 
-  // A row has its final height only when it is decrypted.
   const unreadIndex = messages.findIndex(({id}) => id === firstUnreadId);
-  const {noticeCode} = useMessageContent(chatId, messages[unreadIndex]);
+  // The offset depends on the first unread row and the visible rows below it,
+  // and a row has its final height only when it is decrypted.
+  const pendingMessage = messages
+    .slice(0, unreadIndex + 1)
+    .slice(-MAX_VISIBLE_ROW_COUNT)
+    .find(message => !getKnownResult(message));
+  const {noticeCode} = useMessageContent(chatId, pendingMessage);
   const canOpen =
     unreadIndex >= 0 &&
     unreadIndex < MAX_PRELOADED_COUNT &&
