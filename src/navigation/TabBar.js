@@ -95,7 +95,7 @@ const createStyles = colors =>
     selectedIndicator: {backgroundColor: colors.primaryContainer},
     label: {fontSize: 11},
     idleLabel: {fontWeight: '400'},
-    badge: {position: 'absolute', top: spacing.xs, left: '56%'},
+    badge: {position: 'absolute', top: 2, left: '50%', marginLeft: 7},
   });
 
 export default TabBar;

@@ -58,7 +58,7 @@ const CallSummary = ({call, party}) => {
 
 const styles = StyleSheet.create({
   content: {alignItems: 'center', justifyContent: 'center', gap: spacing.sm},
-  title: {marginTop: spacing.sm},
+  title: {marginTop: spacing.sm, paddingHorizontal: spacing.md},
 });
 
 export default CallSummary;

@@ -61,7 +61,7 @@ const MessageField = ({composer, replyToId}) => {
 };
 
 const styles = StyleSheet.create({
-  input: {maxHeight: 132, marginRight: spacing.md, paddingVertical: 14},
+  input: {maxHeight: 132, marginRight: spacing.md, paddingVertical: 6},
 });
 
 export default MessageField;

@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   firstRow: {marginTop: spacing.sm},
   avatar: {
     width: AVATAR_SIZE,
-    alignSelf: 'flex-start',
+    alignSelf: 'flex-end',
     marginRight: spacing.sm,
   },
   failure: {

@@ -31,15 +31,18 @@ const createStyles = colors =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: 2,
+      paddingHorizontal: 1,
       paddingVertical: spacing.xs,
       borderRadius: radii.control,
       borderWidth: 1,
       borderColor: colors.controlOutline,
       backgroundColor: colors.control,
     },
+    // Border plus padding is constant, so selection does not resize the tile.
     selected: {
       borderWidth: 2,
       borderColor: colors.selection,
+      paddingHorizontal: 0,
       paddingVertical: spacing.xs - 1,
     },
   });

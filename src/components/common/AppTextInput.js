@@ -14,7 +14,12 @@ const AppTextInput = ({style, ...props}) => {
       selectionColor={colors.selection}
       keyboardAppearance={dark ? 'dark' : 'light'}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles.input, {color: colors.text}, style]}
+      style={[
+        styles.input,
+        props.multiline && styles.multiline,
+        {color: colors.text},
+        style,
+      ]}
       {...props}
     />
   );
@@ -30,6 +35,13 @@ const styles = StyleSheet.create({
     fontSize: 16,
     outlineStyle: 'solid',
     outlineWidth: 0,
+  },
+  // Scrolled text is drawn over padding, but it is clipped at a border.
+  multiline: {
+    paddingVertical: spacing.xs,
+    borderTopWidth: spacing.sm,
+    borderBottomWidth: spacing.sm,
+    borderColor: 'transparent',
   },
 });
 

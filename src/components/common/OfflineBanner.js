@@ -4,11 +4,11 @@ import {useThemedStyles} from '../../hooks/common/useThemedStyles';
 import {spacing} from '../../theme/tokens';
 import Footnote from './Footnote';
 
-const OfflineBanner = () => {
+const OfflineBanner = ({style}) => {
   const styles = useThemedStyles(createStyles);
   const {isOnline, isConnected} = useConnectivity();
   return isConnected ? null : (
-    <View aria-live="polite" style={styles.banner}>
+    <View aria-live="polite" style={[styles.banner, style]}>
       <Footnote icon="cloud-off-outline" color="warning">
         {isOnline ? 'Can’t reach Earshot. Reconnecting…' : 'You’re offline'}
       </Footnote>

@@ -22,15 +22,17 @@ const CommentComposer = ({postId, inputRef, onSent}) => {
         </AppText>
       )}
       <View style={styles.row}>
-        <AppTextInput
-          ref={inputRef}
-          aria-label="Comment"
-          placeholder="Add a comment"
-          multiline
-          value={field.value}
-          onChangeText={field.onChange}
-          style={[styles.input, errorMessage && styles.invalidInput]}
-        />
+        <View style={[styles.field, errorMessage && styles.invalidField]}>
+          <AppTextInput
+            ref={inputRef}
+            aria-label="Comment"
+            placeholder="Add a comment"
+            multiline
+            value={field.value}
+            onChangeText={field.onChange}
+            style={styles.input}
+          />
+        </View>
         <IconButton
           icon="send"
           label="Send comment"
@@ -59,15 +61,17 @@ const createStyles = colors =>
       borderTopColor: colors.outline,
     },
     row: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm},
-    input: {
-      maxHeight: 120,
-      paddingHorizontal: spacing.lg,
+    field: {
+      flex: 1,
+      flexDirection: 'row',
       borderRadius: radii.sheet,
       borderWidth: 1,
       borderColor: colors.outline,
       backgroundColor: colors.surface,
     },
-    invalidInput: {borderColor: colors.dangerText},
+    invalidField: {borderColor: colors.dangerText},
+    // The margin offsets the border, so one line is as high as the button.
+    input: {maxHeight: 120, marginVertical: -1, paddingHorizontal: spacing.lg},
   });
 
 export default CommentComposer;
