@@ -34,6 +34,9 @@ const ChatList = ({
         data,
         isLoading: source.isLoading || source.isLoadingMore,
       }}
+      // Each row reads a profile and unwraps a key, so few are rendered ahead.
+      windowSize={3}
+      maxToRenderPerBatch={4}
       renderItem={({item}) => <ChatListRow {...item} todayMs={todayMs} />}
       skeleton={
         <Skeleton avatarSize={ROW_AVATAR_SIZE} style={styles.skeleton} />
