@@ -3,7 +3,7 @@ import {writeProProfiles} from '../../support/directory.js';
 import {publishProProfile, openConnect} from '../../support/neighborhood.js';
 import {expect, test} from '../../support/phones.js';
 
-test('lists a saved professional profile with its distance', async ({
+test('lists a saved professional profile for a neighbor, with its distance', async ({
   backend,
   openPhone,
 }) => {
@@ -18,8 +18,11 @@ test('lists a saved professional profile with its distance', async ({
   await phone.getByRole('switch', /Share my location/).click();
   await phone.getButton('Save').click();
   await phone.confirmDialog('Agree and continue');
+  await phone.getButton(/Wedding cakes/).waitFor();
+  const neighborPhone = await openPhone(await backend.createUser());
+  await openConnect(neighborPhone);
 
-  await expect(phone.getButton(/Wedding cakes/)).toContainText(
+  await expect(neighborPhone.getButton(/Wedding cakes/)).toContainText(
     /Food · Nearby.*Fondant.*Vegan baking/,
   );
 });
